@@ -1,0 +1,26 @@
+/** The sky's colours for one altitude of the Sun. */
+export interface AtmosphereColors {
+  sunAltDeg: number;
+  zenith: string;
+  horizon: string;
+  sunGlow: string;
+  ground: string;
+}
+
+/** The colours of the drawing, each as "#RRGGBB". The theme supplies them. */
+export interface SkyPalette {
+  /** In ascending order of `sunAltDeg`. Colours between entries are interpolated. */
+  atmosphere: readonly AtmosphereColors[];
+  starWhite: string;
+  /** One colour for each class of `STAR_COLOR_CLASS_LIMITS`, from hottest to coolest. */
+  starColors: readonly string[];
+  figureLine: string;
+  asterismLine: string;
+  boundaryLine: string;
+  horizontalGrid: string;
+  equatorialGrid: string;
+  ecliptic: string;
+  deepSkySymbol: string;
+  /** The horizon, the selection marker and instrument overlays. */
+  annotation: string;
+}
