@@ -24,7 +24,7 @@ export interface FixedTarget {
   kind: "fixed";
   /** Unit vector at epoch J2000. */
   direction: Vector<"j2000">;
-  /** Tangential velocity in radians per Julian year. */
+  /** Velocity divided by distance, in radians per Julian year. A radial component is optional. */
   properMotion?: Vector<"j2000">;
 }
 
@@ -41,7 +41,9 @@ export interface BodyState {
   distanceAu: number;
   /** Apparent equatorial diameter. */
   diameterDeg: number;
+  /** Geocentric, as almanacs give it. Eclipses are ignored. */
   magnitude: number;
+  /** Geocentric. */
   illuminatedFraction: number;
 }
 
@@ -54,6 +56,8 @@ export interface Sky {
   j2000ToOfDate: Rotation<"j2000", "ofDate">;
   /** Geometric: refraction is applied afterwards. */
   j2000ToHorizon: Rotation<"j2000", "horizon">;
+  /** The site relative to the centre of Earth. */
+  sitePositionAu: Vector<"j2000">;
   /** The observer's velocity divided by the speed of light. Adding it to an astrometric direction applies aberration. */
   aberration: Vector<"j2000">;
   /** Computes the body on the first call and memoises it. */
@@ -65,4 +69,15 @@ export interface Observation {
   direction: Vector<"horizon">;
   azDeg: number;
   altDeg: number;
+}
+
+export interface EquatorialCoordinates {
+  raHours: number;
+  decDeg: number;
+}
+
+/** Includes its start and excludes its end. */
+export interface TimeInterval {
+  startUtcMs: number;
+  endUtcMs: number;
 }
