@@ -1,0 +1,14 @@
+/** The outcome of reading typed text: the value, or a message to show beside the field. */
+export type InputResult<Value> = { ok: true; value: Value } | { ok: false; message: string };
+
+export function acceptInput<Value>(value: Value): InputResult<Value> {
+  return { ok: true, value };
+}
+
+export function rejectInput(message: string): InputResult<never> {
+  return { ok: false, message };
+}
+
+export function getErrorMessage(result: InputResult<unknown>): string | undefined {
+  return result.ok ? undefined : result.message;
+}
