@@ -1,0 +1,81 @@
+import { TOWN_SEARCH_LAYOUT } from "@/core/locations/townTables";
+import { foldText } from "@/core/search/foldText";
+
+import { createIndexLookup, encodeColumns, getCodeUnits, getRowOffsets } from "./encodeColumns";
+import type { SourceTown } from "./geoNames";
+
+export type Area = Pick<SourceTown, "region" | "regionCode" | "country" | "countryCode">;
+
+/** Smaller towns keep only their alternate names in the Latin script, which limits the file size. */
+const MIN_POPULATION_FOR_ALL_SCRIPTS = 200_000;
+
+const ABBREVIATIONS = { saint: "st", sainte: "ste", sankt: "st", mount: "mt", fort: "ft" };
+
+const COUNTRY_ALIASES: Record<string, string> = {
+  AE: "UAE",
+  CD: "Democratic Republic of the Congo, DRC",
+  CI: "Ivory Coast",
+  CZ: "Czech Republic",
+  GB: "UK, Great Britain",
+  NL: "The Netherlands, Holland",
+  TR: "Turkey",
+  US: "USA, United States of America",
+};
+
+/** Returns `foldedName` and its variants with a word abbreviated or written out. */
+function listSpellings(foldedName: string): string[] {
+  return Object.entries(ABBREVIATIONS).flatMap(([word, abbreviation]) => {
+    const pattern = new RegExp(`\\b(${word}|${abbreviation})\\b`, "g");
+    return [foldedName.replace(pattern, word), foldedName.replace(pattern, abbreviation)];
+  });
+}
+
+function getInitials(name: string): string {
+  return name.replace(/[^A-Z]/g, "");
+}
+
+/** GeoNames writes machine transliterations in lower case and airport codes in upper case. Both are omitted. */
+function isIndexedAlternateName(name: string, town: SourceTown): boolean {
+  if (name.length > 1 && name === getInitials(town.name)) return true;
+  if (/\p{Script=Latin}/u.test(name)) return /\p{Lu}/u.test(name) && /\p{Ll}/u.test(name);
+  return /\p{L}/u.test(name) && town.population >= MIN_POPULATION_FOR_ALL_SCRIPTS;
+}
+
+function listNames(town: SourceTown): { words: string[]; isPrimary: boolean }[] {
+  const primaryNames = new Set([town.name, town.asciiName].map(foldText).flatMap(listSpellings));
+  const alternateNames = town.alternateNames.filter((name) => isIndexedAlternateName(name, town));
+  const names = new Set([...primaryNames, ...alternateNames.map(foldText)]);
+  return [...names].map((name) => ({ words: name.split(" "), isPrimary: primaryNames.has(name) }));
+}
+
+function listAreaWords({ region, regionCode, country, countryCode }: Area): string[] {
+  const regionAbbreviation = /^[A-Z]+$/.test(regionCode) ? regionCode : getInitials(region);
+  const text = [region, regionAbbreviation, country.replace("&", "and"), countryCode, COUNTRY_ALIASES[countryCode]];
+  return [...new Set(listSpellings(foldText(text.join(" "))).flatMap((spelling) => spelling.split(" ")))];
+}
+
+export function encodeSearchTables(towns: readonly SourceTown[], areas: readonly Area[]): Uint8Array {
+  const names = towns.flatMap((town, townIndex) => listNames(town).map((name) => ({ ...name, townIndex })));
+  const wordsByName = names.map((name) => name.words);
+  const wordsByArea = areas.map(listAreaWords);
+  const words = [...new Set([...wordsByName, ...wordsByArea].flat())].sort();
+  const getWordIndex = createIndexLookup(words);
+
+  const postings = words.map((): number[] => []);
+  wordsByName.forEach((nameWords, nameIndex) => {
+    for (const word of new Set(nameWords)) postings[getWordIndex(word)].push(nameIndex);
+  });
+
+  return encodeColumns(TOWN_SEARCH_LAYOUT, {
+    wordOffsets: getRowOffsets(words),
+    wordCodeUnits: getCodeUnits(words),
+    postingOffsets: getRowOffsets(postings),
+    postingNames: postings.flat(),
+    nameWordOffsets: getRowOffsets(wordsByName),
+    nameWords: wordsByName.flat().map(getWordIndex),
+    areaWordOffsets: getRowOffsets(wordsByArea),
+    areaWords: wordsByArea.flat().map(getWordIndex),
+    nameTowns: names.map((name) => name.townIndex),
+    namePrimaryFlags: names.map((name) => Number(name.isPrimary)),
+  });
+}

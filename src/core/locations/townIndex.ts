@@ -1,0 +1,57 @@
+import type { AssetReader } from "@/core/assetReader";
+import { findTimeZone } from "@/core/time/timeZone";
+
+import { findNearestTown, type NearestTown } from "./findNearestTown";
+import { formatCoordinates } from "./formatCoordinates";
+import { searchTowns } from "./searchTowns";
+import type { Town } from "./town";
+import {
+  decodeColumns,
+  TOWN_RECORDS_LAYOUT,
+  TOWN_RECORDS_PATH,
+  TOWN_SEARCH_LAYOUT,
+  TOWN_SEARCH_PATH,
+} from "./townTables";
+
+export interface TownIndex {
+  /**
+   * Returns the best matches for word prefixes of a name, optionally followed by a region or country. The first call
+   * reads the search tables, which launch does not need. Calls resolve in order.
+   */
+  search(query: string): Promise<Town[]>;
+  /** Prefers a city to its districts. Returns undefined if no town is within 100 km. */
+  findNearestTown(latDeg: number, lonDeg: number): NearestTown | undefined;
+}
+
+// Distances from the edge of a town, within which a position takes its plain name and its time zone.
+const TOWN_NAME_MARGIN_KM = 2;
+const TOWN_ZONE_MARGIN_KM = 15;
+
+export async function loadTownIndex(reader: AssetReader): Promise<TownIndex> {
+  const records = decodeColumns(TOWN_RECORDS_LAYOUT, await reader.readBytes(TOWN_RECORDS_PATH));
+  let searchBytes: Promise<ArrayBuffer> | undefined;
+
+  return {
+    async search(query) {
+      searchBytes ??= reader.readBytes(TOWN_SEARCH_PATH).catch((error: unknown) => {
+        // Clearing the cache makes the next call retry.
+        searchBytes = undefined;
+        throw error;
+      });
+      return searchTowns(records, decodeColumns(TOWN_SEARCH_LAYOUT, await searchBytes), query);
+    },
+    findNearestTown: (latDeg, lonDeg) => findNearestTown(records, latDeg, lonDeg),
+  };
+}
+
+/** Names a position "London", "Near Tromsø" or, far from any town, by its coordinates, and finds its time zone. */
+export function describePosition(index: TownIndex, latDeg: number, lonDeg: number): { name: string; timeZone: string } {
+  const nearest = index.findNearestTown(latDeg, lonDeg);
+  if (!nearest) return { name: formatCoordinates({ latDeg, lonDeg }), timeZone: findTimeZone(latDeg, lonDeg) };
+
+  const { town, edgeDistanceKm } = nearest;
+  return {
+    name: edgeDistanceKm <= TOWN_NAME_MARGIN_KM ? town.name : `Near ${town.name}`,
+    timeZone: edgeDistanceKm <= TOWN_ZONE_MARGIN_KM ? town.timeZone : findTimeZone(latDeg, lonDeg),
+  };
+}
