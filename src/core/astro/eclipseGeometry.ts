@@ -10,21 +10,24 @@ import {
   type Vector,
 } from "@/core/math/vector";
 
-import { EARTH_EQUATORIAL_RADIUS_KM, getAngularRadiusDeg } from "./bodies";
+import { BODY_CONSTANTS, EARTH_EQUATORIAL_RADIUS_KM, getAngularRadiusDeg } from "./bodies";
 import type { BodyId, Sky } from "./types";
 
-/** The cross-section of Earth's shadow at the Moon's distance, as seen from the site. */
-export interface EarthShadow {
-  /** Topocentric astrometric unit vector, comparable with the Moon's `direction`. */
-  center: Vector<"j2000">;
+export interface ShadowRadii {
   umbraRadiusDeg: number;
   penumbraRadiusDeg: number;
+}
+
+/** The cross-section of Earth's shadow at the Moon's distance, as seen from the site. */
+export interface EarthShadow extends ShadowRadii {
+  /** Topocentric astrometric unit vector, comparable with the Moon's `direction`. */
+  center: Vector<"j2000">;
 }
 
 /** Danjon's rule: the opaque lower atmosphere, less Earth's flattening, adds 1% to the radius that casts the shadow. */
 const EARTH_OCCULTING_RADIUS_KM = 1.01 * EARTH_EQUATORIAL_RADIUS_KM;
 
-export function getBodyDisk(bodyId: BodyId, sky: Sky): Cone<"j2000"> {
+function getBodyDisk(bodyId: BodyId, sky: Sky): Cone<"j2000"> {
   const { direction, diameterDeg } = sky.getBody(bodyId);
   return { center: direction, radiusDeg: diameterDeg / 2 };
 }
@@ -53,6 +56,14 @@ export function getSolarObscuration(sky: Sky): number {
   return getCoveredFraction(getBodyDisk("sun", sky), getBodyDisk("moon", sky));
 }
 
+export function getGeocentricShadowRadii(moonDistanceAu: number, sunDistanceAu: number): ShadowRadii {
+  const sunRadiusDeg = getAngularRadiusDeg(BODY_CONSTANTS.sun.equatorialRadiusKm, sunDistanceAu);
+  const parallaxSumDeg =
+    getAngularRadiusDeg(EARTH_OCCULTING_RADIUS_KM, moonDistanceAu) +
+    getAngularRadiusDeg(EARTH_OCCULTING_RADIUS_KM, sunDistanceAu);
+  return { umbraRadiusDeg: parallaxSumDeg - sunRadiusDeg, penumbraRadiusDeg: parallaxSumDeg + sunRadiusDeg };
+}
+
 export function getEarthShadow(sky: Sky): EarthShadow {
   const sun = sky.getBody("sun");
   const moon = sky.getBody("moon");
@@ -63,14 +74,12 @@ export function getEarthShadow(sky: Sky): EarthShadow {
   const sunDirection = normalizeVector(addVectors(sunTopocentricAu, sky.sitePositionAu));
   const shadowTopocentricAu = subtractVectors(scaleVector(sunDirection, -moonDistanceAu), sky.sitePositionAu);
 
-  const parallaxSumDeg =
-    getAngularRadiusDeg(EARTH_OCCULTING_RADIUS_KM, moonDistanceAu) +
-    getAngularRadiusDeg(EARTH_OCCULTING_RADIUS_KM, sun.distanceAu);
+  const radii = getGeocentricShadowRadii(moonDistanceAu, sun.distanceAu);
   const topocentricScale = moonDistanceAu / getLength(shadowTopocentricAu);
   return {
     center: normalizeVector(subtractVectors(normalizeVector(shadowTopocentricAu), sky.aberration)),
-    umbraRadiusDeg: (parallaxSumDeg - sun.diameterDeg / 2) * topocentricScale,
-    penumbraRadiusDeg: (parallaxSumDeg + sun.diameterDeg / 2) * topocentricScale,
+    umbraRadiusDeg: radii.umbraRadiusDeg * topocentricScale,
+    penumbraRadiusDeg: radii.penumbraRadiusDeg * topocentricScale,
   };
 }
 
