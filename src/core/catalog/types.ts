@@ -1,5 +1,6 @@
 import type { BodyTarget, FixedTarget } from "@/core/astro/types";
 import type { Cone, Vector } from "@/core/math/vector";
+import type { SearchOptions, SearchResult } from "@/core/search/types";
 
 /** The properties that every kind of object has. */
 interface SkyObjectBase {
@@ -17,13 +18,26 @@ interface SkyObjectBase {
   distanceLy: number | null;
 }
 
+/** A star seen close beside another. The two need not be physically bound. */
+export interface Companion {
+  id: string;
+  name: string;
+  magnitude: number;
+  separationArcsec: number;
+  /** Of the companion as seen from the star that lists it, from J2000 north through east. */
+  positionAngleDeg: number;
+  /** The year for which the separation and position angle hold. */
+  epochYear: number;
+}
+
 export interface Star extends SkyObjectBase {
   type: "star";
   target: FixedTarget;
   colorIndexBV: number | null;
   spectralType: string | null;
   variability: { brightestMag: number; faintestMag: number; periodDays: number | null } | null;
-  companions: readonly { name: string; magnitude: number; separationArcsec: number; positionAngleDeg: number }[];
+  /** Brightest first. */
+  companions: readonly Companion[];
 }
 
 export type DeepSkyKind =
@@ -49,7 +63,7 @@ export interface DeepSkyObject extends SkyObjectBase {
   minorAxisArcmin: number | null;
   /** Of the major axis, from J2000 north through east. */
   positionAngleDeg: number | null;
-  /** The widest field of view at which the sky shows this object's symbol. */
+  /** The widest field of view at which the sky shows this object's symbol. 0 for an entry that is never drawn. */
   maxFovDeg: number;
 }
 
@@ -87,6 +101,11 @@ export interface Asterism extends SkyObjectBase {
   figure: Figure;
 }
 
+export interface Boundary {
+  bounds: Cone<"j2000">;
+  points: readonly Vector<"j2000">[];
+}
+
 /** A position typed as right ascension and declination. */
 export interface SkyPoint extends SkyObjectBase {
   type: "point";
@@ -114,7 +133,7 @@ export interface StarQuery {
   region: Cone<"j2000">;
   /** Tiles of the main catalogue that hold nothing this bright are omitted and not read. */
   limitingMag: number;
-  /** The same limit for the Tycho-2 tiers; −Infinity omits them. */
+  /** The same limit for the Tycho-2 tiers and the companions of double stars; −Infinity omits them. */
   deepLimitingMag: number;
   yearsSinceJ2000: number;
 }
@@ -127,7 +146,7 @@ export interface Catalog {
   constellations: readonly Constellation[];
   getAsterisms(): readonly Asterism[];
   /** IAU constellation boundaries as polylines, each shared border once. */
-  getBoundaries(): readonly { bounds: Cone<"j2000">; points: readonly Vector<"j2000">[] }[];
+  getBoundaries(): readonly Boundary[];
   getStarTiles(query: StarQuery): { main: readonly StarTile[]; deep: readonly StarTile[] };
   /** The objects that overlap `region` and whose `maxFovDeg` is at least `fovDeg`. */
   getDeepSkyObjects(region: Cone<"j2000">, fovDeg: number): readonly DeepSkyObject[];
@@ -136,6 +155,14 @@ export interface Catalog {
   loadStarTiles(query: StarQuery): Promise<{ main: readonly StarTile[]; deep: readonly StarTile[] }>;
   /** The Messier, Caldwell and commonly named deep-sky objects. */
   loadNotableDeepSkyObjects(): Promise<readonly DeepSkyObject[]>;
+  /** The named stars to magnitude 3 and the showpiece double stars, each brightest first. */
+  loadNotableStars(): Promise<{ brightStars: readonly Star[]; doubleStars: readonly Star[] }>;
+  /** A constellation's brightest stars and best deep-sky objects, at most six of each. */
+  loadConstellationHighlights(
+    constellation: Constellation,
+  ): Promise<{ stars: readonly Star[]; deepSkyObjects: readonly DeepSkyObject[] }>;
+  /** Finds objects by name, catalogue number or typed J2000 coordinates. */
+  search(query: string, options?: SearchOptions): Promise<SearchResult>;
   /** Whether a read started by a `get` method is still in progress. */
   isLoading(): boolean;
   /** `listener` runs after each read started by a `get` method, with the error if it failed. Returns an unsubscriber. */

@@ -1,0 +1,168 @@
+/**
+ * Values that replace the source packages' own. The magnitude, size and distance of every Messier and Caldwell object
+ * were compared with [1], and those of the Messier objects also with [2]. A difference of more than 0.35 magnitudes, or
+ * a third in size or distance, is corrected here, unless the other table or a second package supports the source. The
+ * distances of most planetary nebulae stay, because those in [1] date from 1992.
+ *
+ * [1] Messier.csv and Caldwell.csv 2.01 in SSCore (T. DeBenedictis, github.com/timmyd7777/SSCore), which tabulate
+ *     W. Steinicke's Revised NGC and IC with the cluster catalogues of W. Dias and W. Harris.
+ * [2] The table in Wikipedia's "Messier object", October 2021.
+ * [3] W. Harris, Catalog of Parameters for Milky Way Globular Clusters, 2010 edition.
+ */
+import type { DeepSkyObject } from "@/core/catalog/types";
+
+type DeepSkyCorrection = Partial<
+  Pick<
+    DeepSkyObject,
+    | "magnitude"
+    | "majorAxisArcmin"
+    | "minorAxisArcmin"
+    | "positionAngleDeg"
+    | "distanceLy"
+    | "kind"
+    | "typeLabel"
+    | "caldwellNumber"
+  >
+>;
+
+interface StarCorrection {
+  magnitude?: number;
+  /** μα·cos δ and μδ in milliarcseconds a year. */
+  motionMas?: [number, number];
+  motionSourceHip?: number;
+  isAtHipparcosEpoch?: boolean;
+}
+
+export const DEEP_SKY_CORRECTIONS: Record<string, DeepSkyCorrection | undefined> = {
+  m13: { distanceLy: 22200 },
+  m16: { majorAxisArcmin: 35, minorAxisArcmin: 28 },
+  m17: { majorAxisArcmin: 20, minorAxisArcmin: 15 },
+  m20: { magnitude: 6.3 },
+  m24: { typeLabel: "Star cloud" },
+  m27: { distanceLy: 1300 },
+  m29: { distanceLy: 5000 },
+  m40: { majorAxisArcmin: 0.8, minorAxisArcmin: null, distanceLy: null },
+  m43: { magnitude: 9 },
+  m45: { magnitude: 1.6 },
+  m48: { distanceLy: 2500 },
+  m52: { distanceLy: 4600 },
+  m63: { distanceLy: 27e6 },
+  m64: { distanceLy: 17e6 },
+  m65: { distanceLy: 41e6 },
+  m73: { typeLabel: "Group of stars" },
+  m76: { majorAxisArcmin: 3.1, minorAxisArcmin: 2.3 },
+  m78: { majorAxisArcmin: 8, minorAxisArcmin: 6 },
+  m87: { distanceLy: 53.5e6 },
+  m89: { majorAxisArcmin: 5.1, minorAxisArcmin: 4.7 },
+  m94: { majorAxisArcmin: 11.2, minorAxisArcmin: 9.1 },
+  m98: { distanceLy: 44e6 },
+  m108: { majorAxisArcmin: 8.6, minorAxisArcmin: 2.4 },
+
+  // In Caldwell order.
+  ngc188: { distanceLy: 5600 },
+  ngc40: { magnitude: 12.3 },
+  ngc4236: { magnitude: 9.6, distanceLy: 14e6 },
+  ic342: { magnitude: 8.4 },
+  ngc2403: { magnitude: 8.5 },
+  ngc559: { distanceLy: 7900 },
+  ngc663: { distanceLy: 7900 },
+  ngc6946: { magnitude: 8.8 },
+  ngc457: { distanceLy: 7900 },
+  ngc869: { magnitude: 5.3 },
+  ngc884: { magnitude: 6.1 },
+  ngc147: { majorAxisArcmin: 13.2, minorAxisArcmin: 7.8 },
+  ic5146: { distanceLy: 2800 },
+  ngc7000: { majorAxisArcmin: 120, minorAxisArcmin: 100 },
+  ngc4449: { majorAxisArcmin: 6.2, minorAxisArcmin: 4.4 },
+  ngc7662: { majorAxisArcmin: 0.6, minorAxisArcmin: null },
+  ngc1275: { magnitude: 11.9 },
+  ngc2419: { magnitude: 10.3 },
+  ngc4244: { magnitude: 10.4, distanceLy: 15e6 },
+  ngc5005: { magnitude: 9.8 },
+  ngc6992: { distanceLy: 2400 },
+  ngc6960: { majorAxisArcmin: 70, minorAxisArcmin: 6, distanceLy: 2400 },
+  ngc4559: { distanceLy: 28e6 },
+  ngc4565: { magnitude: 9.6, distanceLy: 42e6 },
+  ngc2392: { magnitude: 9.1, majorAxisArcmin: 0.9, minorAxisArcmin: null },
+  ngc3626: { magnitude: 11 },
+  ngc7814: { magnitude: 10.6, distanceLy: 56e6 },
+  ngc5248: { magnitude: 10.3, majorAxisArcmin: 6.2, minorAxisArcmin: 4.5 },
+  ngc2775: { magnitude: 10.1 },
+  ngc2238: { caldwellNumber: null },
+  ngc2237: { caldwellNumber: 49, magnitude: 9, distanceLy: 5200 },
+  ngc2244: { kind: "openCluster", distanceLy: 5400 },
+  ic1613: { distanceLy: 2.4e6 },
+  ngc4697: { magnitude: 9.2, distanceLy: 38e6 },
+  ngc3115: { magnitude: 8.9 },
+  ngc6822: { magnitude: 8.7, distanceLy: 1.6e6 },
+  ngc2360: { distanceLy: 3700 },
+  ngc3242: { magnitude: 7.7, majorAxisArcmin: 1.1, minorAxisArcmin: null },
+  ngc4038: { magnitude: 10.3, distanceLy: 68e6 },
+  ngc4039: { magnitude: 10.3, distanceLy: 68e6 },
+  ngc253: { magnitude: 7.2 },
+  ngc5694: { magnitude: 10.2 },
+  ngc6302: { majorAxisArcmin: 1.5, minorAxisArcmin: null, distanceLy: 3400 },
+  ngc3132: { magnitude: 9.2, majorAxisArcmin: 1.5, minorAxisArcmin: null, distanceLy: 2100 },
+  ngc5128: { distanceLy: 12e6 },
+  ngc6541: { magnitude: 6.3 },
+  ngc3201: { magnitude: 6.9 },
+  ngc5139: { magnitude: 3.7 }, // [3]
+  ngc6352: { magnitude: 7.8 },
+  ngc4945: { magnitude: 8.4, distanceLy: 13e6 },
+  ngc5286: { magnitude: 7.4 },
+  ngc1261: { majorAxisArcmin: 6.8, minorAxisArcmin: null },
+  ngc6752: { magnitude: 5.3 },
+  ngc4755: { distanceLy: 6400 },
+  ic2944: { majorAxisArcmin: 40, minorAxisArcmin: 20 },
+  ngc2070: { majorAxisArcmin: 30, minorAxisArcmin: 20 },
+  ngc104: { majorAxisArcmin: 50, minorAxisArcmin: null },
+  ngc6101: { magnitude: 9.2 },
+  ngc4372: { magnitude: 7.2 },
+
+  lmc: { positionAngleDeg: 170 },
+  smc: { magnitude: 2.3, distanceLy: 196e3 },
+};
+
+export const STAR_CORRECTIONS: Record<number, StarCorrection | undefined> = {
+  // θ¹ Ori A: XHIP has the light of the whole Trapezium. This is Stellarium's value for the component.
+  26220: { magnitude: 6.55 },
+  // ξ UMa: XHIP has neither a proper motion nor a J2000 position.
+  55203: { motionMas: [-453.7, -591.4], isAtHipparcosEpoch: true },
+  // α Cen B: the listed motions include orbital motion, which would part the pair by 95″ in 200 years.
+  71681: { motionSourceHip: 71683 },
+};
+
+export const CONSTELLATION_CORRECTIONS: Record<
+  string,
+  { name?: string; genitive?: string; aliases?: string[] } | undefined
+> = {
+  And: { aliases: ["Chained Princess"] },
+  Aqr: { aliases: ["Water Bearer"] },
+  Cae: { aliases: ["Chisel"] },
+  Cap: { aliases: ["Sea Goat", "Capricorn"] },
+  Cas: { aliases: ["Seated Queen"] },
+  Cep: { aliases: ["King"] },
+  Cha: { aliases: ["Chameleon"] },
+  Cir: { aliases: ["Compasses"] },
+  CrA: { name: "Corona Australis", genitive: "Coronae Australis" },
+  Cru: { genitive: "Crucis", aliases: ["Southern Cross"] },
+  Equ: { aliases: ["Little Horse"] },
+  Eri: { aliases: ["River"] },
+  Her: { aliases: [] },
+  Hya: { aliases: ["Water Snake", "Sea Serpent"] },
+  Hyi: { aliases: ["Lesser Water Snake"] },
+  Lib: { aliases: ["Scales", "Balance"] },
+  Lyn: { aliases: [] },
+  Men: { aliases: ["Table Mountain"] },
+  Oph: { aliases: ["Serpent Bearer"] },
+  Peg: { aliases: ["Winged Horse"] },
+  Per: { aliases: ["Hero"] },
+  Phe: { aliases: [] },
+  Pic: { aliases: ["Painter’s Easel"] },
+  Com: { aliases: ["Berenice’s Hair"] },
+  Scl: { aliases: [] },
+  Sco: { aliases: ["Scorpion", "Scorpio"] },
+  Ser: { name: "Serpens", aliases: ["Serpent", "Serpens Caput", "Serpens Cauda"] },
+  UMa: { aliases: ["Great Bear"] },
+  UMi: { aliases: ["Little Bear"] },
+};

@@ -1,0 +1,85 @@
+import { CATALOG_ASSET_PATHS } from "@/core/catalog/storage/assetPaths";
+import type { Constellation } from "@/core/catalog/types";
+import type { WordIndex } from "@/core/search/createSearch";
+import { createNameKey, splitNameWords } from "@/core/search/nameWords";
+import { matchesSearchFilter } from "@/core/search/searchFilters";
+import type { Spelling } from "@/core/search/suggestSpelling";
+import type { SearchFilter } from "@/core/search/types";
+
+import { writeAsset } from "../../buildContext";
+import { encodeJson, encodeLineTable } from "../fileFormats";
+import type { MainStar } from "../stars/mainStars";
+import type { SearchEntry } from "./searchEntries";
+
+interface IndexedEntry extends SearchEntry {
+  /** The words of each way to write the name: "α CMa" also as "α Canis Majoris" and "α Canis Major". */
+  variants: string[][];
+}
+
+function removeDuplicates<T extends string[]>(rows: T[]): T[] {
+  return [...new Map(rows.map((row) => [row.join("\t"), row])).values()];
+}
+
+function getVariants(text: string, constellations: readonly Constellation[]): string[][] {
+  const [first, second, ...rest] = text.split(" ");
+  const constellation = constellations.find(({ abbreviation }) => abbreviation === second);
+  if (!constellation) return [splitNameWords(text)];
+  const forms = [constellation.genitive, constellation.abbreviation, constellation.name];
+  return forms.map((form) => splitNameWords([first, form, ...rest].join(" ")));
+}
+
+function encodeWordList(entries: readonly IndexedEntry[], filter: SearchFilter): string {
+  const lines = entries
+    .filter(({ objectId, role }) => role !== "key" && matchesSearchFilter(objectId, filter))
+    .map(({ objectId, variants: [words, abbreviatedWords = []] }) => {
+      const extraWords = abbreviatedWords.filter((short) => !words.some((word) => word.startsWith(short)));
+      return `${objectId}\t ${[...words, ...extraWords].join(" ")}\n`;
+    });
+  return [...new Set(lines)].join("");
+}
+
+function createSpellings(entries: readonly SearchEntry[]): Spelling[] {
+  const spellings = entries
+    .filter(({ role }) => role === "name" || role === "alias")
+    .flatMap(({ objectId, text }) =>
+      // People often leave out the kind of object, as in "wirlpool".
+      [text, text.replace(/ (Nebula|Galaxy|Galaxies|Cluster)$/, "")].map((spelling): Spelling => [
+        createNameKey(splitNameWords(spelling)),
+        text,
+        objectId,
+      ]),
+    );
+  return removeDuplicates(spellings);
+}
+
+/** `searchEntries` must be sorted most prominent first. */
+export function writeSearchAssets(
+  searchEntries: readonly SearchEntry[],
+  constellations: readonly Constellation[],
+  mainStars: readonly MainStar[],
+): void {
+  const entries = searchEntries.map((entry) => ({ ...entry, variants: getVariants(entry.text, constellations) }));
+
+  const nameRows = entries.flatMap(({ objectId, variants }) =>
+    variants.map((words): [string, string] => [createNameKey(words), objectId]),
+  );
+  writeAsset(CATALOG_ASSET_PATHS.searchNames, encodeLineTable(removeDuplicates(nameRows)));
+
+  const hdRows = mainStars
+    .filter(({ hdNumber }) => hdNumber > 0)
+    .map(({ id, hdNumber }): [string, string] => [createNameKey(["hd", String(hdNumber)]), id]);
+  writeAsset(CATALOG_ASSET_PATHS.searchHdNumbers, encodeLineTable(hdRows));
+
+  const wordIndex: WordIndex = {
+    wordLists: {
+      all: encodeWordList(entries, "all"),
+      star: encodeWordList(entries, "star"),
+      constellation: encodeWordList(entries, "constellation"),
+      planet: encodeWordList(entries, "planet"),
+      deepSky: encodeWordList(entries, "deepSky"),
+      messier: encodeWordList(entries, "messier"),
+    },
+    spellings: createSpellings(entries),
+  };
+  writeAsset(CATALOG_ASSET_PATHS.searchWords, encodeJson(wordIndex));
+}
