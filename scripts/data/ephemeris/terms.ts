@@ -11,7 +11,7 @@ export interface Term {
 export const RAD_PER_ARCSEC = Math.PI / 648_000;
 
 /** A term is kept if it can displace a body by this angle, as seen from Earth. */
-export const TRUNCATION_RAD = 0.01 * RAD_PER_ARCSEC;
+export const TRUNCATION_RAD = 0.02 * RAD_PER_ARCSEC;
 
 /** The largest |T| in 1800–2200. */
 const MAX_CENTURIES = 2.01;

@@ -33,3 +33,12 @@ export function intersectIntervals(first: readonly TimeInterval[], second: reado
     )
     .filter((overlap) => getDurationMs(overlap) > 0);
 }
+
+/** Divides `interval` into consecutive parts of `maxDurationMs`. The last part can be shorter. */
+export function splitInterval(interval: TimeInterval, maxDurationMs: number): TimeInterval[] {
+  const parts: TimeInterval[] = [];
+  for (let { startUtcMs } = interval; startUtcMs < interval.endUtcMs; startUtcMs += maxDurationMs) {
+    parts.push({ startUtcMs, endUtcMs: Math.min(startUtcMs + maxDurationMs, interval.endUtcMs) });
+  }
+  return parts;
+}

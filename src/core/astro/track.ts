@@ -11,7 +11,7 @@ import { createInterpolator, memoizeByNumber } from "./interpolation";
 import { findCrossings, findLocalMinima, findPositiveIntervals, type Crossing } from "./numericSearch";
 import { getApparentAltDeg } from "./refraction";
 import { createAstroTime } from "./timeScales";
-import type { Site, Target, TimeInterval } from "./types";
+import { JUPITER_MOON_IDS, type BodyId, type Site, type Target, type TimeInterval } from "./types";
 
 /** A topocentric position. */
 interface TrackPoint {
@@ -22,7 +22,7 @@ interface TrackPoint {
   distanceAu: number;
 }
 
-/** The daily motion of one target at one site. A point costs a small fraction of a `Sky`, and agrees with it to 1″. */
+/** The daily motion of one target at one site. A point costs a small fraction of a `Sky`, and agrees with it to 3″. */
 export interface Track {
   target: Target;
   site: Site;
@@ -39,6 +39,8 @@ export const ALTITUDE_SEARCH_STEP_MS = 2 * MS_PER_HOUR;
 
 const EARTH_ROTATION_DEG_PER_MS = 360.98564737 / MS_PER_DAY;
 
+const SATELLITE_IDS: readonly BodyId[] = ["moon", ...JUPITER_MOON_IDS];
+
 const getEarthOrientation = memoizeByNumber((utcMs) => {
   const time = createAstroTime(utcMs);
   return {
@@ -54,9 +56,13 @@ function computeNode(target: Target, utcMs: number): Vector<"ofDate"> {
   return rotateAboutAxis(positionAu, [0, 0, 1], -siderealOffsetDeg);
 }
 
+function getNodeStepMs(target: Target): number {
+  const isSatellite = target.kind === "body" && SATELLITE_IDS.includes(target.bodyId);
+  return isSatellite ? 6 * MS_PER_HOUR : MS_PER_DAY;
+}
+
 export function createTrack(target: Target, site: Site): Track {
-  const isSlow = target.kind === "fixed" || target.bodyId === "sun";
-  const getPosition = createInterpolator((utcMs) => computeNode(target, utcMs), (isSlow ? 48 : 6) * MS_PER_HOUR);
+  const getPosition = createInterpolator((utcMs) => computeNode(target, utcMs), getNodeStepMs(target));
   // The site's distances from Earth's axis and equator are constant, so any date serves.
   const siteAu = ObserverVector(0, new Observer(site.latDeg, site.lonDeg, site.elevationM), true);
   const siteAxisDistanceAu = Math.hypot(siteAu.x, siteAu.y);

@@ -1,0 +1,29 @@
+import { createBodyTarget } from "@/core/astro/bodies";
+import type { BodyId } from "@/core/astro/types";
+
+import type { EventObject, SkyEvent } from "./types";
+
+/** Every star brighter than magnitude 2.1 that the Moon can cover, and the brightest of the Pleiades. */
+export const EVENT_STAR_IDS: readonly string[] = [
+  "hip17702", // Alcyone
+  "hip21421", // Aldebaran
+  "hip25428", // Elnath
+  "hip49669", // Regulus
+  "hip65474", // Spica
+  "hip80763", // Antares
+  "hip92855", // Nunki
+];
+
+export function createBodyObject(bodyId: BodyId): EventObject {
+  return { id: bodyId, name: bodyId[0].toUpperCase() + bodyId.slice(1), target: createBodyTarget(bodyId) };
+}
+
+export const SUN = createBodyObject("sun");
+export const MOON = createBodyObject("moon");
+export const BRIGHT_PLANETS = (["mercury", "venus", "mars", "jupiter", "saturn"] as const).map(createBodyObject);
+export const FAINT_PLANETS = (["uranus", "neptune"] as const).map(createBodyObject);
+
+/** `geocentricUtcMs` must not depend on the site, so that the id does not either. */
+export function createEventId(kind: SkyEvent["kind"], subject: string, geocentricUtcMs: number): string {
+  return `${kind}-${subject}-${new Date(geocentricUtcMs).toISOString().slice(0, 10)}`;
+}
