@@ -1,0 +1,53 @@
+import { useEffect, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useNotices, type Notice } from "@/state/NoticeProvider";
+import { useStoreValue } from "@/state/store";
+import { SPACING } from "@/theme/metrics";
+
+import { Hint } from "./Hint";
+
+const NOTICE_DURATION_MS = 6000;
+const ACTION_NOTICE_DURATION_MS = 10_000;
+
+/** Clears the top bar of Sky View and the Back link of a page. */
+const TOP_OFFSET = 112;
+
+function TimedNotice({ notice }: { notice: Notice }): ReactElement {
+  const { dismissNotice } = useNotices();
+  const { message, action } = notice;
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => dismissNotice(notice),
+      notice.action ? ACTION_NOTICE_DURATION_MS : NOTICE_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [notice, dismissNotice]);
+
+  function runAction(): void {
+    dismissNotice(notice);
+    action?.onPress();
+  }
+
+  return <Hint message={message} action={action && { label: action.label, onPress: runAction }} />;
+}
+
+export function NoticeStack(): ReactElement {
+  const notices = useStoreValue(useNotices().notices);
+  const insets = useSafeAreaInsets();
+  return (
+    <View role="status" style={[styles.stack, { top: insets.top + TOP_OFFSET }]}>
+      {notices.map((notice) => (
+        <TimedNotice key={notice.message} notice={notice} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { position: "absolute", left: SPACING.md, right: SPACING.md, gap: SPACING.sm, pointerEvents: "box-none" },
+});

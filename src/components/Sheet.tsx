@@ -1,0 +1,110 @@
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useDismissKey } from "@/hooks/useDismissKey";
+import { ACTION_BAR_HEIGHT, MAX_OVERLAY_WIDTH, RADII, SPACING } from "@/theme/metrics";
+import { createThemedStyles } from "@/theme/theme";
+
+import { AppText } from "./AppText";
+import { Overlay } from "./Overlay";
+import { RoundButton } from "./RoundButton";
+import { SlideIn } from "./SlideIn";
+import { useScrollProps } from "./useScrollProps";
+
+interface SheetProps {
+  title: string;
+  caption?: string;
+  /** Called by the close button, the scrim, Back on Android and Escape in a browser. */
+  onClose(): void;
+  /** False makes it a low panel that rests on the action bar and leaves the screen behind it undimmed and usable. */
+  isModal?: boolean;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+function SheetContent({ title, caption, onClose, isModal = true, footer, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const scrollProps = useScrollProps();
+  useDismissKey(onClose);
+  return (
+    <View
+      aria-modal={isModal}
+      role="dialog"
+      aria-label={title}
+      style={[styles.overlay, { paddingTop: insets.top + SPACING.sm }]}
+    >
+      {isModal && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />}
+      <SlideIn
+        style={[
+          styles.sheet,
+          isModal
+            ? { paddingBottom: insets.bottom }
+            : [styles.panel, { marginBottom: insets.bottom + ACTION_BAR_HEIGHT }],
+        ]}
+      >
+        <View style={styles.header}>
+          <View style={styles.headerText}>
+            <AppText variant="cardTitle" color="accentLight" role="heading" aria-level={2}>
+              {title}
+            </AppText>
+            {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
+          </View>
+          <RoundButton label="Close" icon="close" variant="plain" onPress={onClose} />
+        </View>
+        <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+      </SlideIn>
+    </View>
+  );
+}
+
+/**
+ * A bottom sheet, shown while it is mounted. When it holds text fields, wrap the component that owns their state in
+ * `Overlay`: props cross into the overlay one render late, which moves the caret of a controlled input.
+ */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Overlay>
+      <SheetContent {...props} />
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: "flex-end",
+    alignItems: "center",
+    overflow: "hidden",
+    pointerEvents: "box-none",
+  },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: MAX_OVERLAY_WIDTH,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  panel: { maxHeight: "56%" },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.sm,
+    paddingTop: 10,
+    paddingBottom: SPACING.sm,
+  },
+  headerText: { flex: 1 },
+  content: { gap: SPACING.betweenCards, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+  footer: { paddingTop: SPACING.betweenCards, borderTopWidth: 1, borderTopColor: colors.divider },
+}));

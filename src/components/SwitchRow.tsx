@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { RADII } from "@/theme/metrics";
+import { createThemedStyles } from "@/theme/theme";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface SwitchRowProps {
+  label: string;
+  caption?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** The switch is drawn here because the system one keeps grey or white parts in night mode. */
+export function SwitchRow({ label, caption, icon, value, onChange }: SwitchRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={caption}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      {icon && <Icon name={icon} color={value ? "accent" : "textSecondary"} />}
+      <View style={styles.text}>
+        <AppText variant="rowTitle">{label}</AppText>
+        {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
+      </View>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={[styles.thumb, value && styles.thumbOn]} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { minHeight: 52, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 10 },
+  text: { flex: 1 },
+  track: {
+    width: 44,
+    height: 26,
+    padding: 3,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.inputFill,
+  },
+  trackOn: { alignItems: "flex-end", borderColor: colors.accent, backgroundColor: colors.accent },
+  thumb: { width: 18, height: 18, borderRadius: RADII.pill, backgroundColor: colors.textDisabled },
+  thumbOn: { backgroundColor: colors.onAccent },
+}));

@@ -1,0 +1,59 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useGoBack } from "@/navigation/useGoBack";
+import { MAX_PAGE_WIDTH, MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
+import { useTheme } from "@/theme/theme";
+
+import { AppText } from "../AppText";
+import { Icon } from "../Icon";
+import { Touchable } from "../Touchable";
+import { Wordmark } from "../Wordmark";
+
+interface PageFrameProps {
+  /** Round buttons at the end of the navigation row. They replace the wordmark. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The background of a page and its navigation row, which stays in place while the content scrolls. */
+export function PageFrame({ actions, children }: PageFrameProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  return (
+    <LinearGradient
+      role="main"
+      colors={[colors.background, colors.surface]}
+      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <View style={styles.navigationRow}>
+        <Touchable aria-label="Back" onPress={goBack} style={styles.backLink}>
+          <Icon name="chevron-back" />
+          <AppText variant="rowTitle" color="accent" maxFontSizeMultiplier={1.4}>
+            Back
+          </AppText>
+        </Touchable>
+        <View style={styles.actions}>{actions ?? <Wordmark />}</View>
+      </View>
+      {children}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  navigationRow: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: MAX_PAGE_WIDTH,
+    flexDirection: "row",
+    justifyContent: "space-between",
+    paddingRight: SPACING.gutter,
+    paddingVertical: 6,
+  },
+  backLink: { minHeight: MIN_TARGET_SIZE, flexDirection: "row", alignItems: "center", gap: 2, paddingHorizontal: 12 },
+  actions: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+});
