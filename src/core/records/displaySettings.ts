@@ -1,5 +1,7 @@
 import * as v from "valibot";
 
+import { createRangeSchema, defineObjectRecord } from "./recordDefinition";
+
 export type DisplaySection = "constellations" | "stars" | "objects" | "environment" | "guides" | "labels" | "nightMode";
 
 interface OptionText {
@@ -124,7 +126,7 @@ function createOptionSchema(option: DisplayOption): v.GenericSchema {
     case "toggle":
       return v.optional(v.boolean(), option.defaultValue);
     case "slider":
-      return v.optional(v.pipe(v.number(), v.minValue(option.min), v.maxValue(option.max)), option.defaultValue);
+      return v.optional(createRangeSchema(option.min, option.max), option.defaultValue);
     case "choice":
       return v.optional(v.picklist(Object.keys(option.choices)), option.defaultValue);
   }
@@ -138,4 +140,6 @@ export const displaySettingsSchema = v.pipe(
   v.transform((settings) => settings as DisplaySettings),
 );
 
-export const DEFAULT_DISPLAY_SETTINGS = v.parse(displaySettingsSchema, {});
+export const displaySettingsRecord = defineObjectRecord("displaySettings", displaySettingsSchema);
+
+export const DEFAULT_DISPLAY_SETTINGS = displaySettingsRecord.defaultValue;

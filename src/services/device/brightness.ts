@@ -1,0 +1,3 @@
+import type { Brightness } from "../brightness";
+
+export const brightness: Brightness = {};

@@ -1,0 +1,3 @@
+import type { Calendar } from "../calendar";
+
+export const calendar: Calendar = {};

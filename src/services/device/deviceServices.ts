@@ -1,0 +1,33 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { getCalendars } from "expo-localization";
+
+import type { Services } from "../services";
+import { assetReader } from "./assetReader";
+import { brightness } from "./brightness";
+import { calendar } from "./calendar";
+import { documents } from "./documents";
+import { haptics } from "./haptics";
+import { links } from "./links";
+import { linkSharing } from "./linkSharing";
+import { location } from "./location";
+import { motion } from "./motion";
+import { speech } from "./speech";
+import { tours } from "./tours";
+
+export const deviceServices: Services = {
+  assets: assetReader,
+  brightness,
+  calendar,
+  documents,
+  haptics,
+  links,
+  linkSharing,
+  location,
+  motion,
+  speech,
+  storage: AsyncStorage,
+  tours,
+  createUuid: () => randomUUID(),
+  uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
+};

@@ -1,0 +1,3 @@
+import type { LinkSharing } from "../linkSharing";
+
+export const linkSharing: LinkSharing = {};

@@ -1,0 +1,3 @@
+import type { LocationSource } from "../location";
+
+export const location: LocationSource = {};

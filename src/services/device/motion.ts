@@ -1,0 +1,3 @@
+import type { MotionSource } from "../motion";
+
+export const motion: MotionSource = {};

@@ -1,0 +1,3 @@
+import type { TourServices } from "../tours";
+
+export const tours: TourServices = {};

@@ -1,0 +1,5 @@
+export type HapticEffect = "press" | "selection" | "success";
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void;
+}

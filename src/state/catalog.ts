@@ -1,0 +1,5 @@
+import type { Catalog } from "@/core/catalog/types";
+
+import { createRequiredContext } from "./createRequiredContext";
+
+export const [CatalogContext, useCatalog] = createRequiredContext<Catalog>("catalog");

@@ -1,0 +1,35 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+
+import { resolveActiveLocation, type ActiveLocation, type NamedSite } from "@/core/locations/activeLocation";
+import { locationsRecord } from "@/core/records/locations";
+import { sessionRecord } from "@/core/records/session";
+
+import { createRequiredContext } from "../createRequiredContext";
+import { useRecordStore } from "../records/useRecord";
+import { createDerivedStore, createStore, useStoreValue, type ReadableStore, type Store } from "../store";
+
+interface LocationStores {
+  activeLocation: ReadableStore<ActiveLocation>;
+  /** The position given by a link. It overrides the stored choice until it is cleared, and is never saved. */
+  linkLocation: Store<NamedSite | null>;
+}
+
+const [LocationContext, useLocationStores] = createRequiredContext<LocationStores>("location");
+export { useLocationStores };
+
+export function useActiveLocation(): ActiveLocation {
+  return useStoreValue(useLocationStores().activeLocation);
+}
+
+export function ActiveLocationProvider({ children }: { children: ReactNode }): ReactElement {
+  const session = useRecordStore(sessionRecord);
+  const savedLocations = useRecordStore(locationsRecord);
+  const [stores] = useState<LocationStores>(() => {
+    const linkLocation = createStore<NamedSite | null>(null);
+    const activeLocation = createDerivedStore([session, savedLocations, linkLocation], () =>
+      resolveActiveLocation(session.getValue(), savedLocations.getValue(), linkLocation.getValue()),
+    );
+    return { activeLocation, linkLocation };
+  });
+  return <LocationContext value={stores}>{children}</LocationContext>;
+}
