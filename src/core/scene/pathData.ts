@@ -18,6 +18,12 @@ export function formatSegment(from: ScreenPoint, to: ScreenPoint): string {
   return "M" + formatPoint(from.x, from.y) + "L" + formatPoint(to.x, to.y);
 }
 
+/** A quadratic curve that passes through `middle` halfway. `isContinued` joins it to the curve before it. */
+export function formatCurve(from: ScreenPoint, middle: ScreenPoint, to: ScreenPoint, isContinued: boolean): string {
+  const control = formatPoint(2 * middle.x - (from.x + to.x) / 2, 2 * middle.y - (from.y + to.y) / 2);
+  return (isContinued ? "" : "M" + formatPoint(from.x, from.y)) + "Q" + control + " " + formatPoint(to.x, to.y);
+}
+
 export function formatPolyline(points: readonly ScreenPoint[]): string {
   let pathData = "";
   for (let index = 0; index < points.length; index++) {
@@ -49,4 +55,13 @@ export function formatEllipse(
 
 export function formatCircle(center: ScreenPoint, radius: number): string {
   return formatEllipse(center, radius, radius, 0);
+}
+
+/** Four ticks that point away from `center`, from `innerRadius` to `outerRadius`. */
+export function formatCrosshair({ x, y }: ScreenPoint, innerRadius: number, outerRadius: number): string {
+  const length = toPathUnits(outerRadius - innerRadius);
+  return (
+    `M${formatPoint(x + innerRadius, y)}h${length}M${formatPoint(x - outerRadius, y)}h${length}` +
+    `M${formatPoint(x, y + innerRadius)}v${length}M${formatPoint(x, y - outerRadius)}v${length}`
+  );
 }

@@ -1,3 +1,5 @@
+import type { LabelKind } from "./labels/labelStyles";
+
 /** The sky's colours for one altitude of the Sun. */
 export interface AtmosphereColors {
   sunAltDeg: number;
@@ -23,4 +25,6 @@ export interface SkyPalette {
   deepSkySymbol: string;
   /** The horizon, the selection marker and instrument overlays. */
   annotation: string;
+  labelShadow: string;
+  labels: Record<LabelKind, string>;
 }

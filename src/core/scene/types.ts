@@ -2,14 +2,16 @@ import type { Sky } from "@/core/astro/types";
 import type { Catalog, SkyObject } from "@/core/catalog/types";
 import type { DisplaySettings } from "@/core/records/displaySettings";
 
+import type { LabelKind } from "./labels/labelStyles";
 import type { SkyPalette } from "./skyPalette";
 import type { SkyProjection } from "./skyProjection";
+import type { StarScale } from "./stars/starScale";
 import type { ScreenPoint } from "./viewProjection";
 
 /** How the "Realistic sky" option dims the sky. With the option off, nothing is dimmed. */
 export interface SkyDimming {
-  /** Magnitudes lost to twilight, moonlight and light pollution. */
-  skyGlowLossMag: number;
+  /** The faintest magnitude that twilight, moonlight and light pollution leave visible. Infinite with the option off. */
+  nakedEyeLimitMag: number;
   /** Magnitudes lost at the given sine of the altitude, relative to the zenith. Undefined with the option off. */
   getExtinctionMag?(sinAlt: number): number;
   /** Opacity factor for diffuse light, such as the Milky Way and photographs. Daylight lowers it with the option off too. */
@@ -24,6 +26,9 @@ export interface SceneContext {
   settings: DisplaySettings;
   palette: SkyPalette;
   dimming: SkyDimming;
+  starScale: StarScale;
+  /** 0 with no ground. At 1 the ground hides what is below the horizon, which layers may then skip. */
+  groundOpacity: number;
   /** A layer draws the selected object even when the layer is off or the object is below the magnitude limit. */
   selectedObject: SkyObject | null;
 }
@@ -42,6 +47,24 @@ export interface PathShape {
   opacity?: number;
 }
 
+/** A bright point of light: a white core in a halo. */
+export interface Glow extends ScreenPoint {
+  radius: number;
+  /** An index into `SkyPalette.starColors`, or `WHITE_COLOR_CLASS`. */
+  colorClass: number;
+}
+
+/** A path filled with one colour whose opacity varies with the distance from `center`. */
+export interface GradientShape {
+  key: string;
+  pathData: string;
+  color: string;
+  center: ScreenPoint;
+  radius: number;
+  /** `offset` is a fraction of `radius`, in ascending order. */
+  stops: { offset: number; opacity: number }[];
+}
+
 /** A square picture in a view of its own, which the compositor moves. `x` and `y` locate its centre. */
 export interface ImagePatch extends ScreenPoint {
   /** Identifies the bundled image, and is unique in the scene. */
@@ -53,19 +76,6 @@ export interface ImagePatch extends ScreenPoint {
   isMirrored: boolean;
   opacity: number;
 }
-
-export type LabelKind =
-  | "compass"
-  | "body"
-  | "star"
-  | "designation"
-  | "constellation"
-  | "asterism"
-  | "deepSky"
-  | "surfaceFeature"
-  | "horizontalGrid"
-  | "equatorialGrid"
-  | "annotation";
 
 /** A request for a label at an anchor. The label placer drops it when there is no free position. */
 export interface LabelCandidate extends ScreenPoint {
@@ -96,6 +106,7 @@ export interface PickTarget extends ScreenPoint {
 export interface LayerContent {
   patches?: ImagePatch[];
   paths?: PathShape[];
+  glows?: Glow[];
   labels?: LabelCandidate[];
   pickTargets?: PickTarget[];
 }

@@ -1,0 +1,146 @@
+import { observeTarget } from "@/core/astro/observation";
+import type { LightPollution } from "@/core/astro/skyBrightness";
+
+import type { Camera, Viewport } from "./camera";
+import { getSkyDimming } from "./dimming";
+import type { LabelKind } from "./labels/labelStyles";
+import { placeLabels, type PlacedLabel } from "./labels/placeLabels";
+import { buildArtwork } from "./layers/artwork";
+import { buildAtmosphere } from "./layers/atmosphere";
+import { buildBodies, type BodyDisc } from "./layers/bodies";
+import { buildBoundaries } from "./layers/boundaries";
+import { buildDeepSkySymbols } from "./layers/deepSkySymbols";
+import { buildAsterisms, buildConstellations, buildSelectedFigure } from "./layers/figures";
+import { buildGround, getGroundOpacity } from "./layers/ground";
+import { buildEcliptic, buildEquatorialGrid, buildHorizontalGrid, buildMeridian } from "./layers/guides";
+import { buildMilkyWay } from "./layers/milkyWay";
+import { buildSelectionMarker } from "./layers/selectionMarker";
+import { buildStars } from "./layers/stars";
+import { isObjectHidden } from "./occlusion";
+import { createSkyProjection } from "./skyProjection";
+import { createStarScale } from "./stars/starScale";
+import type {
+  Glow,
+  GradientShape,
+  ImagePatch,
+  LayerContent,
+  PathShape,
+  PickTarget,
+  SceneContext,
+  SceneLayer,
+} from "./types";
+
+export interface SceneInput extends Pick<SceneContext, "sky" | "catalog" | "settings" | "palette" | "selectedObject"> {
+  camera: Camera;
+  viewport: Viewport;
+  lightPollution: LightPollution;
+  /** The heights of the bars that cover the viewport. Labels stay between them. */
+  insets?: { top: number; bottom: number };
+  /** Extra layers, drawn over the ground. */
+  overlays?: readonly SceneLayer[];
+  /** The labels of the previous frame, which keep their positions where they can. */
+  previousLabels?: readonly PlacedLabel[];
+}
+
+/** One frame as plain data. The fields from `backgroundColor` to `labels` are in painting order. */
+export interface Scene {
+  backgroundColor: string;
+  patches: ImagePatch[];
+  gradients: GradientShape[];
+  skyPaths: PathShape[];
+  glows: Glow[];
+  discs: BodyDisc[];
+  foregroundPaths: PathShape[];
+  labels: PlacedLabel[];
+  /** Everything selectable except stars, which picking finds in the catalogue. */
+  pickTargets: PickTarget[];
+  starCount: number;
+  context: SceneContext;
+}
+
+/** The layers under the stars, lowest first. */
+const BACKGROUND_LAYERS: readonly SceneLayer[] = [
+  buildMilkyWay,
+  buildArtwork,
+  buildEquatorialGrid,
+  buildHorizontalGrid,
+  buildBoundaries,
+  buildEcliptic,
+  buildMeridian,
+  buildAsterisms,
+  buildConstellations,
+  buildSelectedFigure,
+  buildDeepSkySymbols,
+];
+
+/** The "Labels" option hides names, but not the lettering of the compass, grids and overlays. */
+const GUIDE_LABEL_KINDS: readonly LabelKind[] = ["compass", "horizontalGrid", "equatorialGrid", "annotation"];
+
+export function createSceneContext(input: SceneInput): SceneContext {
+  const { sky, catalog, settings, palette, selectedObject, camera } = input;
+  const dimming = getSkyDimming(sky, settings, input.lightPollution);
+  const selectionAltDeg = selectedObject ? observeTarget(selectedObject.target, sky).altDeg : undefined;
+  return {
+    sky,
+    catalog,
+    settings,
+    palette,
+    selectedObject,
+    dimming,
+    projection: createSkyProjection(sky, camera, input.viewport),
+    starScale: createStarScale(Math.min(settings.limitingMag, dimming.nakedEyeLimitMag), camera.fovDeg),
+    groundOpacity: settings.showGround ? getGroundOpacity(camera, selectionAltDeg) : 0,
+  };
+}
+
+function collectPaths(layers: readonly LayerContent[]): PathShape[] {
+  return layers.flatMap((layer) => layer.paths ?? []).filter((path) => path.pathData !== "");
+}
+
+export function buildScene(input: SceneInput): Scene {
+  const { viewport, settings, insets = { top: 0, bottom: 0 }, overlays = [], previousLabels = [] } = input;
+  const context = createSceneContext(input);
+  const atmosphere = buildAtmosphere(context);
+  const stars = buildStars(context);
+  const bodies = buildBodies(context);
+  const skyLayers: LayerContent[] = [...BACKGROUND_LAYERS.map((buildLayer) => buildLayer(context)), stars, bodies];
+  const glows = skyLayers.flatMap((layer) => layer.glows ?? []);
+  const pickTargets = skyLayers.flatMap((layer) => layer.pickTargets ?? []);
+  const foregroundLayers = [
+    buildGround(context, atmosphere.colors),
+    ...overlays.map((buildLayer) => buildLayer(context)),
+    buildSelectionMarker(context, pickTargets),
+  ];
+
+  const opaqueTargets = pickTargets.filter((target) => target.isOpaque);
+  const candidates = [...skyLayers, ...foregroundLayers]
+    .flatMap((layer) => layer.labels ?? [])
+    .filter((label) => context.projection.isOnScreen(label, label.clearance))
+    .filter(
+      (label) =>
+        GUIDE_LABEL_KINDS.includes(label.kind) ||
+        (settings.showLabels && !isObjectHidden(label, opaqueTargets, context)),
+    );
+  // A later layer's label replaces an earlier one with the same key, as the selection marker's does.
+  const uniqueCandidates = [...new Map(candidates.map((label) => [label.key, label])).values()];
+  const bounds = {
+    left: 0,
+    top: insets.top,
+    width: viewport.width,
+    height: viewport.height - insets.top - insets.bottom,
+  };
+
+  return {
+    backgroundColor: atmosphere.backgroundColor,
+    patches: skyLayers.flatMap((layer) => layer.patches ?? []),
+    gradients: atmosphere.gradients,
+    skyPaths: collectPaths(skyLayers),
+    glows,
+    discs: bodies.discs,
+    foregroundPaths: collectPaths(foregroundLayers),
+    labels: placeLabels(uniqueCandidates, { bounds, obstacles: glows, previousLabels, settings }),
+    pickTargets,
+    starCount: stars.starCount,
+    context,
+  };
+}

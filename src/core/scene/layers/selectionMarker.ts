@@ -1,0 +1,38 @@
+import { formatCircle, formatCrosshair } from "../pathData";
+import type { LayerContent, PickTarget, SceneContext } from "../types";
+
+const MIN_MARKER_RADIUS = 15;
+/** An object larger than this needs no marker to be found. */
+const MAX_MARKER_RADIUS = 70;
+const TICK_LENGTH = 5;
+
+/** Rings the selected object and names it. `pickTargets` supply its drawn size. */
+export function buildSelectionMarker(context: SceneContext, pickTargets: readonly PickTarget[]): LayerContent {
+  const { selectedObject: object, projection, palette, starScale } = context;
+  if (!object || object.type === "constellation" || object.type === "asterism") return {};
+  const center = projection.projectTarget(object.target);
+  const objectRadius = pickTargets.find((target) => target.objectId === object.id)?.radius ?? 0;
+  const radius = Math.max(MIN_MARKER_RADIUS, objectRadius + 7);
+  if (radius > MAX_MARKER_RADIUS || !projection.isOnScreen(center, radius)) return {};
+
+  const isBelowLimit = object.type === "star" && (object.magnitude ?? 0) > starScale.limitingMag - 1;
+  const ringPathData = formatCircle(center, radius) + formatCrosshair(center, radius, radius + TICK_LENGTH);
+  return {
+    paths: [
+      { key: "selectedStar", pathData: isBelowLimit ? formatCircle(center, 1.1) : "", fill: palette.starWhite },
+      { key: "selectionMarker", pathData: ringPathData, stroke: palette.annotation, strokeWidth: 1.25 },
+    ],
+    labels: [
+      {
+        key: object.id,
+        objectId: object.id,
+        text: object.name,
+        kind: "body",
+        x: center.x,
+        y: center.y,
+        clearance: radius + TICK_LENGTH,
+        rank: -60,
+      },
+    ],
+  };
+}

@@ -1,0 +1,45 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useRef, useState, type ReactElement } from "react";
+import { Dimensions, StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import type { Viewport } from "@/core/scene/camera";
+
+import { useSkyActions } from "./input/useSkyActions";
+import { useSkyGesture } from "./input/useSkyGesture";
+import { useWheelAndKeys } from "./input/useWheelAndKeys";
+import { LiveSky } from "./LiveSky";
+import { SkyDescription } from "./SkyDescription";
+
+interface InteractiveSkyProps {
+  /** The heights that bars and cards cover. */
+  topInset: number;
+  bottomInset: number;
+}
+
+/** The full-screen sky and its input. */
+export function InteractiveSky({ topInset, bottomInset }: InteractiveSkyProps): ReactElement {
+  const viewRef = useRef<View>(null);
+  const [viewport, setViewport] = useState<Viewport>(() => Dimensions.get("window"));
+  const actions = useSkyActions(viewport);
+  const gesture = useSkyGesture(actions);
+  useWheelAndKeys(viewRef, actions, useIsFocused());
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    // An inactive screen has no size in a browser.
+    if (width > 0 && height > 0 && (width !== viewport.width || height !== viewport.height))
+      setViewport({ width, height });
+  }
+
+  return (
+    <View ref={viewRef} style={StyleSheet.absoluteFill} onLayout={handleLayout} testID="sky">
+      <LiveSky viewport={viewport} topInset={topInset} bottomInset={bottomInset} />
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <SkyDescription />
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}

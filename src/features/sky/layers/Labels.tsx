@@ -1,0 +1,55 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
+import { getLabelStyle } from "@/core/scene/labels/labelStyles";
+import type { PlacedLabel } from "@/core/scene/labels/placeLabels";
+import type { SkyPalette } from "@/core/scene/skyPalette";
+import { FONT_FAMILIES } from "@/theme/typography";
+
+interface LabelsProps {
+  labels: readonly PlacedLabel[];
+  palette: SkyPalette;
+}
+
+type LabelTextProps = Pick<PlacedLabel, "text" | "kind" | "size" | "side" | "width"> & { palette: SkyPalette };
+
+/** Extra width beyond the estimate, so that a wider font is not truncated. */
+const OVERFLOW_WIDTH = 40;
+
+const LabelText = memo(function LabelText({ text, kind, size, side, width, palette }: LabelTextProps) {
+  const { isDisplayFace, ...font } = getLabelStyle(kind, size);
+  const alignment = side === "right" ? styles.alignStart : side === "left" ? styles.alignEnd : styles.alignCenter;
+  return (
+    <View style={[alignment, { width: width + OVERFLOW_WIDTH }]}>
+      <Text
+        allowFontScaling={false}
+        style={[
+          styles.text,
+          font,
+          isDisplayFace && styles.displayFace,
+          { color: palette.labels[kind], textShadowColor: palette.labelShadow },
+        ]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+});
+
+/** Each label is laid out once and then moved by a transform, which needs no text layout. */
+export function Labels({ labels, palette }: LabelsProps): ReactElement[] {
+  return labels.map(({ key, left, top, text, kind, size, side, width }) => (
+    <View key={key} style={[styles.label, { transform: [{ translateX: left }, { translateY: top }] }]}>
+      <LabelText text={text} kind={kind} size={size} side={side} width={width} palette={palette} />
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  label: { position: "absolute", left: 0, top: 0 },
+  alignStart: { alignItems: "flex-start" },
+  alignCenter: { alignItems: "center", marginLeft: -OVERFLOW_WIDTH / 2 },
+  alignEnd: { alignItems: "flex-end", marginLeft: -OVERFLOW_WIDTH },
+  text: { textShadowRadius: 3, userSelect: "none" },
+  displayFace: { fontFamily: FONT_FAMILIES.display },
+});
