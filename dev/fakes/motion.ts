@@ -1,0 +1,5 @@
+import type { MotionSource } from "@/services/motion";
+
+export function createFakeMotionSource(_scenario?: string): MotionSource {
+  return {};
+}

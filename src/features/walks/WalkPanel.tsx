@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function WalkPanel(_props: { walkId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,81 @@
+import { PortalProvider } from "@gorhom/portal";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { DarkTheme, NavigationContainer, type LinkingOptions } from "@react-navigation/native";
+import { useMemo, type ReactElement } from "react";
+import { enableScreens } from "react-native-screens";
+
+import { RenderErrorBoundary } from "@/components/RenderErrorBoundary";
+import { AboutScreen } from "@/screens/AboutScreen";
+import { BackupScreen } from "@/screens/BackupScreen";
+import { DisplaySettingsScreen } from "@/screens/DisplaySettingsScreen";
+import { EquipmentScreen } from "@/screens/EquipmentScreen";
+import { EventsScreen } from "@/screens/EventsScreen";
+import { LocationsScreen } from "@/screens/LocationsScreen";
+import { ObjectDetailScreen } from "@/screens/ObjectDetailScreen";
+import { ObservingLogScreen } from "@/screens/ObservingLogScreen";
+import { SearchScreen } from "@/screens/SearchScreen";
+import { SkyViewScreen } from "@/screens/SkyViewScreen";
+import { TonightScreen } from "@/screens/TonightScreen";
+import { TourPlayerScreen } from "@/screens/TourPlayerScreen";
+import { ToursScreen } from "@/screens/ToursScreen";
+import { useServices } from "@/state/services";
+import { useTheme } from "@/theme/theme";
+
+import { ActionBar } from "./ActionBar";
+import { ROUTE_PATHS, TIME_CONTROL_PATH, type RouteParams } from "./routes";
+import { useLinkEffects } from "./useLinkEffects";
+
+// Already the default on phones. Without it a browser keeps inactive screens laid out and focusable.
+enableScreens();
+
+const Tab = createBottomTabNavigator<RouteParams>();
+
+export function AppNavigator(): ReactElement {
+  const { links } = useServices();
+  const { colors } = useTheme();
+  useLinkEffects();
+
+  const linking = useMemo<LinkingOptions<RouteParams>>(
+    () => ({
+      prefixes: ["alidade://"],
+      config: { screens: { ...ROUTE_PATHS, Sky: { path: ROUTE_PATHS.Sky, alias: ["", TIME_CONTROL_PATH] } } },
+      getInitialURL: links.getInitialUrl,
+      subscribe: links.subscribe,
+    }),
+    [links],
+  );
+  const navigationTheme = useMemo(
+    () => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background, card: colors.background } }),
+    [colors],
+  );
+
+  // With Metro's inline requires, getComponent defers loading each screen's modules until its first visit.
+  return (
+    <NavigationContainer linking={linking} theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <PortalProvider>
+        <Tab.Navigator
+          backBehavior="fullHistory"
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => (
+            <RenderErrorBoundary title="This screen could not be shown">{children}</RenderErrorBoundary>
+          )}
+          tabBar={({ state }) => <ActionBar activeRouteName={state.routes[state.index].name} />}
+        >
+          <Tab.Screen name="Sky" component={SkyViewScreen} />
+          <Tab.Screen name="Search" getComponent={() => SearchScreen} />
+          <Tab.Screen name="ObjectDetail" getComponent={() => ObjectDetailScreen} />
+          <Tab.Screen name="Locations" getComponent={() => LocationsScreen} />
+          <Tab.Screen name="Tours" getComponent={() => ToursScreen} />
+          <Tab.Screen name="TourPlayer" getComponent={() => TourPlayerScreen} />
+          <Tab.Screen name="Settings" getComponent={() => DisplaySettingsScreen} />
+          <Tab.Screen name="About" getComponent={() => AboutScreen} />
+          <Tab.Screen name="Tonight" getComponent={() => TonightScreen} />
+          <Tab.Screen name="Events" getComponent={() => EventsScreen} />
+          <Tab.Screen name="Log" getComponent={() => ObservingLogScreen} />
+          <Tab.Screen name="Equipment" getComponent={() => EquipmentScreen} />
+          <Tab.Screen name="Backup" getComponent={() => BackupScreen} />
+        </Tab.Navigator>
+      </PortalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import { useLayoutEffect } from "react";
+
+import { parseLinkSite, parseLinkTime } from "@/core/links/linkParams";
+import { useSkyClock } from "@/state/clock/SkyClockProvider";
+import { useLocationStores } from "@/state/location/ActiveLocationProvider";
+import { useVisitSite } from "@/state/location/useVisitSite";
+import { useNotices } from "@/state/NoticeProvider";
+import { useServices } from "@/state/services";
+import { useSkyViewStores } from "@/state/SkyViewProvider";
+
+import { TIME_CONTROL_PATH } from "./routes";
+
+/** Applies the parts of a link that belong to no route: its location, its time and the Time Control sheet. */
+export function useLinkEffects(): void {
+  const { links } = useServices();
+  const { activeLocation } = useLocationStores();
+  const visitSite = useVisitSite();
+  const clock = useSkyClock();
+  const { openSheet } = useSkyViewStores();
+  const { showNotice } = useNotices();
+
+  // A layout effect, so that the first frame already shows the link's sky.
+  useLayoutEffect(() => {
+    function applyLink(url: string): void {
+      const [address, query] = url.split("#")[0].split("?");
+      const params = Object.fromEntries(new URLSearchParams(query));
+      const site = parseLinkSite(params, showNotice);
+      if (site) visitSite(site);
+      const utcMs = parseLinkTime(params, activeLocation.getValue().timeZone, showNotice);
+      if (utcMs !== undefined) clock.pauseAt(utcMs, { isSaved: false });
+      if (address.replace(/\/$/, "").endsWith(`/${TIME_CONTROL_PATH}`)) openSheet.setValue("time");
+    }
+
+    const initialUrl = links.getInitialUrl();
+    if (initialUrl) applyLink(initialUrl);
+    return links.subscribe(applyLink);
+  }, [links, activeLocation, visitSite, clock, openSheet, showNotice]);
+}

@@ -1,0 +1,5 @@
+import type { Brightness } from "@/services/brightness";
+
+export function createFakeBrightness(): Brightness {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Calendar } from "@/services/calendar";
+
+export function createFakeCalendar(): Calendar {
+  return {};
+}

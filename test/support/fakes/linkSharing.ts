@@ -1,0 +1,5 @@
+import type { LinkSharing } from "@/services/linkSharing";
+
+export function createFakeLinkSharing(): LinkSharing {
+  return {};
+}
