@@ -24,7 +24,9 @@ export function describeAsterism(asterism: Asterism, constellationName: string |
   // An asterism can cross several constellations, so the text places only its centre.
   const opening = constellationName ? `Centred in ${constellationName}, it` : "It";
   return joinSentences([
-    "This is an asterism: an informal pattern of stars, rather than one of the 88 official constellations.",
+    asterism.typeLabel === "Guide line"
+      ? "This is a guide line: an imaginary path that leads from easily recognised stars to another part of the sky."
+      : "This is an asterism: an informal pattern of stars, rather than one of the 88 official constellations.",
     `${opening} measures ${span} from end to end, ${selectPhrase(COMPARISON_BY_SPAN_DEG, spanDeg)}.`,
   ]);
 }

@@ -12,7 +12,7 @@ const DEFINITION_BY_KIND: Record<DeepSkyKind, string> = {
   darkNebula: "a cloud of dust thick enough to hide what lies behind it",
   planetaryNebula: "a shell of glowing gas cast off by a dying star, and has nothing to do with planets",
   supernovaRemnant: "the expanding debris of a star that exploded",
-  starGroup: "a set of stars that appear close together but need not be related",
+  starGroup: "either a loose cluster or a chance alignment",
 };
 
 /** More specific definitions, for the labels that name a subtype. */
@@ -22,11 +22,23 @@ const DEFINITION_BY_TYPE_LABEL: Partial<Record<string, string>> = {
   "Elliptical galaxy": "a smooth swarm of mostly old stars, far beyond the Milky Way",
   "Lenticular galaxy": "a disc of stars with a central bulge but no spiral arms",
   "Irregular galaxy": "a system of stars and gas with no orderly shape, far beyond the Milky Way",
-  "Emission nebula": "a cloud of gas made to glow by hot stars",
-  "Reflection nebula": "a cloud of dust that shines by scattering the light of nearby stars",
+  "Dwarf galaxy": "a separate system of stars, much smaller than the Milky Way",
+};
+
+/** The labels of NGC and IC entries that are not deep-sky objects. Their other measurements are unreliable. */
+const EXPLANATION_BY_MISIDENTIFIED_LABEL: Partial<Record<string, string>> = {
+  Star: "Later observations found only a star at that position.",
+  "Double star": "Later observations found only a close pair of stars, which is easily mistaken for a faint glow.",
+  "Unconfirmed object": "It has not been confirmed as one, and may be a mistake or a repeat of another entry.",
 };
 
 export function describeDeepSkyObject(object: DeepSkyObject, constellationName: string | undefined): string {
+  const explanation = EXPLANATION_BY_MISIDENTIFIED_LABEL[object.typeLabel];
+  if (explanation) {
+    const subject = formatSubject("catalogue entry", constellationName);
+    return joinSentences([`${subject} was first recorded as a nebula or star cluster.`, explanation]);
+  }
+
   const definition = DEFINITION_BY_TYPE_LABEL[object.typeLabel] ?? DEFINITION_BY_KIND[object.kind];
   return joinSentences([
     `${formatSubject(object.typeLabel.toLowerCase(), constellationName)} is ${definition}.`,

@@ -5,6 +5,7 @@ import { selectPhrase, type PhraseTable } from "./sentences";
 const LOW_SURFACE_BRIGHTNESS = 14.1;
 const MAX_VISUAL_MAG = 14;
 const MAX_STARLIKE_SIZE_ARCMIN = 0.25;
+const MIN_LOW_POWER_SIZE_ARCMIN = 5;
 
 /** The limits are brighter than those for stars, because the light is spread over an area. */
 const INSTRUMENT_BY_MAGNITUDE: PhraseTable = [
@@ -21,8 +22,9 @@ function getCaveat({ kind, majorAxisArcmin, minorAxisArcmin }: DeepSkyObject, ma
     return "; at low power it looks like a star";
   }
   const areaSquareArcmin = (Math.PI / 4) * majorAxisArcmin * (minorAxisArcmin ?? majorAxisArcmin);
+  const isLarge = majorAxisArcmin >= MIN_LOW_POWER_SIZE_ARCMIN;
   const isDiffuse = magnitude + 2.5 * Math.log10(areaSquareArcmin) > LOW_SURFACE_BRIGHTNESS;
-  return kind === "galaxy" && isDiffuse ? "; its light is thinly spread, so use low power" : "";
+  return kind === "galaxy" && isLarge && isDiffuse ? "; its light is thinly spread, so use low power" : "";
 }
 
 export function describeDeepSkyVisibility(object: DeepSkyObject): string {

@@ -41,10 +41,10 @@ export function describeSize({ majorAxisArcmin, minorAxisArcmin, distanceLy }: D
   const elongation = minorAxisArcmin ? majorAxisArcmin / minorAxisArcmin : 1;
   const opening =
     elongation >= MIN_QUOTED_ELONGATION
-      ? `Roughly ${formatNumber(elongation)} times as long as it is wide, it spans`
+      ? `Some ${formatNumber(elongation)} times as long as it is wide, it spans`
       : "In our sky it spans";
   const apparentSize = `${opening} ${compareWithMoon(majorAxisArcmin)}`;
   if (distanceLy === null) return `${apparentSize}.`;
   const sizeLy = distanceLy * (majorAxisArcmin / 60) * RAD_PER_DEG;
-  return `${apparentSize}, which at that distance is some ${formatLightYears(sizeLy, 1)}.`;
+  return `${apparentSize}, which at that distance is roughly ${formatLightYears(sizeLy, 1)}.`;
 }

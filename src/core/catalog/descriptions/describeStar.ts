@@ -5,16 +5,12 @@ import { describeCompanions } from "./describeCompanions";
 import { describeStarClass } from "./describeStarClass";
 import { isCompositeSpectrum } from "./parseSpectralType";
 import { describeDistance, joinSentences, selectPhrase, type PhraseTable } from "./sentences";
+import { getAmplitudeMag, getSolarLuminosities, hasLargeAmplitude } from "./starLuminosity";
 
-const SUN_ABSOLUTE_MAG = 4.83;
-/** 10 parsecs, the distance at which absolute magnitude is defined. */
-const STANDARD_DISTANCE_LY = 32.616;
 /** Beyond this distance, interstellar extinction commonly exceeds 0.3 magnitudes. */
 const EXTINCTION_DISTANCE_LY = 1000;
 /** Below this amplitude, the two ends of a range can round to the same tenth of a magnitude. */
 const MIN_QUOTED_AMPLITUDE_MAG = 0.15;
-/** Above this amplitude, a single magnitude does not represent the star. */
-const MAX_STEADY_AMPLITUDE_MAG = 1;
 
 const INSTRUMENT_BY_MAGNITUDE: PhraseTable = [
   { max: 3, phrase: "is visible to the naked eye even from a town" },
@@ -26,10 +22,6 @@ const INSTRUMENT_BY_MAGNITUDE: PhraseTable = [
   { max: Infinity, phrase: "needs a large telescope or a camera" },
 ];
 
-function getAmplitudeMag({ variability }: Star): number {
-  return variability ? variability.faintestMag - variability.brightestMag : 0;
-}
-
 function compareWithSun(solarLuminosities: number): string {
   if (solarLuminosities > 1.25)
     return `${formatSignificant(solarLuminosities, 2)} times as much visible light as the Sun`;
@@ -38,11 +30,9 @@ function compareWithSun(solarLuminosities: number): string {
 }
 
 function describeLuminosity(star: Star): string | undefined {
-  const { magnitude, distanceLy } = star;
-  if (magnitude === null || distanceLy === null || getAmplitudeMag(star) > MAX_STEADY_AMPLITUDE_MAG) return undefined;
-  const absoluteMag = magnitude - 5 * Math.log10(distanceLy / STANDARD_DISTANCE_LY);
-  const solarLuminosities = 10 ** (0.4 * (SUN_ABSOLUTE_MAG - absoluteMag));
-  const caveat = distanceLy > EXTINCTION_DISTANCE_LY ? ", or more if dust is dimming it" : "";
+  const solarLuminosities = getSolarLuminosities(star);
+  if (solarLuminosities === undefined || star.distanceLy === null) return undefined;
+  const caveat = star.distanceLy > EXTINCTION_DISTANCE_LY ? ", or more if dust is dimming it" : "";
   return `To look as it does from there, it must give out roughly ${compareWithSun(solarLuminosities)}${caveat}.`;
 }
 
@@ -72,7 +62,7 @@ function describeVariability(star: Star): string | undefined {
 
 function describeVisibility(star: Star): string | undefined {
   const { magnitude, variability } = star;
-  if (variability && getAmplitudeMag(star) > MAX_STEADY_AMPLITUDE_MAG) {
+  if (variability && hasLargeAmplitude(star)) {
     const atBrightest = selectPhrase(INSTRUMENT_BY_MAGNITUDE, variability.brightestMag);
     const atFaintest = selectPhrase(INSTRUMENT_BY_MAGNITUDE, variability.faintestMag);
     if (atBrightest !== atFaintest) return `At its brightest it ${atBrightest}; at its faintest it ${atFaintest}.`;

@@ -1,6 +1,13 @@
 import type { Star } from "../types";
-import { parseSpectralType, type LuminosityClass, type SpecialClass, type TemperatureClass } from "./parseSpectralType";
+import {
+  parseSpectralType,
+  type LuminosityClass,
+  type SpecialClass,
+  type Spectrum,
+  type TemperatureClass,
+} from "./parseSpectralType";
 import { formatSubject, selectPhrase, type PhraseTable } from "./sentences";
+import { getSolarLuminosities } from "./starLuminosity";
 
 interface Definition {
   noun: string;
@@ -44,6 +51,11 @@ const LIGHT_BY_COLOR_INDEX: PhraseTable = [
   { max: Infinity, phrase: "an orange-red light" },
 ];
 
+/** Generous limits on the visual luminosity of each class, in solar units. */
+const MAX_WHITE_DWARF_LUMINOSITY = 0.2;
+const MAX_MAIN_SEQUENCE_LUMINOSITY: Partial<Record<TemperatureClass, number>> = { F: 30, G: 5, K: 2, M: 0.5 };
+const MIN_EVOLVED_LUMINOSITY = { subgiant: 1, giant: 5, supergiant: 100 };
+
 function defineStandardStar(
   temperatureClass: TemperatureClass,
   luminosityClass: LuminosityClass | undefined,
@@ -75,10 +87,27 @@ function defineStandardStar(
   }
 }
 
-function defineStar({ spectralType, colorIndexBV }: Star): Definition {
+/** A few hundred catalogue stars have a class that their magnitude and distance rule out. */
+function contradictsLuminosity(spectrum: Spectrum, star: Star): boolean {
+  const solarLuminosities = getSolarLuminosities(star);
+  if (solarLuminosities === undefined) return false;
+  if (spectrum.kind === "special")
+    return spectrum.specialClass === "whiteDwarf" && solarLuminosities > MAX_WHITE_DWARF_LUMINOSITY;
+  const { temperatureClass, luminosityClass } = spectrum;
+  if (luminosityClass === undefined) return false;
+  if (luminosityClass === "mainSequence")
+    return solarLuminosities > (MAX_MAIN_SEQUENCE_LUMINOSITY[temperatureClass] ?? Infinity);
+  return solarLuminosities < MIN_EVOLVED_LUMINOSITY[luminosityClass];
+}
+
+function defineStar(star: Star): Definition {
+  const { spectralType, colorIndexBV } = star;
   const spectrum = parseSpectralType(spectralType ?? "");
-  if (spectrum?.kind === "special") return DEFINITION_BY_SPECIAL_CLASS[spectrum.specialClass];
-  if (spectrum) return defineStandardStar(spectrum.temperatureClass, spectrum.luminosityClass);
+  const isPlausible = spectrum !== undefined && !contradictsLuminosity(spectrum, star);
+  if (spectrum?.kind === "standard") {
+    return defineStandardStar(spectrum.temperatureClass, isPlausible ? spectrum.luminosityClass : undefined);
+  }
+  if (spectrum?.kind === "special" && isPlausible) return DEFINITION_BY_SPECIAL_CLASS[spectrum.specialClass];
   if (colorIndexBV === null) return { noun: "star", predicate: "has no colour recorded in the catalogue" };
   // Interstellar dust reddens starlight, so the colour index alone does not establish a temperature.
   return { noun: "star", predicate: `shines with ${selectPhrase(LIGHT_BY_COLOR_INDEX, colorIndexBV)}` };
