@@ -71,6 +71,10 @@ test("an occultation that misses the site is not listed", () => {
   expect(findOccultations(getReferenceObject("Mars"), SITES.london, createDayInterval("2025-01-14"))).toEqual([]);
 });
 
+test("a star's occultation under the horizon is not listed", () => {
+  expect(findOccultations(getReferenceObject("Alcyone"), SITES.london, createDayInterval("2027-01-18"))).toEqual([]);
+});
+
 test("the new Moon is lost in the Sun's glare", () => {
   const [newMoon] = findMoonPhases(SITES.london, createDayInterval("2027-10-29"));
   expect(newMoon.visibility).toEqual({ status: "nearSun" });

@@ -29,13 +29,13 @@ export function createEventView(
 
 /** Returns the event's own moment or, if the target is hidden then, the nearest at which it shows. */
 export function getNearestViewUtcMs(visibility: EventVisibility, eventUtcMs: number): number {
-  if (!("interval" in visibility) || isInInterval(eventUtcMs, visibility.interval)) return eventUtcMs;
+  if (visibility.status !== "visible" || isInInterval(eventUtcMs, visibility.interval)) return eventUtcMs;
   const marginMs = Math.min(HORIZON_MARGIN_MS, Math.floor(getDurationMs(visibility.interval) / 2));
   return clampToInterval(eventUtcMs, padInterval(visibility.interval, -marginMs));
 }
 
 export function findHighestViewUtcMs(visibility: EventVisibility, eventUtcMs: number, track: Track): number {
-  return "interval" in visibility ? findHighestAltitude(track, visibility.interval).utcMs : eventUtcMs;
+  return visibility.status === "visible" ? findHighestAltitude(track, visibility.interval).utcMs : eventUtcMs;
 }
 
 /** For an event that changes little in a night, and so is best seen when its object is highest in a dark sky. */

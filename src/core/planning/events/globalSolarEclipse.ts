@@ -36,6 +36,9 @@ const EARTH_FLATTENING = 1 / 298.257;
 const SUN_RADIUS_KM = BODY_CONSTANTS.sun.equatorialRadiusKm;
 const MOON_RADIUS_KM = BODY_CONSTANTS.moon.equatorialRadiusKm;
 
+/** To the floors of the limb's valleys: an eclipse is total only if no sunlight passes through them. */
+const MOON_VALLEY_RADIUS_KM = 1736.65;
+
 function getMoonShadow(utcMs: number): MoonShadow {
   const moonKm = scaleVector(getGeocentricPosition(MOON.target, utcMs), KM_PER_AU);
   const sunToMoonKm = subtractVectors(moonKm, scaleVector(getGeocentricPosition(SUN.target, utcMs), KM_PER_AU));
@@ -43,12 +46,12 @@ function getMoonShadow(utcMs: number): MoonShadow {
   const planeDistanceKm = -getDotProduct(moonKm, axis);
   const axisPointKm = addVectors(moonKm, scaleVector(axis, planeDistanceKm));
   const penumbraSlope = (SUN_RADIUS_KM + MOON_RADIUS_KM) / getLength(sunToMoonKm);
-  const umbraSlope = (SUN_RADIUS_KM - MOON_RADIUS_KM) / getLength(sunToMoonKm);
+  const umbraSlope = (SUN_RADIUS_KM - MOON_VALLEY_RADIUS_KM) / getLength(sunToMoonKm);
   return {
     axisDistanceKm: getLength(axisPointKm),
     earthRadiusKm: EARTH_EQUATORIAL_RADIUS_KM * (1 - EARTH_FLATTENING * normalizeVector(axisPointKm)[2] ** 2),
-    penumbraRadiusKm: MOON_RADIUS_KM + planeDistanceKm * penumbraSlope,
-    umbraRadiusKm: MOON_RADIUS_KM - planeDistanceKm * umbraSlope,
+    penumbraRadiusKm: MOON_VALLEY_RADIUS_KM + planeDistanceKm * penumbraSlope,
+    umbraRadiusKm: MOON_VALLEY_RADIUS_KM - planeDistanceKm * umbraSlope,
     umbraSlope,
   };
 }

@@ -26,8 +26,8 @@ export function getMoonLimbGapDeg(target: Target, sky: Sky): number {
 
 /** Returns a moment just before the disappearance or, if only the reappearance can be seen, just after that. */
 function getViewUtcMs(visibility: EventVisibility, window: TimeInterval): number {
-  if (!("interval" in visibility) || visibility.interval.startUtcMs === window.startUtcMs) return window.startUtcMs;
-  return visibility.interval.endUtcMs;
+  const isOnlyEndVisible = visibility.status === "visible" && visibility.interval.startUtcMs > window.startUtcMs;
+  return isOnlyEndVisible ? visibility.interval.endUtcMs : window.startUtcMs;
 }
 
 function findOccultation(object: EventObject, site: Site, approachUtcMs: number): OccultationEvent | null {
@@ -39,6 +39,10 @@ function findOccultation(object: EventObject, site: Site, approachUtcMs: number)
 
   const window = padInterval(getContactInterval(contacts), CONTACT_MARGIN_MS);
   const visibility = findNightVisibility(track, peakUtcMs, { windows: [window] });
+  // The Moon covers the same star every month for years, so those that happen under the horizon would crowd the list.
+  const isUnderHorizon = visibility.status === "belowHorizon" && contacts.start.altDeg < 0 && contacts.end.altDeg < 0;
+  if (isUnderHorizon && object.target.kind === "fixed") return null;
+
   return {
     kind: "occultation",
     id: createEventId("occultation", object.id, approachUtcMs),
@@ -51,7 +55,7 @@ function findOccultation(object: EventObject, site: Site, approachUtcMs: number)
   };
 }
 
-/** Returns the occultations of `object` by the Moon that happen at the site, above or below its horizon. */
+/** Returns the occultations of `object` by the Moon that happen at the site. A planet's can be below the horizon. */
 export function findOccultations(object: EventObject, site: Site, interval: TimeInterval): OccultationEvent[] {
   return findApproaches(MOON.target, object.target, padInterval(interval, MAX_PEAK_OFFSET_MS))
     .filter(({ separationDeg }) => separationDeg < MAX_GEOCENTRIC_SEPARATION_DEG)

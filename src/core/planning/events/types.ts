@@ -12,13 +12,13 @@ export interface EventObject {
 
 /**
  * - `visible`: it can be seen during `interval`.
- * - `daylight`: it is up during `interval`, but only in daylight or in twilight too bright for it.
+ * - `daylight`: it is up only in daylight or in twilight too bright for it.
  * - `nearSun`: it is lost in the Sun's glare from every site.
  * - `belowHorizon`: it does not clear the horizon.
  * - `outsidePath`: the Moon's shadow misses the site.
  */
 export type EventVisibility =
-  { status: "visible" | "daylight"; interval: TimeInterval } | { status: "nearSun" | "belowHorizon" | "outsidePath" };
+  { status: "visible"; interval: TimeInterval } | { status: "daylight" | "nearSun" | "belowHorizon" | "outsidePath" };
 
 /** What "Show in sky" frames: the best moment to look or, if there is none, the moment of the event. */
 export interface EventView {

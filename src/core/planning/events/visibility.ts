@@ -83,5 +83,5 @@ export function findNightVisibility(
   const visibleIntervals = intersectIntervals(upIntervals, darkIntervals);
   return visibleIntervals.length > 0
     ? { status: "visible", interval: getNearestInterval(visibleIntervals, eventUtcMs) }
-    : { status: "daylight", interval: getNearestInterval(upIntervals, eventUtcMs) };
+    : { status: "daylight" };
 }
