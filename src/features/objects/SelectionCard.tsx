@@ -1,7 +1,87 @@
-import type { ReactNode } from "react";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { Pane } from "@/components/Pane";
+import { RoundButton } from "@/components/RoundButton";
+import { SlideIn } from "@/components/SlideIn";
+import { Touchable } from "@/components/Touchable";
 import type { SkyObject } from "@/core/catalog/types";
+import { getCloseUpFovDeg } from "@/core/facts/closeUp";
+import { formatObjectSummary } from "@/core/facts/objectSummary";
+import { describeSkyPosition } from "@/core/facts/passWording";
+import { MS_PER_MINUTE } from "@/core/time/units";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useSky, useTimeFormat } from "@/state/clock/useSkyTime";
+import { useSkyViewStores } from "@/state/SkyViewProvider";
 
-export function SelectionCard(_props: { object: SkyObject }): ReactNode {
-  return null;
+import { CloseUpButton } from "./CloseUpButton";
+import { ObjectThumbnail } from "./ObjectThumbnail";
+import { useOpenObjectDetail } from "./useOpenObjectDetail";
+import { useTrack } from "./useTrack";
+
+interface SelectionCardProps {
+  object: SkyObject;
 }
+
+const THUMBNAIL_SIZE = 56;
+/** Larger text would cover the sky. Object Detail gives the same facts at any size. */
+const MAX_FONT_SCALE = 1.4;
+
+/** The label card of the selected object. */
+export function SelectionCard({ object }: SelectionCardProps): ReactElement {
+  const sky = useSky(MS_PER_MINUTE);
+  const track = useTrack(object.target);
+  const timeFormat = useTimeFormat();
+  const openObjectDetail = useOpenObjectDetail();
+  const { selectedObject } = useSkyViewStores();
+  useAnnouncement(`${object.name} selected`);
+
+  return (
+    <SlideIn>
+      <Pane isLeading style={styles.card} testID="selection">
+        <Touchable
+          accessibilityHint="Opens its details"
+          onPress={() => openObjectDetail(object.id)}
+          style={styles.link}
+        >
+          <ObjectThumbnail object={object} size={THUMBNAIL_SIZE} />
+          <View style={styles.text}>
+            <View style={styles.nameRow}>
+              <AppText
+                variant="cardTitle"
+                color="accent"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.name}
+              >
+                {object.name}
+              </AppText>
+              <Icon name="chevron-forward" size={16} />
+            </View>
+            <AppText variant="caption" color="textPrimary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {formatObjectSummary(object, sky)}
+            </AppText>
+            <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {describeSkyPosition(track, sky, timeFormat)}
+            </AppText>
+          </View>
+        </Touchable>
+        <View style={styles.buttons}>
+          <RoundButton label="Close" icon="close" variant="plain" onPress={() => selectedObject.setValue(null)} />
+          <CloseUpButton object={object} closeUpFovDeg={getCloseUpFovDeg(object, sky)} />
+        </View>
+      </Pane>
+    </SlideIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 92, flexDirection: "row", padding: 0 },
+  link: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingLeft: 14, paddingVertical: 10 },
+  text: { flex: 1, gap: 1 },
+  nameRow: { flexDirection: "row", alignItems: "center", gap: 2 },
+  name: { flexShrink: 1 },
+  buttons: { width: 62, alignItems: "center", justifyContent: "space-between" },
+});

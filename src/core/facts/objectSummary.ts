@@ -1,0 +1,36 @@
+import { findConstellationAbbreviation } from "@/core/astro/constellationLookup";
+import { getTargetDirection } from "@/core/astro/observation";
+import type { Sky } from "@/core/astro/types";
+import type { Constellation, SkyObject } from "@/core/catalog/types";
+import { formatNumber } from "@/core/format/formatNumber";
+
+/** Returns null when the magnitude is unknown or, as for a constellation, does not apply. */
+export function getObjectMagnitude({ target, magnitude }: SkyObject, sky: Sky): number | null {
+  return target.kind === "body" ? sky.getBody(target.bodyId).magnitude : magnitude;
+}
+
+/** Returns the constellation that contains `object`, or undefined if it is one itself. */
+export function findHostConstellation(
+  object: SkyObject,
+  sky: Sky,
+  constellations: readonly Constellation[],
+): Constellation | undefined {
+  if (object.type === "constellation") return undefined;
+  const abbreviation = findConstellationAbbreviation(getTargetDirection(object.target, sky));
+  return constellations.find((constellation) => constellation.abbreviation === abbreviation);
+}
+
+/** Returns every name but the main one, with the catalogue designation first. */
+export function listOtherNames(object: SkyObject): string[] {
+  const names = object.type === "deepSky" ? [object.designation, ...object.aliases] : object.aliases;
+  return [...new Set(names)].filter((name) => name !== object.name);
+}
+
+/** Returns the line under an object's name, such as "M31 · Spiral galaxy · mag 3.4". */
+export function formatObjectSummary(object: SkyObject, sky: Sky): string {
+  const magnitude = getObjectMagnitude(object, sky);
+  const parts = [object.typeLabel];
+  if (object.type === "deepSky" && object.designation !== object.name) parts.unshift(object.designation);
+  if (magnitude !== null) parts.push(`mag\u00A0${formatNumber(magnitude, 1)}`);
+  return parts.join(" · ");
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { Path } from "react-native-svg";
+
+import type { SkyObject } from "@/core/catalog/types";
+import { useTheme } from "@/theme/theme";
+
+import { DeepSkyEmblem } from "./DeepSkyEmblem";
+import { FigureEmblem } from "./FigureEmblem";
+import { StarEmblem } from "./StarEmblem";
+
+interface ObjectEmblemProps {
+  object: SkyObject;
+}
+
+/** The coordinate system of every emblem. */
+export const EMBLEM_VIEW_BOX = "-50 -50 100 100";
+
+const CROSSHAIR = "M-30 0h20M10 0h20M0 -30v20M0 10v20";
+
+/** SVG elements that represent an object without a picture. */
+export function ObjectEmblem({ object }: ObjectEmblemProps): ReactElement {
+  const palette = useTheme().sky;
+  switch (object.type) {
+    case "constellation":
+    case "asterism":
+      return <FigureEmblem object={object} />;
+    case "deepSky":
+      return <DeepSkyEmblem kind={object.kind} />;
+    case "point":
+      return <Path d={CROSSHAIR} stroke={palette.annotation} strokeWidth={2.5} />;
+    case "star": {
+      const { magnitude, colorIndexBV, companions } = object;
+      return <StarEmblem magnitude={magnitude} colorIndexBV={colorIndexBV} hasCompanion={companions.length > 0} />;
+    }
+    default:
+      return <StarEmblem magnitude={object.magnitude} />;
+  }
+}
