@@ -7,6 +7,8 @@ const unitProject = {
   transform: { "\\.[jt]sx?$": "babel-jest", ...assetTransform },
   moduleNameMapper,
   setupFilesAfterEnv: ["<rootDir>/test/support/setUpPropertyTests.ts"],
+  // Looking up a global through the test sandbox is slow, and the astronomy calls Math millions of times.
+  sandboxInjectedGlobals: ["Math"],
 };
 
 const componentProjects = ["ios", "android"].map((platform) => ({

@@ -20,3 +20,14 @@ export const siteArbitrary = fc.record({
 });
 
 export const utcMsArbitrary = fc.integer({ min: Date.UTC(1800, 0, 1), max: Date.UTC(2201, 0, 1) - 1 });
+
+export const cameraArbitrary = fc.record({
+  azDeg: createNumberArbitrary(0, 360),
+  altDeg: fc.oneof({ weight: 8, arbitrary: createNumberArbitrary(-90, 90) }, fc.constantFrom(-90, 0, 90)),
+  rollDeg: fc.oneof(fc.constant(0), createNumberArbitrary(-180, 180)),
+  fovDeg: createNumberArbitrary(0, 1).map((fraction) => 120 / 500 ** fraction),
+  isMirrored: fc.boolean(),
+});
+
+/** A point on a 390×844 screen. */
+export const screenPointArbitrary = fc.record({ x: createNumberArbitrary(0, 390), y: createNumberArbitrary(0, 844) });

@@ -14,6 +14,7 @@ import { buildAsterisms, buildConstellations, buildSelectedFigure } from "./laye
 import { buildGround, getGroundOpacity } from "./layers/ground";
 import { buildEcliptic, buildEquatorialGrid, buildHorizontalGrid, buildMeridian } from "./layers/guides";
 import { buildMilkyWay } from "./layers/milkyWay";
+import { buildPhotographs } from "./layers/photographs";
 import { buildSelectionMarker } from "./layers/selectionMarker";
 import { buildStars } from "./layers/stars";
 import { isObjectHidden } from "./occlusion";
@@ -61,6 +62,7 @@ export interface Scene {
 /** The layers under the stars, lowest first. */
 const BACKGROUND_LAYERS: readonly SceneLayer[] = [
   buildMilkyWay,
+  buildPhotographs,
   buildArtwork,
   buildEquatorialGrid,
   buildHorizontalGrid,

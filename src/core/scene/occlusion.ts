@@ -1,11 +1,7 @@
 import type { PickTarget, SceneContext } from "./types";
-import type { ScreenPoint } from "./viewProjection";
+import { getScreenDistance, type ScreenPoint } from "./viewProjection";
 
-export function getScreenDistance(a: ScreenPoint, b: ScreenPoint): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
-}
-
-export function isBehindGround(point: ScreenPoint, { groundOpacity, projection }: SceneContext): boolean {
+function isBehindGround(point: ScreenPoint, { groundOpacity, projection }: SceneContext): boolean {
   return groundOpacity === 1 && projection.unprojectPoint(point)[2] < 0;
 }
 

@@ -4,10 +4,10 @@ import { clampNumber } from "@/core/math/scalar";
 import type { Scene } from "./buildScene";
 import { isPointInRect } from "./labels/placeLabels";
 import { getPointSourceRadius } from "./layers/stars";
-import { getScreenDistance, isObjectHidden } from "./occlusion";
+import { isObjectHidden } from "./occlusion";
 import { visitVisibleStars } from "./stars/visibleStars";
 import type { PickTarget } from "./types";
-import type { ScreenPoint } from "./viewProjection";
+import { getScreenDistance, type ScreenPoint } from "./viewProjection";
 
 /** Half the width of a fingertip. */
 const TAP_RADIUS = 24;

@@ -38,6 +38,10 @@ export interface ViewProjection {
 const MIN_DENOMINATOR = 1e-4;
 const ANTIPODE_OFFSET = Math.sqrt(2 / MIN_DENOMINATOR);
 
+export function getScreenDistance(a: ScreenPoint, b: ScreenPoint): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
 export function createViewProjection(camera: Camera, viewport: Viewport): ViewProjection {
   const { width, height } = viewport;
   const horizonToView = getHorizonToView(camera);

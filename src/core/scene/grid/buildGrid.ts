@@ -16,13 +16,12 @@ export interface GridStyle {
 // Spacings are whole arcminutes, so that multiples of them are exact.
 const LAT_STEPS_ARCMIN = [600, 300, 120, 60, 30, 10, 5, 2];
 const MIN_LINES_PER_RADIUS = 1.6;
+const MAX_CELL_ASPECT_RATIO = 1.5;
 const RIGHT_ANGLE_ARCMIN = 5400;
 
-/** Returns the coarsest step that still puts a few lines in view. */
-function chooseStepArcmin(stepsArcmin: readonly number[], reachDeg: number): number {
-  return (
-    stepsArcmin.find((step) => step * MIN_LINES_PER_RADIUS <= reachDeg * 60) ?? stepsArcmin[stepsArcmin.length - 1]
-  );
+/** Returns the coarsest step that does not exceed `maxArcmin`, or else the finest. */
+function chooseStepArcmin(stepsArcmin: readonly number[], maxArcmin: number): number {
+  return stepsArcmin.find((step) => step <= maxArcmin) ?? stepsArcmin[stepsArcmin.length - 1];
 }
 
 /** Returns the multiples of `stepArcmin` in [centre − reach, centre + reach). */
@@ -35,10 +34,10 @@ function listMultiples(stepArcmin: number, centerDeg: number, reachDeg: number):
 /** Builds the lines of a grid, numbered along the parallel and the meridian nearest the centre of the view. */
 export function buildGrid(window: GridWindow, style: GridStyle): LayerContent {
   const { centerLonDeg, centerLatDeg, radiusDeg } = window;
-  const latStepArcmin = chooseStepArcmin(LAT_STEPS_ARCMIN, radiusDeg);
+  const latStepArcmin = chooseStepArcmin(LAT_STEPS_ARCMIN, (60 * radiusDeg) / MIN_LINES_PER_RADIUS);
   const lonStepArcmin = chooseStepArcmin(
     style.lonStepsArcmin,
-    (1.5 * radiusDeg) / Math.cos(centerLatDeg * RAD_PER_DEG),
+    (MAX_CELL_ASPECT_RATIO * latStepArcmin) / Math.cos(centerLatDeg * RAD_PER_DEG),
   );
   const latStepDeg = latStepArcmin / 60;
   const lonStepDeg = lonStepArcmin / 60;

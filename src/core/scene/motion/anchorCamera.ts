@@ -7,14 +7,13 @@ import {
   type Vector,
 } from "@/core/math/vector";
 
-import { clampCamera, type Camera, type Viewport } from "../camera";
-import { getScreenDistance } from "../occlusion";
-import { createViewProjection, type ScreenPoint } from "../viewProjection";
+import { clampCamera, getZoomFactor, type Camera, type Viewport } from "../camera";
+import { createViewProjection, getScreenDistance, type ScreenPoint } from "../viewProjection";
 
 const ITERATION_COUNT = 3;
 const MAX_STEP_POINTS = 24;
 
-/** Below this determinant the solution is damped; 1 is the centre of a level view and 0 is the zenith. */
+/** At 1× zoom the solution is damped below this determinant, which is 1 on the horizon and 0 at the zenith. */
 const WELL_CONDITIONED_DETERMINANT = 0.25;
 const MAX_DAMPING = 0.12;
 
@@ -23,6 +22,8 @@ const MAX_DAMPING = 0.12;
  * near the zenith; damped least squares then gives the nearest steady motion instead of a spin.
  */
 function anchorDirection(camera: Camera, viewport: Viewport, direction: Vector<"horizon">, point: ScreenPoint): Camera {
+  // The damped area keeps its size on screen as the zoom changes.
+  const zoomFactor = getZoomFactor(camera.fovDeg);
   let result = camera;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     const current = createViewProjection(result, viewport).unprojectPoint(point);
@@ -32,7 +33,8 @@ function anchorDirection(camera: Camera, viewport: Viewport, direction: Vector<"
     const altMotion = getCrossProduct(createHorizonDirection(result.azDeg + 90, 0), current);
 
     const conditioning = Math.abs(getDotProduct(getCrossProduct(azMotion, altMotion), current));
-    const damping = MAX_DAMPING * getRampFraction(conditioning, WELL_CONDITIONED_DETERMINANT, 0);
+    const damping =
+      (MAX_DAMPING / zoomFactor ** 2) * getRampFraction(conditioning * zoomFactor, WELL_CONDITIONED_DETERMINANT, 0);
     const azWeight = getDotProduct(azMotion, azMotion) + damping;
     const altWeight = getDotProduct(altMotion, altMotion) + damping;
     const coupling = getDotProduct(azMotion, altMotion);

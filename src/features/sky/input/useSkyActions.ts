@@ -2,9 +2,8 @@ import { useMemo } from "react";
 
 import type { Viewport } from "@/core/scene/camera";
 import { dragCamera, zoomCamera } from "@/core/scene/motion/anchorCamera";
-import { getScreenDistance } from "@/core/scene/occlusion";
 import { pickObjectId } from "@/core/scene/picking";
-import type { ScreenPoint } from "@/core/scene/viewProjection";
+import { getScreenDistance, type ScreenPoint } from "@/core/scene/viewProjection";
 import type { CameraDestination } from "@/state/camera/cameraController";
 import { useCameraController } from "@/state/camera/CameraProvider";
 import { useSkyViewStores } from "@/state/SkyViewProvider";

@@ -1,0 +1,86 @@
+import { loadCatalog } from "@/core/catalog/loadCatalog";
+import { adaptMotionLimitMag } from "@/core/scene/motionLimit";
+import { getRedrawDelayMs } from "@/core/scene/redrawDelay";
+import { createFrameLoop } from "@/features/sky/frameLoop";
+
+import { fileAssetReader } from "../../../scripts/support/fileAssetReader";
+import { createSceneInput } from "../../support/scenes";
+
+let catalog;
+beforeAll(async () => {
+  catalog = await loadCatalog(fileAssetReader);
+  jest.useFakeTimers();
+});
+afterEach(() => jest.clearAllTimers());
+
+function startLoop({ speed = 0, frameIntervalMs = 16, ...sceneOptions } = {}) {
+  global.requestAnimationFrame = (callback) => setTimeout(callback, frameIntervalMs);
+  const scenes = [];
+  const loop = createFrameLoop({
+    getInput: () => createSceneInput(catalog, sceneOptions),
+    getRedrawDelayMs: (scene) => getRedrawDelayMs(scene, false) / speed,
+    onScene: (scene) => scenes.push(scene),
+    onError: (error) => scenes.push(error),
+  });
+  loop.requestFrame();
+  return { ...loop, scenes };
+}
+
+function dragForFrames({ requestFrame }, frameCount, frameIntervalMs) {
+  for (let frame = 0; frame < frameCount; frame++) {
+    requestFrame();
+    jest.advanceTimersByTime(frameIntervalMs);
+  }
+}
+
+const getLastLimit = ({ scenes }) => scenes.at(-1).context.starScale.limitingMag;
+
+test("a paused, untouched sky draws one frame and then nothing", () => {
+  const { scenes } = startLoop();
+  jest.advanceTimersByTime(3_600_000);
+  expect(scenes).toHaveLength(1);
+});
+
+test("a live sky at 120° redraws only a few times a minute", () => {
+  const { scenes } = startLoop({ speed: 1 });
+  jest.advanceTimersByTime(60_000);
+  expect(scenes.length).toBeGreaterThan(2);
+  expect(scenes.length).toBeLessThan(10);
+});
+
+test("several requests before a display refresh draw one frame", () => {
+  const { scenes, requestFrame } = startLoop();
+  requestFrame();
+  requestFrame();
+  jest.advanceTimersByTime(1000);
+  expect(scenes).toHaveLength(1);
+});
+
+test("frames that are on time keep every star", () => {
+  const loop = startLoop({ settings: { limitingMag: 12 } });
+  dragForFrames(loop, 30, 16);
+  expect(getLastLimit(loop)).toBe(12);
+});
+
+test("late frames shed stars down to the default limit", () => {
+  const loop = startLoop({ settings: { limitingMag: 12 }, frameIntervalMs: 50 });
+  dragForFrames(loop, 30, 50);
+  expect(getLastLimit(loop)).toBe(6.5);
+});
+
+test("the full limit returns once motion ends", () => {
+  const loop = startLoop({ settings: { limitingMag: 12 }, frameIntervalMs: 50 });
+  dragForFrames(loop, 30, 50);
+  jest.advanceTimersByTime(500);
+  expect(getLastLimit(loop)).toBe(12);
+});
+
+test("a slow build lowers the limit of the next moving frame", () => {
+  expect(adaptMotionLimitMag(Infinity, 12, { buildMs: 30, intervalMs: 0 })).toBeLessThan(12);
+});
+
+test("a fault while building a frame is reported rather than thrown", () => {
+  const { scenes } = startLoop({ palette: null });
+  jest.advanceTimersByTime(100);
+  expect(scenes[0].name).toBe("TypeError");
+});
