@@ -4,23 +4,24 @@ import { parseDecimal } from "@/core/input/parseDecimal";
 import { validateName } from "@/core/input/validateName";
 
 import { OTHER_AXIS, parseCoordinates, type Axis } from "./parseCoordinates";
+import type { Position } from "./position";
 import { MAX_LOCATION_NAME_LENGTH, SITE_RULES } from "./siteRules";
 
 /** The text of each field, as typed. */
 export type LocationForm = Record<"name" | Axis | "elevation", string>;
 
-export interface NamedSite extends Site {
+interface LocationFormValues extends Site {
   name: string;
 }
 
-export type LocationFormResult = { ok: true; value: NamedSite } | { ok: false; errors: Partial<LocationForm> };
+export type LocationFormResult = { ok: true; value: LocationFormValues } | { ok: false; errors: Partial<LocationForm> };
 
 function formatDegreesField(angleDeg: number): string {
   return String(Number(angleDeg.toFixed(6)));
 }
 
 /** Fills the form from a saved location or a town. */
-export function createLocationForm({ name, latDeg, lonDeg, elevationM }: NamedSite): LocationForm {
+export function createLocationForm({ name, latDeg, lonDeg, elevationM }: LocationFormValues): LocationForm {
   return {
     name,
     latitude: formatDegreesField(latDeg),
@@ -56,6 +57,13 @@ function readAxis(form: LocationForm, axis: Axis): InputResult<number> {
     );
   }
   return acceptInput(angleDeg);
+}
+
+/** Returns undefined unless both coordinates are valid. */
+export function readFormPosition(form: LocationForm): Position | undefined {
+  const latitude = readAxis(form, "latitude");
+  const longitude = readAxis(form, "longitude");
+  return latitude.ok && longitude.ok ? { latDeg: latitude.value, lonDeg: longitude.value } : undefined;
 }
 
 /** `otherNames` lists the saved locations, except the one being edited. A blank elevation is sea level. */

@@ -23,6 +23,11 @@ export interface TownIndex {
   findNearestTown(latDeg: number, lonDeg: number): NearestTown | undefined;
 }
 
+export interface PositionDescription {
+  name: string;
+  timeZone: string;
+}
+
 // Distances from the edge of a town, within which a position takes its plain name and its time zone.
 const TOWN_NAME_MARGIN_KM = 2;
 const TOWN_ZONE_MARGIN_KM = 15;
@@ -44,9 +49,12 @@ export async function loadTownIndex(reader: AssetReader): Promise<TownIndex> {
   };
 }
 
-/** Names a position "London", "Near Tromsø" or, far from any town, by its coordinates, and finds its time zone. */
-export function describePosition(index: TownIndex, latDeg: number, lonDeg: number): { name: string; timeZone: string } {
-  const nearest = index.findNearestTown(latDeg, lonDeg);
+/**
+ * Names a position "London" or "Near Tromsø" and finds its time zone. Far from any town, or with no `index`, the name
+ * is its coordinates.
+ */
+export function describePosition(index: TownIndex | null, latDeg: number, lonDeg: number): PositionDescription {
+  const nearest = index?.findNearestTown(latDeg, lonDeg);
   if (!nearest) return { name: formatCoordinates({ latDeg, lonDeg }), timeZone: findTimeZone(latDeg, lonDeg) };
 
   const { town, edgeDistanceKm } = nearest;

@@ -9,7 +9,8 @@ function getZone(timeZone: string): moment.MomentZone {
   return zone;
 }
 
-function formatUtcOffset(offsetMs: number): string {
+/** Returns "UTC", "UTC−7" or "UTC+5:45". */
+export function formatUtcOffset(offsetMs: number): string {
   if (offsetMs === 0) return "UTC";
   const offset = moment.utc(Math.abs(offsetMs));
   return `UTC${offsetMs < 0 ? "−" : "+"}${offset.format(offset.minute() === 0 ? "H" : "H:mm")}`;

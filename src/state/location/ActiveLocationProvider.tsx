@@ -6,12 +6,15 @@ import { sessionRecord } from "@/core/records/session";
 
 import { createRequiredContext } from "../createRequiredContext";
 import { useRecordStore } from "../records/useRecord";
+import { useServices } from "../services";
 import { createDerivedStore, createStore, useStoreValue, type ReadableStore, type Store } from "../store";
+import { createTownDirectory, type TownDirectory } from "./townDirectory";
 
 interface LocationStores {
   activeLocation: ReadableStore<ActiveLocation>;
   /** The position given by a link. It overrides the stored choice until it is cleared, and is never saved. */
   linkLocation: Store<NamedSite | null>;
+  towns: TownDirectory;
 }
 
 const [LocationContext, useLocationStores] = createRequiredContext<LocationStores>("location");
@@ -22,6 +25,7 @@ export function useActiveLocation(): ActiveLocation {
 }
 
 export function ActiveLocationProvider({ children }: { children: ReactNode }): ReactElement {
+  const { assets } = useServices();
   const session = useRecordStore(sessionRecord);
   const savedLocations = useRecordStore(locationsRecord);
   const [stores] = useState<LocationStores>(() => {
@@ -29,7 +33,7 @@ export function ActiveLocationProvider({ children }: { children: ReactNode }): R
     const activeLocation = createDerivedStore([session, savedLocations, linkLocation], () =>
       resolveActiveLocation(session.getValue(), savedLocations.getValue(), linkLocation.getValue()),
     );
-    return { activeLocation, linkLocation };
+    return { activeLocation, linkLocation, towns: createTownDirectory(assets) };
   });
   return <LocationContext value={stores}>{children}</LocationContext>;
 }

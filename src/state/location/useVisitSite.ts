@@ -1,17 +1,24 @@
 import { useCallback } from "react";
 
 import type { Site } from "@/core/astro/types";
-import { formatCoordinates } from "@/core/locations/formatCoordinates";
-import { findTimeZone } from "@/core/time/timeZone";
+import { describePosition } from "@/core/locations/townIndex";
 
 import { useLocationStores } from "./ActiveLocationProvider";
 
-/** Returns a stable function that shows the sky of a link's site at once, without changing anything saved. */
+/**
+ * Returns a stable function that shows the sky of a link's site at once, without changing anything saved. The town
+ * index refines its name and time zone after the first frame.
+ */
 export function useVisitSite(): (site: Site) => void {
-  const { linkLocation } = useLocationStores();
+  const { linkLocation, towns } = useLocationStores();
   return useCallback(
-    (site) =>
-      linkLocation.setValue({ name: formatCoordinates(site), site, timeZone: findTimeZone(site.latDeg, site.lonDeg) }),
-    [linkLocation],
+    (site) => {
+      linkLocation.setValue({ site, ...describePosition(null, site.latDeg, site.lonDeg) });
+      requestAnimationFrame(async () => {
+        const description = await towns.describePosition(site);
+        if (linkLocation.getValue()?.site === site) linkLocation.setValue({ site, ...description });
+      });
+    },
+    [linkLocation, towns],
   );
 }

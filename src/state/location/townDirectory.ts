@@ -1,0 +1,31 @@
+import type { AssetReader } from "@/core/assetReader";
+import type { Position } from "@/core/locations/position";
+import type { Town } from "@/core/locations/town";
+import { describePosition, loadTownIndex, type PositionDescription, type TownIndex } from "@/core/locations/townIndex";
+
+/** The town index, loaded on first use. */
+export interface TownDirectory {
+  searchTowns(query: string): Promise<Town[]>;
+  /** Never rejects: if the index cannot be read, the position is named by its coordinates. */
+  describePosition(position: Position): Promise<PositionDescription>;
+}
+
+export function createTownDirectory(assets: AssetReader): TownDirectory {
+  let cachedIndex: Promise<TownIndex> | undefined;
+
+  function loadIndex(): Promise<TownIndex> {
+    cachedIndex ??= loadTownIndex(assets).catch((error: unknown) => {
+      // Clearing the cache makes the next call retry.
+      cachedIndex = undefined;
+      throw error;
+    });
+    return cachedIndex;
+  }
+
+  return {
+    searchTowns: async (query) => (await loadIndex()).search(query),
+    async describePosition({ latDeg, lonDeg }) {
+      return describePosition(await loadIndex().catch(() => null), latDeg, lonDeg);
+    },
+  };
+}
