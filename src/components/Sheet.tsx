@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useRef, type ReactElement, type ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDismissKey } from "@/hooks/useDismissKey";
@@ -7,14 +7,19 @@ import { ACTION_BAR_HEIGHT, MAX_OVERLAY_WIDTH, RADII, SPACING } from "@/theme/me
 import { createThemedStyles } from "@/theme/theme";
 
 import { AppText } from "./AppText";
+import { FormScrollView } from "./keyboard/FormScrollView";
+import { useIsKeyboardVisible } from "./keyboard/useIsKeyboardVisible";
+import { useModalLayerProps } from "./modal/modalStack";
+import { useDialogFocus } from "./modal/useDialogFocus";
 import { Overlay } from "./Overlay";
 import { RoundButton } from "./RoundButton";
 import { SlideIn } from "./SlideIn";
-import { useScrollProps } from "./useScrollProps";
 
 interface SheetProps {
   title: string;
   caption?: string;
+  /** Shown in place of the title, which remains the accessible name. */
+  headerContent?: ReactNode;
   /** Called by the close button, the scrim, Back on Android and Escape in a browser. */
   onClose(): void;
   /** False makes it a low panel that rests on the action bar and leaves the screen behind it undimmed and usable. */
@@ -24,39 +29,44 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-function SheetContent({ title, caption, onClose, isModal = true, footer, children }: SheetProps): ReactElement {
+function SheetContent(props: SheetProps): ReactElement {
+  const { title, caption, headerContent, onClose, isModal = true, footer, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scrollProps = useScrollProps();
+  const dialogRef = useRef<View>(null);
+  const layerProps = useModalLayerProps(isModal);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  useDialogFocus(dialogRef, isModal);
   useDismissKey(onClose);
+
+  // A keyboard covers the bottom inset and replaces the action bar.
+  const restingStyle = isModal
+    ? { paddingBottom: insets.bottom }
+    : [styles.panel, { marginBottom: insets.bottom + ACTION_BAR_HEIGHT }];
+
   return (
     <View
+      ref={dialogRef}
+      {...layerProps}
       aria-modal={isModal}
       role="dialog"
       aria-label={title}
       style={[styles.overlay, { paddingTop: insets.top + SPACING.sm }]}
     >
       {isModal && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />}
-      <SlideIn
-        style={[
-          styles.sheet,
-          isModal
-            ? { paddingBottom: insets.bottom }
-            : [styles.panel, { marginBottom: insets.bottom + ACTION_BAR_HEIGHT }],
-        ]}
-      >
+      <SlideIn style={[styles.sheet, !isKeyboardVisible && restingStyle]}>
         <View style={styles.header}>
           <View style={styles.headerText}>
-            <AppText variant="cardTitle" color="accentLight" role="heading" aria-level={2}>
-              {title}
-            </AppText>
+            {headerContent ?? (
+              <AppText variant="cardTitle" color="accentLight" role="heading" aria-level={2}>
+                {title}
+              </AppText>
+            )}
             {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
           </View>
           <RoundButton label="Close" icon="close" variant="plain" onPress={onClose} />
         </View>
-        <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </SlideIn>
     </View>

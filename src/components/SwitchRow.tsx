@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { RADII } from "@/theme/metrics";
-import { createThemedStyles } from "@/theme/theme";
+import { createThemedStyles, useTheme } from "@/theme/theme";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -19,6 +19,8 @@ interface SwitchRowProps {
 /** The switch is drawn here because the system one keeps grey or white parts in night mode. */
 export function SwitchRow({ label, caption, icon, value, onChange }: SwitchRowProps): ReactElement {
   const styles = useStyles();
+  // A column of solid red tracks would be the brightest thing on the screen.
+  const isFilled = !useTheme().isNight && value;
   return (
     <Touchable
       role="switch"
@@ -33,8 +35,8 @@ export function SwitchRow({ label, caption, icon, value, onChange }: SwitchRowPr
         <AppText variant="rowTitle">{label}</AppText>
         {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
       </View>
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={[styles.thumb, value && styles.thumbOn]} />
+      <View style={[styles.track, value && styles.trackOn, isFilled && styles.trackFilled]}>
+        <View style={[styles.thumb, value && styles.thumbOn, isFilled && styles.thumbOnFill]} />
       </View>
     </Touchable>
   );
@@ -52,7 +54,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.track,
     backgroundColor: colors.inputFill,
   },
-  trackOn: { alignItems: "flex-end", borderColor: colors.accent, backgroundColor: colors.accent },
+  trackOn: { alignItems: "flex-end", borderColor: colors.accent, backgroundColor: colors.selectedFill },
+  trackFilled: { backgroundColor: colors.accent },
   thumb: { width: 18, height: 18, borderRadius: RADII.pill, backgroundColor: colors.textDisabled },
-  thumbOn: { backgroundColor: colors.onAccent },
+  thumbOn: { backgroundColor: colors.accent },
+  thumbOnFill: { backgroundColor: colors.onAccent },
 }));

@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { Platform, TextInput, View } from "react-native";
 
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles, useTheme } from "@/theme/theme";
@@ -7,12 +7,11 @@ import { createThemedStyles, useTheme } from "@/theme/theme";
 import { AppText } from "./AppText";
 import { ErrorText } from "./ErrorText";
 import { Icon, type IconName } from "./Icon";
+import { useNightKeyboard, type EditableProps } from "./keyboard/useNightKeyboard";
 
-interface TextFieldProps extends Omit<TextInputProps, "style"> {
+interface TextFieldProps extends EditableProps {
   /** The accessible name. It is also shown above the field unless `isLabelHidden`. */
   label: string;
-  value: string;
-  onChangeText(text: string): void;
   isLabelHidden?: boolean;
   error?: string;
   icon?: IconName;
@@ -27,11 +26,19 @@ export function TextField({
   error,
   icon,
   trailing,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isNight } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const nightKeyboardProps = useNightKeyboard(inputRef, inputProps, isFocused);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  // A browser has no night keyboard, so focus would bring up the bright system one unasked.
+  const canAutoFocus = !(isNight && Platform.OS === "web");
+
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -45,8 +52,14 @@ export function TextField({
           aria-label={label}
           keyboardAppearance="dark"
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
+          // iOS derives a translucent highlight and the caret from this colour. Android paints it as given.
+          selectionColor={Platform.OS === "android" ? colors.borderStrong : colors.accent}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           {...inputProps}
+          {...nightKeyboardProps}
+          ref={inputRef}
+          autoFocus={canAutoFocus && inputProps.autoFocus}
           onFocus={(event) => {
             setIsFocused(true);
             inputProps.onFocus?.(event);

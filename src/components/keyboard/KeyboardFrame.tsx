@@ -1,19 +1,32 @@
-import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from "react-native";
+
+import { useStoreValue } from "@/state/store";
+
+import { keyboardTargetStore, systemKeyboardRequestStore } from "./keyboardStores";
+import { NightKeyboard } from "./NightKeyboard";
 
 interface KeyboardFrameProps {
   children: ReactNode;
 }
 
-/** Shrinks the whole app to the space above the keyboard, so that no page or sheet has to. */
+/** Shrinks the whole app to the space above the system keyboard or the night keyboard, so that no page or sheet has to. */
 export function KeyboardFrame({ children }: KeyboardFrameProps): ReactElement {
+  const target = useStoreValue(keyboardTargetStore);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidHide", () => systemKeyboardRequestStore.setValue(false));
+    return () => subscription.remove();
+  }, []);
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      {children}
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.fill}>{children}</View>
+      {target && <NightKeyboard key={target.id} target={target} />}
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
+  fill: { flex: 1 },
 });

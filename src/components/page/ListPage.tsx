@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
 
 import { SPACING } from "@/theme/metrics";
 
+import { useRevealFocusedField } from "../keyboard/useRevealFocusedField";
 import { useScrollProps } from "../useScrollProps";
 import type { PageProps } from "./Page";
 import { PageFrame } from "./PageFrame";
@@ -24,10 +25,14 @@ export function ListPage<Item>({
   children,
   ...listProps
 }: ListPageProps<Item>): ReactElement {
+  const listRef = useRef<FlatList<Item>>(null);
+  const revealProps = useRevealFocusedField((offset) => listRef.current?.scrollToOffset({ offset }));
   return (
     <PageFrame actions={actions}>
       <FlatList
+        ref={listRef}
         {...useScrollProps()}
+        {...revealProps}
         contentContainerStyle={usePageContentStyle()}
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponent={

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { SPACING } from "@/theme/metrics";
 
-import { useScrollProps } from "../useScrollProps";
+import { FormScrollView } from "../keyboard/FormScrollView";
 import { PageFrame } from "./PageFrame";
 import { PageHeading, type PageHeadingProps } from "./PageHeading";
 import { usePageContentStyle } from "./usePageContentStyle";
@@ -16,10 +16,10 @@ export interface PageProps extends PageHeadingProps {
 export function Page({ actions, children, ...headingProps }: PageProps): ReactElement {
   return (
     <PageFrame actions={actions}>
-      <ScrollView {...useScrollProps()} contentContainerStyle={[usePageContentStyle(), styles.content]}>
+      <FormScrollView contentContainerStyle={[usePageContentStyle(), styles.content]}>
         <PageHeading {...headingProps} />
         {children}
-      </ScrollView>
+      </FormScrollView>
     </PageFrame>
   );
 }

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { DISPLAY_OPTIONS, displaySettingsSchema, type DisplayOptionKey, type DisplaySettings } from "./displaySettings";
+import { displaySettingsSchema, type DisplaySettings } from "./displaySettings";
 import { defineListRecord } from "./recordDefinition";
 
 export const MAX_PRESET_NAME_LENGTH = 30;
@@ -15,6 +15,8 @@ export type DisplayPreset = v.InferOutput<typeof presetSchema>;
 
 export const presetsRecord = defineListRecord("presets", presetSchema);
 
-export function areSettingsEqual(first: DisplaySettings, second: DisplaySettings): boolean {
-  return (Object.keys(DISPLAY_OPTIONS) as DisplayOptionKey[]).every((key) => first[key] === second[key]);
+/** Whether `settings` are those of `preset`. Night mode is ignored, since a preset can be applied without leaving it. */
+export function isPresetActive(preset: DisplayPreset, settings: DisplaySettings): boolean {
+  const presetValues: Record<string, unknown> = preset.settings;
+  return Object.entries(settings).every(([key, value]) => key === "nightMode" || presetValues[key] === value);
 }
