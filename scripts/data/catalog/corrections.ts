@@ -1,15 +1,15 @@
 /**
  * Values that replace the source packages' own. The magnitude, size and distance of every Messier and Caldwell object
- * were compared with [1], and those of the Messier objects also with [2]. A difference of more than 0.35 magnitudes, or
- * a third in size or distance, is corrected here, unless the other table or a second package supports the source. The
- * distances of most planetary nebulae stay, because those in [1] date from 1992.
+ * were compared with [1], and the Messier magnitudes and distances also with [2]. Differences of more than 0.35
+ * magnitudes, or a third in size or distance, were reviewed. The source value stays where [2] supports it, where the
+ * tables measure a diffuse edge differently, and for most distances of planetary nebulae, which in [1] date from 1992.
  *
  * [1] Messier.csv and Caldwell.csv 2.01 in SSCore (T. DeBenedictis, github.com/timmyd7777/SSCore), which tabulate
  *     W. Steinicke's Revised NGC and IC with the cluster catalogues of W. Dias and W. Harris.
  * [2] The table in Wikipedia's "Messier object", October 2021.
- * [3] W. Harris, Catalog of Parameters for Milky Way Globular Clusters, 2010 edition.
+ * [3] "Omega Centauri" in Universalium (2010), universalium.en-academic.com/243600.
  */
-import type { DeepSkyObject } from "@/core/catalog/types";
+import type { Companion, DeepSkyObject } from "@/core/catalog/types";
 
 type DeepSkyCorrection = Partial<
   Pick<
@@ -25,16 +25,21 @@ type DeepSkyCorrection = Partial<
   >
 >;
 
+type CompanionCorrection = Omit<Companion, "id" | "name">;
+
 interface StarCorrection {
   magnitude?: number;
+  spectralType?: string;
   /** μα·cos δ and μδ in milliarcseconds a year. */
   motionMas?: [number, number];
   motionSourceHip?: number;
+  distanceLy?: number;
   isAtHipparcosEpoch?: boolean;
 }
 
 export const DEEP_SKY_CORRECTIONS: Record<string, DeepSkyCorrection | undefined> = {
   m13: { distanceLy: 22200 },
+  // OpenNGC has 120′ and [1] the cluster alone. This is the size that observing guides give the nebula.
   m16: { majorAxisArcmin: 35, minorAxisArcmin: 28 },
   m17: { majorAxisArcmin: 20, minorAxisArcmin: 15 },
   m20: { magnitude: 6.3 },
@@ -42,14 +47,14 @@ export const DEEP_SKY_CORRECTIONS: Record<string, DeepSkyCorrection | undefined>
   m27: { distanceLy: 1300 },
   m29: { distanceLy: 5000 },
   m40: { majorAxisArcmin: 0.8, minorAxisArcmin: null, distanceLy: null },
-  m43: { magnitude: 9 },
+  m43: { magnitude: 9, distanceLy: 1340 },
   m45: { magnitude: 1.6 },
   m48: { distanceLy: 2500 },
   m52: { distanceLy: 4600 },
   m63: { distanceLy: 27e6 },
   m64: { distanceLy: 17e6 },
   m65: { distanceLy: 41e6 },
-  m73: { typeLabel: "Group of stars" },
+  m73: { typeLabel: "Group of stars", distanceLy: null }, // Unrelated stars, like M40.
   m76: { majorAxisArcmin: 3.1, minorAxisArcmin: 2.3 },
   m78: { majorAxisArcmin: 8, minorAxisArcmin: 6 },
   m87: { distanceLy: 53.5e6 },
@@ -85,6 +90,7 @@ export const DEEP_SKY_CORRECTIONS: Record<string, DeepSkyCorrection | undefined>
   ngc4565: { magnitude: 9.6, distanceLy: 42e6 },
   ngc2392: { magnitude: 9.1, majorAxisArcmin: 0.9, minorAxisArcmin: null },
   ngc3626: { magnitude: 11 },
+  ngc7006: { majorAxisArcmin: 3.6, minorAxisArcmin: null },
   ngc7814: { magnitude: 10.6, distanceLy: 56e6 },
   ngc5248: { magnitude: 10.3, majorAxisArcmin: 6.2, minorAxisArcmin: 4.5 },
   ngc2775: { magnitude: 10.1 },
@@ -99,6 +105,7 @@ export const DEEP_SKY_CORRECTIONS: Record<string, DeepSkyCorrection | undefined>
   ngc3242: { magnitude: 7.7, majorAxisArcmin: 1.1, minorAxisArcmin: null },
   ngc4038: { magnitude: 10.3, distanceLy: 68e6 },
   ngc4039: { magnitude: 10.3, distanceLy: 68e6 },
+  ngc7293: { distanceLy: 620 },
   ngc253: { magnitude: 7.2 },
   ngc5694: { magnitude: 10.2 },
   ngc6302: { majorAxisArcmin: 1.5, minorAxisArcmin: null, distanceLy: 3400 },
@@ -119,6 +126,35 @@ export const DEEP_SKY_CORRECTIONS: Record<string, DeepSkyCorrection | undefined>
   ngc6101: { magnitude: 9.2 },
   ngc4372: { magnitude: 7.2 },
 
+  // Other named objects, and galaxies that the sources make far too bright, from MCNGCIC.csv in [1].
+  ngc281: { distanceLy: null },
+  ngc404: { magnitude: 10.3 },
+  ngc1535: { majorAxisArcmin: 0.85, minorAxisArcmin: null },
+  ngc1555: { distanceLy: null },
+  ngc1600: { magnitude: 10.9 },
+  ngc1977: { majorAxisArcmin: 20, minorAxisArcmin: null, distanceLy: 1600 },
+  ngc2169: { distanceLy: 3400 },
+  ngc2264: { kind: "openCluster", majorAxisArcmin: 40, minorAxisArcmin: null, distanceLy: 2200 },
+  ngc2640: { magnitude: 11.1 },
+  ngc2714: { magnitude: 12.9 },
+  ngc3293: { distanceLy: 7600 },
+  ngc3402: { magnitude: 11.9 },
+  ngc3621: { magnitude: 9.7 },
+  ngc4656: { majorAxisArcmin: 15.3, minorAxisArcmin: 2.4 },
+  ngc4825: { magnitude: 11.7 },
+  ngc5907: { distanceLy: 53e6 },
+  ngc6210: { magnitude: 8.8 },
+  ngc6334: { kind: "nebula", majorAxisArcmin: 35, minorAxisArcmin: 20, distanceLy: 3300 },
+  ngc6357: { majorAxisArcmin: 25, minorAxisArcmin: null },
+  ngc7320: { distanceLy: 51e6 },
+  ngc7789: { distanceLy: 5900 },
+  ic127: { magnitude: 13.7 },
+  ic359: { distanceLy: null },
+  ic1396: { majorAxisArcmin: 170, minorAxisArcmin: 140, distanceLy: null },
+  ic1805: { distanceLy: 7600 },
+  ic1848: { distanceLy: 7200 },
+  ic4665: { distanceLy: 1100 },
+  ic4756: { distanceLy: 1600 },
   lmc: { positionAngleDeg: 170 },
   smc: { magnitude: 2.3, distanceLy: 196e3 },
 };
@@ -128,8 +164,30 @@ export const STAR_CORRECTIONS: Record<number, StarCorrection | undefined> = {
   26220: { magnitude: 6.55 },
   // ξ UMa: XHIP has neither a proper motion nor a J2000 position.
   55203: { motionMas: [-453.7, -591.4], isAtHipparcosEpoch: true },
+  // Mintaka and Hadar: from the parallaxes in test/reference/star_inputs.csv.
+  25930: { distanceLy: 690 },
+  68702: { distanceLy: 390 },
   // α Cen B: the listed motions include orbital motion, which would part the pair by 95″ in 200 years.
   71681: { motionSourceHip: 71683 },
+  // Izar: Stellarium has the spectrum of the companion. This is from Brightest.csv in [1].
+  72105: { spectralType: "K0II-III" },
+};
+
+/**
+ * Replaces a star's companions, for famous pairs that the sources lack or that have moved far in their orbits since
+ * 1991. From Brightest.csv in [1], except the magnitude of Rigel B, which is far too faint there.
+ */
+export const COMPANION_CORRECTIONS: Record<number, CompanionCorrection[] | undefined> = {
+  24436: [{ magnitude: 6.8, separationArcsec: 9.5, positionAngleDeg: 204, epochYear: 1990 }], // Rigel
+  25930: [{ magnitude: 6.77, separationArcsec: 52.5, positionAngleDeg: 0, epochYear: 1973 }], // Mintaka
+  36850: [{ magnitude: 2.88, separationArcsec: 5.4, positionAngleDeg: 52, epochYear: 2020 }], // Castor
+  39953: [{ magnitude: 4.27, separationArcsec: 41.3, positionAngleDeg: 220, epochYear: 1980 }], // Regor
+  61941: [{ magnitude: 3.5, separationArcsec: 2.9, positionAngleDeg: 357, epochYear: 2020 }], // Porrima
+  72659: [{ magnitude: 6.8, separationArcsec: 5.3, positionAngleDeg: 297, epochYear: 2020 }], // ξ Boo
+  80763: [{ magnitude: 5.5, separationArcsec: 2.6, positionAngleDeg: 277, epochYear: 2020 }], // Antares
+  88601: [{ magnitude: 5.9, separationArcsec: 6.6, positionAngleDeg: 122, epochYear: 2020 }], // 70 Oph
+  110960: [{ magnitude: 4.2, separationArcsec: 2.3, positionAngleDeg: 158, epochYear: 2020 }], // ζ Aqr
+  86228: [], // Sargas: [1] does not confirm the Hipparcos companion.
 };
 
 export const CONSTELLATION_CORRECTIONS: Record<

@@ -20,7 +20,7 @@ const VERTEX_MATCH_RADIUS_ARCSEC = 60;
 const BOUNDS_MARGIN_DEG = 0.3;
 const GUIDE_LINE_PRIORITY = 6;
 
-/** Display name and aliases, by the source's name. */
+/** Display name and aliases, by the source's name. The id derives from the display name, so that must not change. */
 const ASTERISM_NAMES: Record<string, string[] | undefined> = {
   "Big Dipper": ["Big Dipper", "Plough", "Saucepan", "Charles’s Wain"],
   "Northern Pointer": ["Northern Pointers", "Pointers"],
@@ -118,7 +118,7 @@ export function readAsterisms(
       ? createDirection<"j2000">(...labelPosition)
       : buildFigure(polylines, []).target.direction;
     return {
-      id: `ast-${foldText(sourceName).replaceAll(" ", "-")}`,
+      id: `ast-${foldText(name).replaceAll(" ", "-")}`,
       type: "asterism",
       name,
       aliases,

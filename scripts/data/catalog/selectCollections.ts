@@ -2,7 +2,7 @@ import { findConstellationAbbreviation } from "@/core/astro/constellationLookup"
 import type { CollectionIds } from "@/core/catalog/collections";
 import type { Companion, Constellation, DeepSkyObject } from "@/core/catalog/types";
 
-import { hasCommonName } from "./deepSky/assignMaxFov";
+import { hasCommonName, isNotable } from "./deepSky/classification";
 import { groupBy } from "./groupBy";
 import type { HipparcosStar } from "./stars/mainStars";
 import type { StarNames } from "./stars/starNames";
@@ -20,10 +20,6 @@ export interface CatalogContent {
   mainStars: readonly HipparcosStar[];
   namesById: Record<string, StarNames>;
   deepSkyObjects: readonly DeepSkyObject[];
-}
-
-export function isNotable(object: DeepSkyObject): boolean {
-  return object.messierNumber !== null || object.caldwellNumber !== null || hasCommonName(object);
 }
 
 function isShowpieceDouble(star: HipparcosStar, [companion]: Omit<Companion, "name">[]): boolean {

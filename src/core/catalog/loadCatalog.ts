@@ -28,17 +28,17 @@ export interface LaunchData {
 
 /** Reads the launch data and the brightest star tier. The catalogue reads every other file on first use. */
 export async function loadCatalog(reader: AssetReader): Promise<Catalog> {
-  const launchData: LaunchData = JSON.parse(await reader.readText(CATALOG_ASSET_PATHS.launch));
-  const { constellations, starLabels } = launchData;
   const tracker = createReadTracker();
+  const lazyLaunchData = createLazyJson<LaunchData>(reader, CATALOG_ASSET_PATHS.launch);
+  const loadLabels = async () => (await lazyLaunchData.load()).starLabels;
 
-  const mainTiers = MAIN_TIER_SPECS.map((spec) => createHipparcosTier(reader, tracker, spec, starLabels));
-  const companionTier = createHipparcosTier(reader, tracker, COMPANION_TIER_SPEC, starLabels);
+  const mainTiers = MAIN_TIER_SPECS.map((spec) => createHipparcosTier(reader, tracker, spec, loadLabels));
+  const companionTier = createHipparcosTier(reader, tracker, COMPANION_TIER_SPEC, loadLabels);
   const tychoTiers = TYCHO_TIER_SPECS.map((spec) => createTychoTier(reader, tracker, spec));
   const loadHipparcosStar = createHipparcosStarLoader(reader, mainTiers, companionTier);
-  await mainTiers[0].loadColumns();
 
-  const launchDeepSkyObjects = launchData.deepSkyRows.map(decodeDeepSkyRow);
+  const [{ constellations, deepSkyRows }] = await Promise.all([lazyLaunchData.load(), mainTiers[0].loadColumns()]);
+  const launchDeepSkyObjects = deepSkyRows.map(decodeDeepSkyRow);
   const deepSkyStore = createDeepSkyStore(reader, tracker, launchDeepSkyObjects);
   const lazyAsterisms = createLazyJson<Asterism[]>(reader, CATALOG_ASSET_PATHS.asterisms);
   const lazyBoundaries = createLazyJson<Boundary[]>(reader, CATALOG_ASSET_PATHS.boundaries);

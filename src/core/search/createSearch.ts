@@ -52,8 +52,11 @@ export function createSearch(reader: AssetReader, loadObjectById: (id: string) =
     if (words.length === 0) return { objects: [] };
 
     const [nameTable, { wordLists, spellings }] = await Promise.all([loadNameTable(words), lazyWordIndex.load()]);
+    const designation = parseDesignation(words);
+    const isStarNumber = designation?.catalog === "hip" || designation?.catalog === "hd";
+    if (isStarNumber && filter !== "all" && filter !== "star") return { objects: [] };
     // Matched word by word, "M 31" would also find 31 Monocerotis.
-    const isCatalogNumber = parseDesignation(words)?.suffix === "";
+    const isCatalogNumber = designation?.suffix === "";
     const candidateIds = findExactIds(nameTable, words).concat(
       findBareNumberIds(nameTable, words),
       isCatalogNumber ? [] : findIdsByWords(wordLists[filter], words, limit),

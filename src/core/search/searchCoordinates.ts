@@ -21,7 +21,7 @@ function normalizeSymbols(query: string): string {
     .replace(/[ ,;/]*decl?\.?[ :=]*/, ";")
     .replace(COMPACT_PATTERN, "$1 $2 $3 $4 $5 $6");
   // A comma between digits is a decimal comma when something else separates the two angles.
-  return /.[;/+-]|, /.test(text) ? text.replace(/(\d),(\d)/g, "$1.$2") : text;
+  return /.[;/+-]|, |,.*,/.test(text) ? text.replace(/(\d),(\d)/g, "$1.$2") : text;
 }
 
 /** Splits at a separator, at the declination's sign or degrees, or else between two equal groups of numbers. */
@@ -30,7 +30,7 @@ function splitAngles(text: string): string[] | undefined {
     /^(.+?)[,;/](.+)$/.exec(text) ??
     /^(.+?)([+-].+)$/.exec(text) ??
     /^(.+) ([\d.]+ ?[°d].*)$/.exec(text) ??
-    /^(\S*[.:h]\S*) (\S+)$/.exec(text) ??
+    /^(\S*[.:h]\S*|.+[ms]) ([\d.:]+)$/.exec(text) ??
     /^(\S+ \S+) ([\d.]+ [\d.]+)$/.exec(text) ??
     /^(\S+ \S+ \S+) ([\d.]+ [\d.]+ [\d.]+(?: ?[ns])?)$/.exec(text);
   const angles = match?.slice(1).map((angle) => angle.trim());

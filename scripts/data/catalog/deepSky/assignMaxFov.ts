@@ -2,6 +2,7 @@ import type { DeepSkyObject } from "@/core/catalog/types";
 import { getSeparationDeg } from "@/core/math/vector";
 
 import { createNeighborIndex } from "../geometry";
+import { hasCommonName, isNotable } from "./classification";
 
 // prettier-ignore
 const SHOWPIECE_IDS = [
@@ -25,16 +26,12 @@ const NAMED_FOV_DEG = 20;
 const MIN_SEPARATION_PER_FOV = 1 / 50;
 const MIN_CROWDED_FOV_DEG = 1;
 
-export function hasCommonName(object: DeepSkyObject): boolean {
-  return object.name !== object.designation;
-}
-
 function getUncrowdedFovDeg(object: DeepSkyObject): number {
   const magnitude = object.magnitude ?? Infinity;
   if (object.maxFovDeg === 0) return 0;
   if (SHOWPIECE_IDS.includes(object.id)) return 120;
   if (object.messierNumber) return magnitude <= 6 ? 70 : 45;
-  if ((object.caldwellNumber || hasCommonName(object)) && magnitude <= 4.5) return 60;
+  if (isNotable(object) && magnitude <= 4.5) return 60;
   if (object.caldwellNumber) return 30;
   const fovDeg = FOV_STEPS.find(({ maxMag }) => magnitude <= maxMag)?.fovDeg ?? FAINTEST_FOV_DEG;
   return hasCommonName(object) ? Math.max(fovDeg, NAMED_FOV_DEG) : fovDeg;
@@ -48,7 +45,10 @@ function compareProminence(a: DeepSkyObject, b: DeepSkyObject): number {
 export function assignMaxFov(objects: readonly DeepSkyObject[]): DeepSkyObject[] {
   const assigned = objects.map((object) => ({ ...object, maxFovDeg: getUncrowdedFovDeg(object) }));
   const placedTargets = createNeighborIndex<DeepSkyObject["target"]>([]);
-  for (const object of assigned.filter(({ maxFovDeg }) => maxFovDeg > 0).sort(compareProminence)) {
+  const placementOrder = assigned
+    .filter(({ maxFovDeg }) => maxFovDeg > 0)
+    .sort((a, b) => Number(isNotable(b)) - Number(isNotable(a)) || compareProminence(a, b));
+  for (const object of placementOrder) {
     const { direction } = object.target;
     const neighbors = placedTargets.findNeighbors(direction, object.maxFovDeg * MIN_SEPARATION_PER_FOV * 3600);
     const isExempt = object.messierNumber !== null || SHOWPIECE_IDS.includes(object.id);

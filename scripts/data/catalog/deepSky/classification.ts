@@ -1,4 +1,4 @@
-import type { DeepSkyKind } from "@/core/catalog/types";
+import type { DeepSkyKind, DeepSkyObject } from "@/core/catalog/types";
 
 /** The KStars type of duplicates, of objects that were never found again and of everything it has no type for. */
 export const OTHER_TYPE_CODE = 255;
@@ -50,4 +50,12 @@ export function getDeepSkyKind(typeCode: number): DeepSkyKind {
 export function getTypeLabel(kind: DeepSkyKind, morphology: string): string {
   const galaxyClass = kind === "galaxy" ? morphology.replace(/\(.*?\)/g, "") : "";
   return GALAXY_LABELS.find(([pattern]) => pattern.test(galaxyClass))?.[1] ?? KIND_LABELS[kind];
+}
+
+export function hasCommonName(object: DeepSkyObject): boolean {
+  return object.name !== object.designation;
+}
+
+export function isNotable(object: DeepSkyObject): boolean {
+  return object.messierNumber !== null || object.caldwellNumber !== null || hasCommonName(object);
 }

@@ -61,6 +61,9 @@ function createNgcObject(entry: MergedEntry, stellarium: StellariumCatalog): Dee
   const isDrawn = !undrawnLabel || messierNumber !== null;
   const caldwellNumber = getCaldwellNumber(source?.designations[0] === designation ? source : undefined);
   const visualMagnitude = (isDrawn && source?.visualMagnitude) || null;
+  // Outside the reviewed objects, Stellarium's distances agree with published tables only for galaxies.
+  const hasReliableDistance =
+    kind === "galaxy" || messierNumber !== null || caldwellNumber !== null || id in COMMON_NAMES;
   const needsMagnitudeCheck = kind === "galaxy" && !messierNumber && !caldwellNumber;
   // OpenNGC gives the diameter of a cluster's core; Stellarium gives the whole cluster, as observing guides do.
   const prefersStellariumSize = kind === "openCluster" || kind === "globularCluster" || !entry.majorAxisArcmin;
@@ -79,7 +82,7 @@ function createNgcObject(entry: MergedEntry, stellarium: StellariumCatalog): Dee
     magnitude: needsMagnitudeCheck
       ? getGalaxyMagnitude(entry.magnitude, visualMagnitude)
       : (visualMagnitude ?? entry.magnitude),
-    distanceLy: (isDrawn && source?.distanceLy) || null,
+    distanceLy: (hasReliableDistance && source?.distanceLy) || null,
     majorAxisArcmin: shape.majorAxisArcmin,
     minorAxisArcmin: kind === "globularCluster" ? null : shape.minorAxisArcmin,
     positionAngleDeg: shape.positionAngleDeg,

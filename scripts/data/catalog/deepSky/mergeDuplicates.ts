@@ -29,8 +29,18 @@ export function mergeDuplicates(sourceEntries: readonly OpenNgcEntry[]): MergedE
     return neighbors.sort((a, b) => getOffsetArcsec(a) - getOffsetArcsec(b))[0] ?? entry;
   }
 
+  // A number that exists only as lettered components, such as NGC 317A and 317B, refers to component A.
+  const designations = new Set(entries.map((entry) => entry.designation));
+  function getImpliedDesignations({ designation }: OpenNgcEntry): string[] {
+    const unlettered = designation.replace(/A$/, "");
+    return designations.has(unlettered) ? [] : [unlettered];
+  }
+
   return [...groupBy(entries, findOriginal)].map(([original, members]) => ({
     ...original,
-    duplicateDesignations: members.filter((member) => member !== original).map((member) => member.designation),
+    duplicateDesignations: [
+      ...members.filter((member) => member !== original).map((member) => member.designation),
+      ...members.flatMap(getImpliedDesignations),
+    ],
   }));
 }

@@ -6,7 +6,7 @@ import { getSphericalAngles } from "@/core/math/vector";
 
 import { writeAsset } from "../../buildContext";
 import { encodeJson, encodeLineTable, encodeSectionFile, sortIntoTiles } from "../fileFormats";
-import { hasCommonName } from "./assignMaxFov";
+import { hasCommonName } from "./classification";
 
 function roundToDigits(value: number | null, significantDigitCount: number): number | null {
   return value === null ? null : Number(value.toPrecision(significantDigitCount));

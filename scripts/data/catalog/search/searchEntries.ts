@@ -2,7 +2,8 @@ import { SOLAR_SYSTEM_OBJECTS } from "@/core/catalog/solarSystem";
 import type { Asterism, DeepSkyObject } from "@/core/catalog/types";
 import { parseDesignation, splitNameWords } from "@/core/search/nameWords";
 
-import { isNotable, type CatalogContent } from "../selectCollections";
+import { isNotable } from "../deepSky/classification";
+import type { CatalogContent } from "../selectCollections";
 import type { HipparcosStar } from "../stars/mainStars";
 import type { StarNames } from "../stars/starNames";
 

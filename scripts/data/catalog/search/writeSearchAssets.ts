@@ -39,17 +39,13 @@ function encodeWordList(entries: readonly IndexedEntry[], filter: SearchFilter):
 }
 
 function createSpellings(entries: readonly SearchEntry[]): Spelling[] {
-  const spellings = entries
+  return entries
     .filter(({ role }) => role === "name" || role === "alias")
-    .flatMap(({ objectId, text }) =>
+    .flatMap(({ objectId, text }) => {
       // People often leave out the kind of object, as in "wirlpool".
-      [text, text.replace(/ (Nebula|Galaxy|Galaxies|Cluster)$/, "")].map((spelling): Spelling => [
-        createNameKey(splitNameWords(spelling)),
-        text,
-        objectId,
-      ]),
-    );
-  return removeDuplicates(spellings);
+      const forms = new Set([text, text.replace(/ (Nebula|Galaxy|Galaxies|Cluster)$/, "")]);
+      return [...forms].map((form) => ({ nameKey: createNameKey(splitNameWords(form)), name: text, objectId }));
+    });
 }
 
 /** `searchEntries` must be sorted most prominent first. */

@@ -1,18 +1,14 @@
 import { readFileSync } from "node:fs";
 
 import { getTangentBasis } from "@/core/math/rotation";
-import { addVectors, getDotProduct, normalizeVector, scaleVector, type Vector } from "@/core/math/vector";
+import { addVectors, normalizeVector, scaleVector, type Vector } from "@/core/math/vector";
 
 import type { BuildContext } from "../../buildContext";
 
 export interface StellariumStar {
   /** 0 when the star is not in Hipparcos. */
   hip: number;
-  /** 1 for component A, 2 for B, and so on; 0 when none is assigned. */
-  componentNumber: number;
   direction: Vector<"j2000">;
-  motionEastMas: number;
-  motionNorthMas: number;
   magnitude: number;
   colorIndexBV: number;
   parallaxMas: number;
@@ -61,14 +57,11 @@ function getZones(level: number): Triangle[] {
 function decodeFullRecord(record: Buffer) {
   return {
     hip: record.readUIntLE(0, 3),
-    componentNumber: record[3],
     x: record.readInt32LE(4) / (2 ** 31 - 1),
     y: record.readInt32LE(8) / (2 ** 31 - 1),
     colorCode: record[12],
     magnitudeCode: record[13],
     spectrumIndex: record.readUInt16LE(14),
-    motionXMas: record.readInt32LE(16) / 10,
-    motionYMas: record.readInt32LE(20) / 10,
     parallaxMas: record.readInt32LE(24) / 100,
   };
 }
@@ -77,14 +70,11 @@ function decodeFullRecord(record: Buffer) {
 function decodeCompactRecord(record: Buffer): ReturnType<typeof decodeFullRecord> {
   return {
     hip: 0,
-    componentNumber: 0,
     x: ((record.readInt32LE(0) << 12) >> 12) / (2 ** 19 - 1),
     y: (record.readInt32LE(1) >> 12) / (2 ** 19 - 1),
     colorCode: (record.readUInt16LE(8) >> 4) & 0x7f,
     magnitudeCode: record[9] >> 3,
     spectrumIndex: 0,
-    motionXMas: ((record.readInt32LE(5) << 18) >> 18) / 10,
-    motionYMas: ((record.readInt32LE(5) << 4) >> 18) / 10,
     parallaxMas: 0,
   };
 }
@@ -106,14 +96,9 @@ function decodeFile(file: Buffer, spectralTypes: readonly string[]): StellariumS
       offset += recordBytes;
       const displacement = addVectors(scaleVector(east, record.x), scaleVector(north, record.y));
       const direction = normalizeVector(addVectors(center, scaleVector(displacement, zoneExtent)));
-      const motionMas = addVectors(scaleVector(east, record.motionXMas), scaleVector(north, record.motionYMas));
-      const starBasis = getTangentBasis(direction);
       return {
         hip: record.hip,
-        componentNumber: record.componentNumber,
         direction,
-        motionEastMas: getDotProduct(motionMas, starBasis.east),
-        motionNorthMas: getDotProduct(motionMas, starBasis.north),
         magnitude: (minMillimag + (record.magnitudeCode * rangeMillimag) / magnitudeStepCount) / 1000,
         colorIndexBV: (record.colorCode * 4) / 127 - 0.5,
         parallaxMas: record.parallaxMas,

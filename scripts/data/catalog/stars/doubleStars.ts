@@ -1,9 +1,10 @@
 import { createStarKey, formatStarId } from "@/core/catalog/stars/starKeys";
 import type { Companion } from "@/core/catalog/types";
 import { RAD_PER_DEG } from "@/core/math/scalar";
-import { addVectors, normalizeVector, subtractVectors, type Vector } from "@/core/math/vector";
+import { addVectors, normalizeVector, scaleVector, subtractVectors, type Vector } from "@/core/math/vector";
 
 import type { BuildContext } from "../../buildContext";
+import { COMPANION_CORRECTIONS } from "../corrections";
 import { createNeighborIndex, createTangentVector, getPositionAngleDeg, getSeparationArcsec } from "../geometry";
 import type { StellariumStar } from "../sources/stellariumStars";
 import { readHipTable } from "../sources/textSources";
@@ -21,43 +22,48 @@ export interface CompanionStar extends HipparcosStar {
   epochYear: number;
 }
 
-interface Measurement {
-  direction: Vector<"j2000">;
-  epochYear: number;
+type Secondary = Pick<CompanionStar, "direction" | "epochYear" | "magnitude" | "colorIndexBV">;
+
+function offsetDirection(origin: Vector<"j2000">, separationArcsec: number, positionAngleDeg: number): Vector<"j2000"> {
+  const angleRad = positionAngleDeg * RAD_PER_DEG;
+  const unitOffset = createTangentVector(origin, Math.sin(angleRad), Math.cos(angleRad));
+  return normalizeVector(addVectors(origin, scaleVector(unitOffset, separationArcsec)));
 }
 
-function parseWdsMeasurement(primary: HipparcosStar, row: string[]): Measurement {
-  const [epochYear, positionAngleDeg, separationArcsec] = row.map(Number);
-  const angleRad = positionAngleDeg * RAD_PER_DEG;
-  const eastArcsec = separationArcsec * Math.sin(angleRad);
-  const offset = createTangentVector(primary.direction, eastArcsec, separationArcsec * Math.cos(angleRad));
-  return { direction: normalizeVector(addVectors(primary.direction, offset)), epochYear };
+/** Returns the fainter components, each at its WDS measurement if there is one and otherwise at its Hipparcos offset. */
+function measureSecondaries(primary: HipparcosStar, components: StellariumStar[], wdsRow: string[] = []): Secondary[] {
+  const [brightest, ...secondaries] = [...components].sort((a, b) => a.magnitude - b.magnitude);
+  const [, wdsYear, wdsAngleDeg, wdsSeparationArcsec] = wdsRow.map(Number);
+  const isWdsUsable = secondaries.length === 1 && wdsSeparationArcsec >= MIN_SEPARATION_ARCSEC;
+
+  return secondaries.map(({ direction: sourceDirection, magnitude, colorIndexBV }) => {
+    const offset = subtractVectors(sourceDirection, brightest.direction);
+    const direction = normalizeVector(addVectors(primary.direction, offset));
+    if (isWdsUsable) {
+      const wdsDirection = offsetDirection(primary.direction, wdsSeparationArcsec, wdsAngleDeg);
+      // Stellarium has some secondaries at epoch 2000 beside a primary at epoch 1991, so both readings are compared.
+      const isSamePair = [direction, sourceDirection].some(
+        (reading) => getSeparationArcsec(reading, wdsDirection) <= WDS_MATCH_RADIUS_ARCSEC,
+      );
+      if (isSamePair) return { direction: wdsDirection, epochYear: wdsYear, magnitude, colorIndexBV };
+    }
+    return { direction, epochYear: HIPPARCOS_EPOCH_YEAR, magnitude, colorIndexBV };
+  });
 }
 
 function createCompanions(primary: HipparcosStar, components: StellariumStar[], wdsRow?: string[]): CompanionStar[] {
-  const [brightest, ...secondaries] = [...components].sort((a, b) => a.magnitude - b.magnitude);
-  const wds = wdsRow && secondaries.length === 1 ? parseWdsMeasurement(primary, wdsRow) : undefined;
-
-  function measureSecondary(secondary: StellariumStar): Measurement {
-    const offset = subtractVectors(secondary.direction, brightest.direction);
-    const direction = normalizeVector(addVectors(primary.direction, offset));
-    // Stellarium has some secondaries at epoch 2000 beside a primary at epoch 1991, so both readings are compared.
-    const isSamePair = (measurement: Measurement) =>
-      getSeparationArcsec(measurement.direction, primary.direction) >= MIN_SEPARATION_ARCSEC &&
-      [direction, secondary.direction].some(
-        (reading) => getSeparationArcsec(reading, measurement.direction) <= WDS_MATCH_RADIUS_ARCSEC,
-      );
-    return wds && isSamePair(wds) ? wds : { direction, epochYear: HIPPARCOS_EPOCH_YEAR };
-  }
-
-  return secondaries
-    .map((secondary) => ({ ...secondary, ...measureSecondary(secondary) }))
+  const { hip, kind, properMotion } = primary;
+  const corrected = COMPANION_CORRECTIONS[hip]?.map(({ separationArcsec, positionAngleDeg, magnitude, epochYear }) => ({
+    direction: offsetDirection(primary.direction, separationArcsec, positionAngleDeg),
+    epochYear,
+    magnitude,
+    colorIndexBV: NaN,
+  }));
+  return (corrected ?? measureSecondaries(primary, components, wdsRow))
     .filter(({ direction }) => getSeparationArcsec(direction, primary.direction) >= MIN_SEPARATION_ARCSEC)
-    .map(({ direction, epochYear, magnitude, colorIndexBV }, index) => {
-      const starKey = createStarKey(primary.hip, index + 1);
-      const { hip, kind, properMotion } = primary;
-      const id = formatStarId(starKey);
-      return { id, starKey, hip, kind, direction, properMotion, epochYear, magnitude, colorIndexBV };
+    .map((secondary, index) => {
+      const starKey = createStarKey(hip, index + 1);
+      return { id: formatStarId(starKey), starKey, hip, kind, properMotion, ...secondary };
     });
 }
 

@@ -23,5 +23,6 @@ export const FAMILIAR_STAR_NAMES: Record<number, string[] | undefined> = {
   72622: ["Zubenelgenubi"],
   78322: ["Blaze Star"],
   91919: ["Double Double"],
+  95951: ["Albireo B"],
   107259: ["Garnet Star", "Herschel’s Garnet Star"],
 };

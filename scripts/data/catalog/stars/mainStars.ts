@@ -64,6 +64,7 @@ export function readMainStars(context: BuildContext, componentsByHip: Map<number
     const components = componentsByHip.get(hip) ?? [];
     const parallaxMas = components.find((component) => component.parallaxMas > 0)?.parallaxMas ?? 0;
     const parallaxErrorMas = Number(parallaxErrors.get(hip)?.[0][0]) || Infinity;
+    const isParallaxGood = parallaxMas > MIN_PARALLAX_TO_ERROR_RATIO * parallaxErrorMas;
     const variableRow = variables.get(hip)?.[0];
     const starKey = createStarKey(hip, 0);
     return {
@@ -76,9 +77,9 @@ export function readMainStars(context: BuildContext, componentsByHip: Map<number
       magnitude: correction.magnitude ?? properties.mag,
       colorIndexBV: parseFloat(properties.bv),
       hdNumber: Number(crossIds.get(hip)?.[0][2]) || Number(d3Names[hip]?.hd?.replace("HD ", "")) || 0,
-      distanceLy:
-        parallaxMas > MIN_PARALLAX_TO_ERROR_RATIO * parallaxErrorMas ? (1000 * LY_PER_PARSEC) / parallaxMas : 0,
-      spectralType: components.find((component) => component.spectralType)?.spectralType ?? "",
+      distanceLy: correction.distanceLy ?? (isParallaxGood ? (1000 * LY_PER_PARSEC) / parallaxMas : 0),
+      spectralType:
+        correction.spectralType ?? components.find((component) => component.spectralType)?.spectralType ?? "",
       variability: variableRow ? parseVariability(variableRow) : null,
     };
   });

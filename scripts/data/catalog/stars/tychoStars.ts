@@ -22,6 +22,8 @@ const COPY_RADIUS_ARCSEC = 15;
 const COPY_TOLERANCE_MAG = 0.2;
 const MAX_MAGNITUDE_DISAGREEMENT = 1.5;
 const MIN_UNCONFIRMED_MAG = 8;
+/** A row this close to so bright a star, and absent from the index, is an artefact of its glare. */
+const GLARE = { radiusArcsec: 30, maxMag: 2 };
 /** The index omits the fainter star of a close pair and the neighbours of the brightest stars. */
 const UNCONFIRMED_COMPANION_RADIUS_ARCSEC = 100;
 
@@ -53,6 +55,8 @@ export function selectTychoStars(
     const indexMatches = indexNeighbors.findNeighbors(direction, COPY_RADIUS_ARCSEC);
     if (indexMatches.some((match) => match.magnitude < magnitude + MAX_MAGNITUDE_DISAGREEMENT)) return true;
     if (globularClusters.some((cluster) => doConesOverlap(cluster, { center: direction, radiusDeg: 0 }))) return false;
+    const glareSources = hipparcosNeighbors.findNeighbors(direction, GLARE.radiusArcsec);
+    if (glareSources.some((source) => source.magnitude <= GLARE.maxMag)) return false;
     const primaries = hipparcosNeighbors.findNeighbors(direction, UNCONFIRMED_COMPANION_RADIUS_ARCSEC);
     return magnitude >= MIN_UNCONFIRMED_MAG || primaries.some((primary) => primary.magnitude < magnitude);
   }

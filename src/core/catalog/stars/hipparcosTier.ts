@@ -101,14 +101,18 @@ export function createHipparcosTier(
   reader: AssetReader,
   tracker: ReadTracker,
   spec: StarTierSpec,
-  labels: StarLabels,
+  loadLabels: () => Promise<StarLabels>,
 ): HipparcosTier {
-  const lazyColumns = createLazyValue(async () => decodeColumns(await reader.readBytes(spec.assetPath)));
+  const lazyData = createLazyValue(async () => {
+    const [buffer, labels] = await Promise.all([reader.readBytes(spec.assetPath), loadLabels()]);
+    return { columns: decodeColumns(buffer), labels };
+  });
   const cachedTiles: (CachedTile | undefined)[] = [];
 
   function getTiles(gridTiles: readonly GridTile[], limitingMag: number, years: number): StarTile[] {
-    const columns = lazyColumns.get(tracker);
-    if (!columns) return [];
+    const data = lazyData.get(tracker);
+    if (!data) return [];
+    const { columns, labels } = data;
     const { tileStarts, magnitudes } = columns;
     const tiles: StarTile[] = [];
     for (const gridTile of gridTiles) {
@@ -130,9 +134,9 @@ export function createHipparcosTier(
     marginDeg: MOTION_MARGIN_DEG,
     getTiles,
     async loadTiles(gridTiles, limitingMag, years) {
-      await lazyColumns.load();
+      await lazyData.load();
       return getTiles(gridTiles, limitingMag, years);
     },
-    loadColumns: lazyColumns.load,
+    loadColumns: async () => (await lazyData.load()).columns,
   };
 }
