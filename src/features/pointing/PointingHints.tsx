@@ -1,5 +1,48 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactElement } from "react";
 
-export function PointingHints(): ReactNode {
-  return null;
+import { useHasPose, usePointingStores } from "@/state/pointing/PointingProvider";
+import { useSelectedObject, useSkyViewStores } from "@/state/SkyViewProvider";
+import { useStoreValue } from "@/state/store";
+
+import { AlignForm } from "./AlignForm";
+import { CompassHint } from "./CompassHint";
+import { GuideHint } from "./GuideHint";
+import { SensorPanel } from "./SensorPanel";
+import { SpokenHint } from "./SpokenHint";
+import { SunWarningHint } from "./SunWarningHint";
+
+export function PointingHints(): ReactElement | null {
+  const { activePanel, openSheet } = useSkyViewStores();
+  const panel = useStoreValue(activePanel);
+  const isSheetOpen = useStoreValue(openSheet) !== null;
+  const selectedObject = useSelectedObject();
+  const needsCalibration = useStoreValue(usePointingStores().needsCalibration);
+  const hasPose = useHasPose();
+  const isAligning = panel?.name === "align";
+  const closePanel = (): void => activePanel.setValue(null);
+
+  // Turning Point-to-sky off also ends an alignment in progress.
+  useEffect(
+    () => () => {
+      if (activePanel.getValue()?.name === "align") activePanel.setValue(null);
+    },
+    [activePanel],
+  );
+
+  if (!hasPose) return null;
+  return (
+    <>
+      <SunWarningHint />
+      {needsCalibration && (
+        <SpokenHint icon="infinite-outline" message="Wave the phone in a figure eight to calibrate its compass" />
+      )}
+      {selectedObject && !isAligning && <GuideHint key={selectedObject.id} object={selectedObject} />}
+      {panel === null && !isSheetOpen && <CompassHint />}
+      {isAligning && (
+        <SensorPanel title="Align the compass" onClose={closePanel}>
+          <AlignForm onAligned={closePanel} />
+        </SensorPanel>
+      )}
+    </>
+  );
 }

@@ -1,0 +1,52 @@
+import { findConstellationAbbreviation } from "@/core/astro/constellationLookup";
+import { convertApparentToJ2000 } from "@/core/astro/observation";
+import type { Constellation } from "@/core/catalog/types";
+import { clampNumber } from "@/core/math/scalar";
+import type { Scene } from "@/core/scene/buildScene";
+import { findNearbyTargets } from "@/core/scene/picking";
+import type { PickTarget } from "@/core/scene/types";
+import type { ScreenPoint } from "@/core/scene/viewProjection";
+
+export interface ReticleContent {
+  objectId: string | undefined;
+  /** The constellation of the object, or else of the centre of the view. */
+  constellation: Constellation | undefined;
+}
+
+/** The radius of the reticle's ring in layout points. */
+export const RETICLE_RADIUS = 22;
+
+const NAMING_RADIUS_DEG = 2;
+/** In layout points. In a narrow field, 2° would reach beyond the screen. */
+const MAX_NAMING_RADIUS = 100;
+
+/** An object stands out when it is no more than this much fainter than the brightest one near the reticle. */
+const STANDOUT_RANGE_MAG = 3;
+/** In magnitudes above the faint stars of this zoom: what always stands out, and what never does. */
+const ALWAYS_STANDOUT_EXCESS_MAG = 5.5;
+const MIN_STANDOUT_EXCESS_MAG = 2.5;
+
+function findReticleTarget(scene: Scene, center: ScreenPoint): PickTarget | undefined {
+  const { projection, starScale } = scene.context;
+  const radius = Math.min(NAMING_RADIUS_DEG * projection.pointsPerDeg, MAX_NAMING_RADIUS);
+  const targets = findNearbyTargets(scene, center, radius).sort((a, b) => a.distance - b.distance);
+  const standoutMag = clampNumber(
+    Math.min(...targets.map(({ magnitude }) => magnitude)) + STANDOUT_RANGE_MAG,
+    starScale.referenceMag - ALWAYS_STANDOUT_EXCESS_MAG,
+    starScale.referenceMag - MIN_STANDOUT_EXCESS_MAG,
+  );
+  return targets.find(({ magnitude }) => magnitude <= standoutMag) ?? targets.at(0);
+}
+
+/** Names the nearest object within 2° that stands out at this zoom, or else the nearest one that is drawn. */
+export function getReticleContent(scene: Scene): ReticleContent {
+  const { projection, sky, catalog } = scene.context;
+  const center = { x: projection.viewport.width / 2, y: projection.viewport.height / 2 };
+  const target = findReticleTarget(scene, center);
+  const direction = convertApparentToJ2000(projection.unprojectPoint(target ?? center), sky);
+  const abbreviation = findConstellationAbbreviation(direction);
+  return {
+    objectId: target?.objectId,
+    constellation: catalog.constellations.find((constellation) => constellation.abbreviation === abbreviation),
+  };
+}

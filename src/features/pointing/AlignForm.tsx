@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+
+import { observeTarget } from "@/core/astro/observation";
+import type { SkyObject } from "@/core/catalog/types";
+import { alignCompass, listCompassReferences } from "@/core/pointing/compassAlignment";
+import { getViewOrientation, type DevicePose } from "@/core/pointing/heading";
+import { formatReferenceName } from "@/core/pointing/referenceObjects";
+import { useSkyGetter } from "@/state/clock/useSkyTime";
+import { usePointingStores } from "@/state/pointing/PointingProvider";
+import { useGeomagneticField } from "@/state/pointing/useGeomagneticField";
+
+import { SightingForm } from "./SightingForm";
+import { useReferenceObjects } from "./useReferenceObjects";
+
+interface AlignFormProps {
+  onAligned(): void;
+}
+
+const FAILURE_MESSAGES = {
+  tooHigh: "The phone is aimed well above it. Lower the phone, or pick another object.",
+  tooLow: "The phone is aimed well below it. Raise the phone, or pick another object.",
+};
+
+export function AlignForm({ onAligned }: AlignFormProps): ReactElement | null {
+  const { compassAlignment } = usePointingStores();
+  const { declinationDeg } = useGeomagneticField();
+  const getSky = useSkyGetter();
+  const references = useReferenceObjects();
+  if (!references) return null;
+
+  function confirmSighting(object: SkyObject, pose: DevicePose): string | null {
+    const result = alignCompass(getViewOrientation(pose, declinationDeg), observeTarget(object.target, getSky()));
+    if (result.status !== "aligned") return FAILURE_MESSAGES[result.status];
+    compassAlignment.setValue({ objectName: formatReferenceName(object), correctionDeg: result.correctionDeg });
+    onAligned();
+    return null;
+  }
+
+  return (
+    <SightingForm
+      references={listCompassReferences(references)}
+      formatInstruction={(subject) => `Ignore the map and aim the phone at ${subject} in the real sky.`}
+      confirmLabel="Confirm"
+      onConfirm={confirmSighting}
+    />
+  );
+}

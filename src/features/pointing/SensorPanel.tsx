@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Pane } from "@/components/Pane";
+import { RoundButton } from "@/components/RoundButton";
+import { SlideIn } from "@/components/SlideIn";
+import { useDismissKey } from "@/hooks/useDismissKey";
+import { useRealSky } from "@/state/pointing/useRealSky";
+import { SPACING } from "@/theme/metrics";
+
+interface SensorPanelProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The frame of Align and Push-to. It withholds its content until the sky shown is the real one. */
+export function SensorPanel({ title, onClose, children }: SensorPanelProps): ReactElement {
+  const { status, returnToRealSky } = useRealSky();
+  useDismissKey(onClose);
+  return (
+    <SlideIn>
+      <Pane isLeading role="region" aria-label={title} style={styles.pane}>
+        <View style={styles.header}>
+          <AppText variant="kicker" role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </AppText>
+          <RoundButton label="Close" icon="close" variant="plain" onPress={onClose} />
+        </View>
+        {status === "real" && children}
+        {status === "noLocation" && <AppText>Choose your location first.</AppText>}
+        {status === "simulated" && (
+          <>
+            <AppText>This needs the sky as it is over you now, but the map shows another time or place.</AppText>
+            <Button variant="primary" label="Show here and now" onPress={returnToRealSky} />
+          </>
+        )}
+      </Pane>
+    </SlideIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { gap: SPACING.sm, paddingTop: 0 },
+  header: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.sm, marginBottom: -SPACING.sm },
+  title: { flex: 1 },
+});

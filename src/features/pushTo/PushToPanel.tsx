@@ -1,0 +1,33 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+
+import { AppText } from "@/components/AppText";
+import type { Sighting } from "@/core/pointing/telescopeAlignment";
+import { useHasPose, usePointingStores } from "@/state/pointing/PointingProvider";
+import { useSkyViewStores } from "@/state/SkyViewProvider";
+import { useStoreValue } from "@/state/store";
+
+import { SensorPanel } from "../pointing/SensorPanel";
+import { TelescopeGuide } from "./TelescopeGuide";
+import { TwoStarAlignment } from "./TwoStarAlignment";
+import { usePushToSensors } from "./usePushToSensors";
+
+export function PushToPanel(): ReactNode {
+  const { activePanel } = useSkyViewStores();
+  const sync = useStoreValue(usePointingStores().telescopeSync);
+  const [firstSighting, setFirstSighting] = useState<Sighting | null>(null);
+  const hasPose = useHasPose();
+  const isFocused = useIsFocused();
+  const closePanel = (): void => activePanel.setValue(null);
+  usePushToSensors(closePanel);
+  if (!isFocused) return null;
+
+  const title = sync ? "Push-to" : `Push-to · star ${firstSighting ? 2 : 1} of 2`;
+  return (
+    <SensorPanel title={title} onClose={closePanel}>
+      {!hasPose && <AppText>Waiting for the motion sensors…</AppText>}
+      {hasPose && sync && <TelescopeGuide sync={sync} />}
+      {hasPose && !sync && <TwoStarAlignment firstSighting={firstSighting} onFirstSighting={setFirstSighting} />}
+    </SensorPanel>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import type { SkyObject } from "@/core/catalog/types";
+import { TELESCOPE_ARRIVAL_RADIUS_DEG } from "@/core/pointing/guide";
+import { SPACING } from "@/theme/metrics";
+
+import { useArrival } from "../pointing/useArrival";
+import { useBelowHorizonMessage } from "../pointing/useBelowHorizonMessage";
+import { useGuidance } from "../pointing/useGuidance";
+import { AxisFigure } from "./AxisFigure";
+
+interface TargetFiguresProps {
+  target: SkyObject;
+}
+
+export function TargetFigures({ target }: TargetFiguresProps): ReactElement {
+  const guidance = useGuidance(target);
+  const belowHorizonMessage = useBelowHorizonMessage(target);
+  const isArrived = useArrival(guidance?.separationDeg ?? Infinity, TELESCOPE_ARRIVAL_RADIUS_DEG);
+
+  return (
+    <>
+      <AppText variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {isArrived ? `Look for ${target.name}` : target.name}
+      </AppText>
+      {belowHorizonMessage !== null && <AppText>{belowHorizonMessage}</AppText>}
+      {belowHorizonMessage === null && guidance && (
+        <View style={styles.figures}>
+          <AxisFigure
+            direction={guidance.rightDeg < 0 ? "Left" : "Right"}
+            angleDeg={Math.abs(guidance.rightDeg)}
+            isArrived={isArrived}
+          />
+          <AxisFigure
+            direction={guidance.upDeg < 0 ? "Down" : "Up"}
+            angleDeg={Math.abs(guidance.upDeg)}
+            isArrived={isArrived}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: "row", gap: SPACING.sm },
+});
