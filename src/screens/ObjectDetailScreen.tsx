@@ -1,7 +1,38 @@
-import type { ReactNode } from "react";
+import { useCallback, type ReactElement } from "react";
 
-import { Page } from "@/components/page/Page";
+import { EmptyState } from "@/components/EmptyState";
+import { PageFrame } from "@/components/page/PageFrame";
+import { Spinner } from "@/components/Spinner";
+import { ObjectPage } from "@/features/objects/detail/ObjectPage";
+import { useAsyncValue } from "@/hooks/useAsyncValue";
+import type { ScreenProps } from "@/navigation/routes";
+import { useCatalog } from "@/state/catalog";
 
-export function ObjectDetailScreen(): ReactNode {
-  return <Page kicker="Alidade" title="ObjectDetail" />;
+export function ObjectDetailScreen({ route, navigation }: ScreenProps<"ObjectDetail">): ReactElement {
+  const { name } = route.params;
+  const catalog = useCatalog();
+  const { status, value: object, retry } = useAsyncValue(useCallback(() => catalog.loadObject(name), [catalog, name]));
+  if (object) return <ObjectPage key={object.id} object={object} />;
+
+  return (
+    <PageFrame>
+      {status === "loading" && <Spinner label="Loading" />}
+      {status === "failed" && (
+        <EmptyState
+          icon="alert-circle-outline"
+          title="This object could not be loaded"
+          message="Part of the catalogue could not be read."
+          action={{ label: "Retry", onPress: retry }}
+        />
+      )}
+      {status === "loaded" && (
+        <EmptyState
+          icon="help-outline"
+          title="Object not found"
+          message="Nothing in the catalogue has the name in this link. It may be spelt differently here."
+          action={{ label: "Search for it", onPress: () => navigation.navigate("Search", { q: name }) }}
+        />
+      )}
+    </PageFrame>
+  );
 }

@@ -1,7 +1,10 @@
-import type { ReactNode } from "react";
+import type { ReactElement } from "react";
 
-import { Page } from "@/components/page/Page";
+import { getLinkText } from "@/core/links/linkParams";
+import { SearchPage } from "@/features/search/SearchPage";
+import type { ScreenProps } from "@/navigation/routes";
 
-export function SearchScreen(): ReactNode {
-  return <Page kicker="Alidade" title="Search" />;
+export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
+  const linkQuery = getLinkText(route.params ?? {}, "q") ?? "";
+  return <SearchPage key={linkQuery} initialQuery={linkQuery} />;
 }

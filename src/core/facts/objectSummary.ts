@@ -26,11 +26,17 @@ export function listOtherNames(object: SkyObject): string[] {
   return [...new Set(names)].filter((name) => name !== object.name);
 }
 
-/** Returns the line under an object's name, such as "M31 · Spiral galaxy · mag 3.4". */
-export function formatObjectSummary(object: SkyObject, sky: Sky): string {
+/** Returns the line under an object's name, such as "M31 · Spiral galaxy · mag 3.4". `alias` replaces the "M31". */
+export function formatObjectSummary(object: SkyObject, sky: Sky, alias?: string): string {
+  const otherName = alias ?? (object.type === "deepSky" ? object.designation : object.name);
   const magnitude = getObjectMagnitude(object, sky);
   const parts = [object.typeLabel];
-  if (object.type === "deepSky" && object.designation !== object.name) parts.unshift(object.designation);
-  if (magnitude !== null) parts.push(`mag\u00A0${formatNumber(magnitude, 1)}`);
+  if (otherName !== object.name) parts.unshift(otherName);
+  if (magnitude !== null) parts.push(formatMagnitudeTag(magnitude));
   return parts.join(" · ");
+}
+
+/** Returns "mag 3.4", with a non-breaking space. */
+export function formatMagnitudeTag(magnitude: number): string {
+  return `mag\u00A0${formatNumber(magnitude, 1)}`;
 }

@@ -1,9 +1,13 @@
 import type { SkyObject } from "@/core/catalog/types";
 import { getDeepSkyPicture, type DeepSkyPicture } from "@/features/pictures/deepSkyPicture";
 
-export type ObjectPicture = DeepSkyPicture;
+export interface ObjectPicture extends DeepSkyPicture {
+  /** False when the subject fills the picture, so that cropping would cut it. */
+  canCrop: boolean;
+}
 
 /** Returns undefined for an object that has no bundled picture. */
 export function getObjectPicture(object: SkyObject): ObjectPicture | undefined {
-  return object.type === "deepSky" ? getDeepSkyPicture(object.id) : undefined;
+  const picture = object.type === "deepSky" ? getDeepSkyPicture(object.id) : undefined;
+  return picture && { ...picture, canCrop: true };
 }

@@ -1,5 +1,5 @@
 import type { LinkSharing } from "@/services/linkSharing";
 
 export function createFakeLinkSharing(): LinkSharing {
-  return {};
+  return { shareLink: jest.fn().mockResolvedValue("sheetShown") };
 }

@@ -1,0 +1,70 @@
+import { getTargetDirection } from "@/core/astro/observation";
+import type { Sky } from "@/core/astro/types";
+import type { Asterism, Constellation, SkyObject } from "@/core/catalog/types";
+import { getTangentBasis } from "@/core/math/rotation";
+import { clampNumber } from "@/core/math/scalar";
+import { DEFAULT_DISPLAY_SETTINGS } from "@/core/records/displaySettings";
+import type { SceneInput } from "@/core/scene/buildScene";
+import { MAX_FOV_DEG } from "@/core/scene/camera";
+import { getFramingFovDeg } from "@/core/scene/framing";
+import type { ArtworkStyle } from "@/core/scene/patches/artworkRecord";
+
+interface FinderChartOptions extends Pick<SceneInput, "sky" | "catalog" | "palette" | "viewport"> {
+  artworkStyle: ArtworkStyle;
+}
+
+/** Width over height. */
+export const CHART_ASPECT_RATIO = 5 / 4;
+
+/** Leaves room round a figure for its artwork and labels. */
+const FIGURE_MARGIN_FACTOR = 1.2;
+const MIN_CONSTELLATION_FOV_DEG = 24;
+const MAX_POINT_FOV_DEG = 30;
+/** About the field of a finderscope. */
+const FINDER_FOV_DEG = 6;
+/** A chart is smaller than the screen, so the default limit would crowd it. */
+const CHART_LIMITING_MAG = 5;
+
+function hasFigure(object: SkyObject): object is Constellation | Asterism {
+  return object.type === "constellation" || object.type === "asterism";
+}
+
+/** Returns the angle that the width of the chart spans. */
+export function getChartFovDeg(object: SkyObject, sky: Sky): number {
+  if (hasFigure(object)) {
+    const figureFovDeg = 2 * object.figure.bounds.radiusDeg * FIGURE_MARGIN_FACTOR * CHART_ASPECT_RATIO;
+    const minFovDeg = object.type === "constellation" ? MIN_CONSTELLATION_FOV_DEG : FINDER_FOV_DEG;
+    return clampNumber(figureFovDeg, minFovDeg, MAX_FOV_DEG);
+  }
+  const minFovDeg = object.type === "deepSky" ? FINDER_FOV_DEG : 0;
+  return clampNumber(getFramingFovDeg(object, sky), minFovDeg, MAX_POINT_FOV_DEG);
+}
+
+/** Returns the scene input of an atlas chart of `object`: north up, with no horizon or daylight. */
+export function createFinderChartInput(object: SkyObject, options: FinderChartOptions): SceneInput {
+  const { sky, artworkStyle, ...sceneOptions } = options;
+  const center = hasFigure(object) ? object.figure.bounds.center : getTargetDirection(object.target, sky);
+  const { east, north } = getTangentBasis(center);
+  return {
+    ...sceneOptions,
+    // With the centre at the zenith, refraction does not distort the chart.
+    sky: { ...sky, j2000ToHorizon: [east, north, center], aberration: [0, 0, 0] },
+    camera: { azDeg: 180, altDeg: 90, rollDeg: 0, fovDeg: getChartFovDeg(object, sky), isMirrored: false },
+    selectedObject: object,
+    lightPollution: "darkSite",
+    settings: {
+      ...DEFAULT_DISPLAY_SETTINGS,
+      limitingMag: CHART_LIMITING_MAG,
+      showGround: false,
+      showAtmosphere: false,
+      showMilkyWay: false,
+      showPlanets: object.target.kind === "body",
+      showDeepSky: object.type === "deepSky" || object.type === "point",
+      showArtwork: object.type === "constellation",
+      artworkOpacity: 55,
+      artworkStyle,
+      labelSize: "small",
+      labelDensity: "low",
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import { useMemo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Page } from "@/components/page/Page";
+import { SectionHeading } from "@/components/SectionHeading";
+import { Tag } from "@/components/Tag";
+import { describeObject } from "@/core/catalog/descriptions/describeObject";
+import type { SkyObject } from "@/core/catalog/types";
+import { findHostConstellation, listOtherNames } from "@/core/facts/objectSummary";
+import { MS_PER_HOUR } from "@/core/time/units";
+import { LogObservationButton } from "@/features/log/LogObservationButton";
+import { StarHopButton } from "@/features/telescope/StarHopButton";
+import { PlayTourButton } from "@/features/tours/PlayTourButton";
+import { useShowInSky } from "@/navigation/useShowInSky";
+import { useCatalog } from "@/state/catalog";
+import { useSky } from "@/state/clock/useSkyTime";
+import { SPACING } from "@/theme/metrics";
+
+import { getObjectPicture } from "../objectPicture";
+import { useTrack } from "../useTrack";
+import { AltitudeSection } from "./AltitudeSection";
+import { FactGroups } from "./FactGroups";
+import { FavouriteButton } from "./FavouriteButton";
+import { FinderChart } from "./FinderChart";
+import { PictureCard } from "./PictureCard";
+import { PositionPane } from "./PositionPane";
+import { RelatedObjects } from "./RelatedObjects";
+import { ShareButton } from "./ShareButton";
+import { SunWarning } from "./SunWarning";
+
+interface ObjectPageProps {
+  object: SkyObject;
+}
+
+/** Each section subscribes to the sky's time at the resolution that it needs, so the page itself rarely re-renders. */
+export function ObjectPage({ object }: ObjectPageProps): ReactElement {
+  const sky = useSky(MS_PER_HOUR);
+  const track = useTrack(object.target);
+  const showInSky = useShowInSky();
+  const constellation = findHostConstellation(object, sky, useCatalog().constellations);
+  const description = useMemo(() => describeObject(object, constellation?.name), [object, constellation]);
+  const picture = getObjectPicture(object);
+  const otherNames = listOtherNames(object);
+
+  return (
+    <Page
+      kicker={constellation ? `${object.typeLabel} in ${constellation.name}` : object.typeLabel}
+      title={object.name}
+      titleTestID="object-name"
+      actions={
+        <>
+          <ShareButton object={object} />
+          <FavouriteButton objectId={object.id} />
+        </>
+      }
+    >
+      {otherNames.length > 0 && (
+        <View style={styles.names}>
+          {otherNames.map((name) => (
+            <Tag key={name} label={name} />
+          ))}
+        </View>
+      )}
+      {object.type === "sun" && <SunWarning />}
+      {picture ? <PictureCard picture={picture} name={object.name} /> : <FinderChart object={object} />}
+      <Button variant="primary" icon="locate-outline" label="Centre in sky" onPress={() => showInSky({ object })} />
+      <PositionPane track={track} />
+
+      <SectionHeading title="About" />
+      <AppText variant="prose" style={styles.description}>
+        {description}
+      </AppText>
+      <PlayTourButton object={object} />
+
+      <AltitudeSection track={track} />
+      <StarHopButton object={object} />
+      <LogObservationButton object={object} />
+
+      <FactGroups object={object} />
+      <RelatedObjects object={object} constellation={constellation} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  names: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: -SPACING.sm },
+  description: { marginHorizontal: SPACING.xs },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+
+import { RoundButton } from "@/components/RoundButton";
+import { TextField } from "@/components/TextField";
+
+interface SearchFieldProps {
+  query: string;
+  onChange(query: string): void;
+}
+
+export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
+  return (
+    <TextField
+      label="Search the sky"
+      isLabelHidden
+      icon="search-outline"
+      placeholder="Saturn, Orion, M31…"
+      value={query}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      enterKeyHint="search"
+      selectTextOnFocus
+      trailing={
+        query !== "" && (
+          <RoundButton label="Clear" icon="close-circle-outline" variant="plain" onPress={() => onChange("")} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { setStringAsync } from "expo-clipboard";
+import { createURL } from "expo-linking";
+
+import type { LinkSharing } from "../linkSharing";
+
+export const linkSharing: LinkSharing = {
+  async shareLink({ title, path }) {
+    const url = createURL(path);
+    if (!("share" in navigator)) {
+      if (!(await setStringAsync(url))) throw new Error(`The clipboard rejected the URL "${url}".`);
+      return "copied";
+    }
+    try {
+      await navigator.share({ title, url });
+    } catch (error) {
+      const isDismissal = error instanceof DOMException && error.name === "AbortError";
+      if (!isDismissal) throw error;
+    }
+    return "sheetShown";
+  },
+};
