@@ -1,0 +1,58 @@
+import { createBodyTarget } from "@/core/astro/bodies";
+import { findIntervalsAboveHorizon } from "@/core/astro/riseSet";
+import { intersectIntervals, padInterval } from "@/core/astro/timeInterval";
+import { createTrack, sampleAltitudes, type AltitudeSample } from "@/core/astro/track";
+import { PLANET_IDS, type PlanetId, type TimeInterval } from "@/core/astro/types";
+import { getUtcOffsetMs } from "@/core/time/timeZone";
+import { MS_PER_HOUR, MS_PER_MINUTE } from "@/core/time/units";
+import { getWallClock } from "@/core/time/wallClock";
+
+import { getPhaseBoundaries, type Night } from "./night";
+
+/** What the picture of a night shows besides its twilight bands. */
+export interface NightTimeline {
+  /** From sunset to sunrise. Where either is missing, it runs to that end of the night's 24 hours. */
+  nighttime: TimeInterval;
+  /** `nighttime` with a margin of daylight. */
+  axis: TimeInterval;
+  moonAltitudes: AltitudeSample[];
+  /** Every up interval is clipped to `nighttime`. */
+  moonUpIntervals: TimeInterval[];
+  planets: { planetId: PlanetId; upIntervals: TimeInterval[] }[];
+}
+
+const DAYLIGHT_MARGIN_MS = 50 * MS_PER_MINUTE;
+const MOON_STEP_COUNT = 64;
+
+export function computeNightTimeline(night: Night): NightTimeline {
+  const { duskUtcMs, dawnUtcMs } = getPhaseBoundaries(night, "day");
+  const nighttime = {
+    startUtcMs: duskUtcMs ?? night.interval.startUtcMs,
+    endUtcMs: dawnUtcMs ?? night.interval.endUtcMs,
+  };
+  const [axis] = intersectIntervals([padInterval(nighttime, DAYLIGHT_MARGIN_MS)], [night.interval]);
+  const moonTrack = createTrack(createBodyTarget("moon"), night.site);
+  return {
+    nighttime,
+    axis,
+    moonAltitudes: sampleAltitudes(moonTrack, axis, MOON_STEP_COUNT),
+    moonUpIntervals: findIntervalsAboveHorizon(moonTrack, nighttime),
+    planets: PLANET_IDS.map((planetId) => ({
+      planetId,
+      upIntervals: findIntervalsAboveHorizon(createTrack(createBodyTarget(planetId), night.site), nighttime),
+    })),
+  };
+}
+
+/** Returns the instants in `axis` at which the wall clock shows a whole hour. A clock change repeats or omits one. */
+export function listHourTicks(axis: TimeInterval, timeZone: string): { utcMs: number; hour: number }[] {
+  const getNextHourUtcMs = (utcMs: number) => {
+    const offsetMs = getUtcOffsetMs(utcMs + MS_PER_HOUR, timeZone);
+    return (Math.floor((utcMs + offsetMs) / MS_PER_HOUR) + 1) * MS_PER_HOUR - offsetMs;
+  };
+  const ticks = [];
+  for (let utcMs = getNextHourUtcMs(axis.startUtcMs); utcMs < axis.endUtcMs; utcMs = getNextHourUtcMs(utcMs)) {
+    ticks.push({ utcMs, hour: getWallClock(utcMs, timeZone).hour });
+  }
+  return ticks;
+}

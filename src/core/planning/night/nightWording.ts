@@ -1,0 +1,110 @@
+import { getDurationMs } from "@/core/astro/timeInterval";
+import type { TimeInterval } from "@/core/astro/types";
+import { getSolarSystemObject } from "@/core/catalog/solarSystem";
+import { formatNumber } from "@/core/format/formatNumber";
+import { formatDate, formatRoundedClockTime, type TimeFormat } from "@/core/time/formatTime";
+import { MS_PER_DAY, MS_PER_HOUR } from "@/core/time/units";
+
+import { getDarkestPhase, getPhaseBoundaries, getTotalDurationMs, type Night } from "./night";
+import type { NightTimeline } from "./nightTimeline";
+
+const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
+
+/** A thinner Moon brightens a dark sky by less than about a fifth of a magnitude. */
+const MAX_HARMLESS_MOON_FRACTION = 0.15;
+
+export function formatEpochDay(epochDay: number): string {
+  return formatDate(epochDay * MS_PER_DAY, "UTC");
+}
+
+/** Returns "Saturday night". */
+export function getNightName(epochDay: number): string {
+  return `${WEEKDAY_NAMES[new Date(epochDay * MS_PER_DAY).getUTCDay()]} night`;
+}
+
+/** Returns "21:05 to 23:40". */
+export function formatTimeRange({ startUtcMs, endUtcMs }: TimeInterval, format: TimeFormat): string {
+  return `${formatRoundedClockTime(startUtcMs, format)} to ${formatRoundedClockTime(endUtcMs, format)}`;
+}
+
+/** Returns "Waxing gibbous, 72% lit". */
+export function describeMoonPhase({ moonPhase }: Night): string {
+  return `${moonPhase.name}, ${formatNumber(100 * moonPhase.illuminatedFraction)}% lit`;
+}
+
+function describeTrueNight({ bands, moonlessIntervals, moonPhase }: Night, format: TimeFormat): string {
+  const darkBands = bands.filter(({ phase }) => phase === "night");
+  const darkMs = getTotalDurationMs(darkBands);
+  const moonlessMs = getTotalDurationMs(moonlessIntervals);
+  if (moonlessMs > 0.95 * darkMs) {
+    return darkMs < 3 * MS_PER_HOUR
+      ? `A short night, dark and moonless from ${formatTimeRange(moonlessIntervals[0], format)}.`
+      : "A moonless night: the best kind for faint objects.";
+  }
+  if (moonPhase.illuminatedFraction < MAX_HARMLESS_MOON_FRACTION) return "A dark night, with only a thin Moon.";
+  if (moonlessMs < MS_PER_HOUR) return "A moonlit night: best for the Moon, planets and double stars.";
+
+  const longest = moonlessIntervals.reduce((a, b) => (getDurationMs(b) > getDurationMs(a) ? b : a));
+  const startsAtDusk = darkBands.some(({ startUtcMs }) => startUtcMs === longest.startUtcMs);
+  return startsAtDusk
+    ? `Dark from dusk until the Moon rises at ${formatRoundedClockTime(longest.endUtcMs, format)}.`
+    : `Moonlit at first, then dark from ${formatRoundedClockTime(longest.startUtcMs, format)}.`;
+}
+
+function describeDarkness(night: Night, format: TimeFormat): string {
+  switch (getDarkestPhase(night)) {
+    case "day":
+      return "The Sun does not set: it is daylight all night.";
+    case "civil":
+      return "No true darkness: twilight stays too bright for stars.";
+    case "nautical":
+      return "No true darkness: only the brighter stars come out.";
+    case "astronomical":
+      return "No true darkness: a trace of twilight lasts all night.";
+    case "night":
+      return describeTrueNight(night, format);
+  }
+}
+
+/** Sums the night up in one line. */
+export function describeNightVerdict(night: Night, format: TimeFormat): string {
+  const isPolarNight = night.bands.every(({ phase }) => phase !== "day");
+  return (isPolarNight ? "The Sun does not rise. " : "") + describeDarkness(night, format);
+}
+
+/** Returns "up all night", "sets 22:10", "rises 18:42, sets 05:03" or "not up at night". */
+export function describeUpIntervals(
+  upIntervals: readonly TimeInterval[],
+  nighttime: TimeInterval,
+  format: TimeFormat,
+): string {
+  if (upIntervals.length === 0) return "not up at night";
+  const phrases: string[] = [];
+  for (const { startUtcMs, endUtcMs } of upIntervals) {
+    if (startUtcMs > nighttime.startUtcMs) phrases.push(`rises ${formatRoundedClockTime(startUtcMs, format)}`);
+    if (endUtcMs < nighttime.endUtcMs) phrases.push(`sets ${formatRoundedClockTime(endUtcMs, format)}`);
+  }
+  return phrases.length === 0 ? "up all night" : phrases.join(", ");
+}
+
+/** Returns the text equivalent of the picture of the night. */
+export function describeNightTimeline(night: Night, timeline: NightTimeline, format: TimeFormat): string {
+  const daylight = getPhaseBoundaries(night, "day");
+  const twilight = getPhaseBoundaries(night, "astronomical");
+  const describeMoment = (name: string, utcMs: number | null) =>
+    utcMs === null ? [] : [`${name} at ${formatRoundedClockTime(utcMs, format)}`];
+  const sentences = [
+    "Chart of the night",
+    ...describeMoment("Sunset", daylight.duskUtcMs),
+    ...describeMoment("Twilight ends", twilight.duskUtcMs),
+    ...describeMoment("Twilight begins", twilight.dawnUtcMs),
+    ...describeMoment("Sunrise", daylight.dawnUtcMs),
+    `Moon: ${describeUpIntervals(timeline.moonUpIntervals, timeline.nighttime, format)}`,
+    ...night.moonlessIntervals.map((interval) => `Dark and moonless from ${formatTimeRange(interval, format)}`),
+    ...timeline.planets.map(
+      ({ planetId, upIntervals }) =>
+        `${getSolarSystemObject(planetId).name}: ${describeUpIntervals(upIntervals, timeline.nighttime, format)}`,
+    ),
+  ];
+  return `${sentences.join(". ")}.`;
+}
