@@ -2,6 +2,7 @@ import moment from "moment-timezone";
 
 import { getUtcOffsetMs } from "./timeZone";
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from "./units";
+import { roundToWallInterval } from "./wallClock";
 
 export interface TimeFormat {
   timeZone: string;
@@ -35,8 +36,7 @@ export function formatClockTimeWithSeconds(utcMs: number, format: TimeFormat): s
 
 /** Returns the nearest instant at which the wall clock of `timeZone` shows a whole minute. */
 export function roundToMinute(utcMs: number, timeZone: string): number {
-  const offsetMs = getUtcOffsetMs(utcMs, timeZone);
-  return Math.round((utcMs + offsetMs) / MS_PER_MINUTE) * MS_PER_MINUTE - offsetMs;
+  return roundToWallInterval(utcMs, MS_PER_MINUTE, timeZone);
 }
 
 /** Formats to the nearest minute. 23:59:45 becomes "00:00", so take a date shown beside it from `roundToMinute`. */
@@ -80,4 +80,14 @@ export function formatDuration(durationMs: number): string {
 
   const hours = Math.round(lengthMs / MS_PER_HOUR);
   return joinUnits(Math.floor(hours / 24), "d", hours % 24, "h");
+}
+
+/** Returns "21" or "9 pm" for an `hour` from 0 to 23. */
+export function formatHour(hour: number, uses24HourClock: boolean): string {
+  return moment.utc(hour * MS_PER_HOUR).format(uses24HourClock ? "HH" : "h a");
+}
+
+/** Returns "Jan" for a `month` of 1. */
+export function formatShortMonth(month: number): string {
+  return moment.monthsShort(month - 1);
 }

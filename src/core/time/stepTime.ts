@@ -1,12 +1,11 @@
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from "./units";
-import { getDaysInMonth, getWallClock, resolveWallClock, type WallClock } from "./wallClock";
+import { getWallClock, patchWallClock, resolveWallClock, type WallClock } from "./wallClock";
 
 export type TimeStepUnit = "minute" | "hour" | "day" | "year";
 
 function addCalendarUnits(wallClock: WallClock, unit: "day" | "year", count: number): WallClock {
   if (unit === "day") return { ...wallClock, day: wallClock.day + count };
-  const year = wallClock.year + count;
-  return { ...wallClock, year, day: Math.min(wallClock.day, getDaysInMonth(year, wallClock.month)) };
+  return patchWallClock(wallClock, { year: wallClock.year + count });
 }
 
 /**

@@ -56,3 +56,15 @@ export function resolveWallClock(wallClock: WallClock, timeZone: string): Resolv
 export function getDaysInMonth(year: number, month: number): number {
   return moment.utc([year, month - 1]).daysInMonth();
 }
+
+/** Merges `changes`, limiting the day to the length of the resulting month: 31 January becomes 28 February. */
+export function patchWallClock(wallClock: WallClock, changes: Partial<WallClock>): WallClock {
+  const patched = { ...wallClock, ...changes };
+  return { ...patched, day: Math.min(patched.day, getDaysInMonth(patched.year, patched.month)) };
+}
+
+/** Returns the nearest instant at which the wall clock of `timeZone` shows a whole multiple of `intervalMs`. */
+export function roundToWallInterval(utcMs: number, intervalMs: number, timeZone: string): number {
+  const offsetMs = getUtcOffsetMs(utcMs, timeZone);
+  return Math.round((utcMs + offsetMs) / intervalMs) * intervalMs - offsetMs;
+}

@@ -16,7 +16,7 @@ interface SiteConditionsFieldsProps {
 
 const LIGHT_POLLUTION_DESCRIPTIONS: Record<LightPollution, string> = {
   city: "Only the Moon, planets and brighter stars show.",
-  suburb: "The main constellations show, but hardly the Milky Way.",
+  suburb: "Constellations show, but little of the Milky Way.",
   rural: "The Milky Way is easy to see, with a glow over towns.",
   darkSite: "No lights at all, and more stars than you can count.",
 };

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { Sheet } from "@/components/Sheet";
+import { formatClockTime, formatDate } from "@/core/time/formatTime";
+import { getZoneAbbreviation } from "@/core/time/timeZone";
+import { getWallClock, resolveWallClock, type WallClock } from "@/core/time/wallClock";
+import { useTimeFormat } from "@/state/clock/useSkyTime";
+import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
+
+import { WallClockPicker } from "./WallClockPicker";
+
+interface DateTimeEditorSheetProps {
+  initialUtcMs: number;
+  onSubmit(utcMs: number): void;
+  onClose(): void;
+}
+
+export function DateTimeEditorSheet({ initialUtcMs, onSubmit, onClose }: DateTimeEditorSheetProps): ReactElement {
+  const { name, timeZone } = useActiveLocation();
+  const format = useTimeFormat();
+  const [wallClock, setWallClock] = useState<WallClock>(() => ({ ...getWallClock(initialUtcMs, timeZone), second: 0 }));
+  const resolved = resolveWallClock(wallClock, timeZone);
+  const [isSecondOccurrence, setIsSecondOccurrence] = useState(
+    resolved.kind === "repeated" && initialUtcMs >= resolved.laterUtcMs,
+  );
+  const utcMs = resolved.kind === "repeated" && isSecondOccurrence ? resolved.laterUtcMs : resolved.utcMs;
+
+  const footer = (
+    <>
+      {resolved.kind === "skipped" && (
+        <AppText role="status" variant="caption" color="warning">
+          The clocks go forward and skip this time. The sky will show {formatClockTime(utcMs, format)} on{" "}
+          {formatDate(utcMs, timeZone)}.
+        </AppText>
+      )}
+      {resolved.kind === "repeated" && (
+        <>
+          <AppText role="status" variant="caption" color="warning">
+            The clocks go back, so this time happens twice.
+          </AppText>
+          <SegmentedControl
+            label="Which of the two times"
+            options={[
+              { value: false, label: `First (${getZoneAbbreviation(resolved.utcMs, timeZone)})` },
+              { value: true, label: `Second (${getZoneAbbreviation(resolved.laterUtcMs, timeZone)})` },
+            ]}
+            value={isSecondOccurrence}
+            onChange={setIsSecondOccurrence}
+          />
+        </>
+      )}
+      <Button variant="primary" label="Show this sky" onPress={() => onSubmit(utcMs)} />
+    </>
+  );
+
+  return (
+    <Sheet
+      title="Date and time"
+      caption={`${name} · ${getZoneAbbreviation(utcMs, timeZone)}`}
+      onClose={onClose}
+      footer={footer}
+    >
+      <WallClockPicker wallClock={wallClock} onChange={setWallClock} />
+    </Sheet>
+  );
+}
