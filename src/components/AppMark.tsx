@@ -1,19 +1,32 @@
 import type { ReactElement } from "react";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 
+import { DETAILED_MARK, MARK_VIEW_BOX, SMALL_MARK } from "@/theme/markGeometry";
 import { useTheme } from "@/theme/theme";
 
 interface AppMarkProps {
   size: number;
 }
 
-/** The sighting rule of an astrolabe across its ring. */
+const MIN_DETAILED_SIZE = 56;
+
 export function AppMark({ size }: AppMarkProps): ReactElement {
   const { colors } = useTheme();
+  const shapes = size < MIN_DETAILED_SIZE ? SMALL_MARK : DETAILED_MARK;
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100">
-      <Circle r={38} fill="none" stroke={colors.accent} strokeWidth={4} />
-      <Path d="M-38 32L-4 -4L38 -32L4 4Z" fill={colors.accent} />
+    <Svg aria-hidden width={size} height={size} viewBox={MARK_VIEW_BOX}>
+      {shapes.map(({ pathData, color, strokeWidth, opacity, rotationDeg = 0 }, index) => (
+        <Path
+          key={index}
+          d={pathData}
+          fill={strokeWidth ? "none" : colors[color]}
+          fillRule="evenodd"
+          stroke={strokeWidth ? colors[color] : "none"}
+          strokeWidth={strokeWidth}
+          opacity={opacity}
+          transform={`rotate(${rotationDeg})`}
+        />
+      ))}
     </Svg>
   );
 }

@@ -9,7 +9,7 @@ import { AppText } from "./AppText";
 export function Wordmark(): ReactElement {
   return (
     <View style={styles.row}>
-      <AppMark size={26} />
+      <AppMark size={32} />
       <AppText variant="wordmark" allowFontScaling={false} style={styles.name}>
         Alidade
       </AppText>

@@ -1,26 +1,31 @@
+import { useFonts } from "expo-font";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppMark } from "@/components/AppMark";
 import { AppText } from "@/components/AppText";
+import { LAUNCH_MARK_SIZE } from "@/theme/markGeometry";
 import { SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
+import { FONT_SOURCES } from "@/theme/typography";
 
+/** The mark has the same size and position as on the native splash screen. */
 export function LaunchScreen(): ReactElement {
+  const styles = useStyles();
+  const [areFontsLoaded] = useFonts(FONT_SOURCES);
   return (
-    <View role="progressbar" aria-label="Loading the sky" style={useStyles().screen}>
-      <AppMark size={96} />
-      <AppText variant="wordmark">Alidade</AppText>
+    <View role="progressbar" aria-label="Loading the sky" style={styles.screen}>
+      <AppMark size={LAUNCH_MARK_SIZE} />
+      {areFontsLoaded && (
+        <AppText variant="wordmark" style={styles.name}>
+          Alidade
+        </AppText>
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACING.lg,
-    backgroundColor: colors.background,
-  },
+  screen: { flex: 1, alignItems: "center", justifyContent: "center", backgroundColor: colors.background },
+  name: { position: "absolute", top: "50%", marginTop: LAUNCH_MARK_SIZE / 2 + SPACING.xs },
 }));

@@ -76,3 +76,12 @@ export const NIGHT_COLORS: Colors = {
   astronomicalTwilight: "#1E0000",
   darkness: "#000000",
 };
+
+/** The colours of the rendered icons. Each colour of the mark runs from its lit side to its shaded side. */
+export const ICON_COLORS = {
+  accent: ["#F3CE7C", "#B5812F"],
+  accentLight: ["#FFFBEA", "#EBC471"],
+  skyGlow: "#162A58",
+  /** The splash screen shows before the night mode setting can be read, so its mark is a dim red in both modes. */
+  splash: "#8C0000",
+};
