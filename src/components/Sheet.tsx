@@ -20,6 +20,8 @@ interface SheetProps {
   caption?: string;
   /** Shown in place of the title, which remains the accessible name. */
   headerContent?: ReactNode;
+  /** A control beside the close button. */
+  headerAction?: ReactNode;
   /** Called by the close button, the scrim, Back on Android and Escape in a browser. */
   onClose(): void;
   /** False makes it a low panel that rests on the action bar and leaves the screen behind it undimmed and usable. */
@@ -30,7 +32,7 @@ interface SheetProps {
 }
 
 function SheetContent(props: SheetProps): ReactElement {
-  const { title, caption, headerContent, onClose, isModal = true, footer, children } = props;
+  const { title, caption, headerContent, headerAction, onClose, isModal = true, footer, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dialogRef = useRef<View>(null);
@@ -64,6 +66,7 @@ function SheetContent(props: SheetProps): ReactElement {
             )}
             {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
           </View>
+          {headerAction}
           <RoundButton label="Close" icon="close" variant="plain" onPress={onClose} />
         </View>
         <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>

@@ -1,5 +1,79 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-export function LayersSheet(_props: { onClose(): void }): ReactNode {
-  return null;
+import { Button } from "@/components/Button";
+import { Sheet } from "@/components/Sheet";
+import { clampNumber } from "@/core/math/scalar";
+import type { DisplayToggleKey } from "@/core/records/displaySettings";
+import { MAX_OVERLAY_WIDTH, MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
+
+import { OptionControl } from "./OptionControl";
+
+interface LayersSheetProps {
+  onClose(): void;
 }
+
+/** The most used come first. The sheet shows two rows of them, so that the centre of the sky stays in view. */
+const LAYER_KEYS: readonly DisplayToggleKey[] = [
+  "showLines",
+  "showArtwork",
+  "showLabels",
+  "altAzGrid",
+  "eqGrid",
+  "showPlanets",
+  "showDeepSky",
+  "showGround",
+  "showMilkyWay",
+  "realisticSky",
+  "showAtmosphere",
+  "showAsterisms",
+  "showBoundaries",
+  "showEcliptic",
+];
+
+/** Large text takes more rows rather than leaving these out. */
+const MIN_LAYER_COUNT = 8;
+
+/** Fits the longest word of a label at the default text size. */
+const MIN_TILE_WIDTH = 75;
+
+/** The distance from the grid to each side of the sheet. */
+const GRID_INSET = 4;
+
+const MIN_WINDOW_HEIGHT_FOR_SLIDER = 720;
+
+export function LayersSheet({ onClose }: LayersSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const { width, height, fontScale } = useWindowDimensions();
+  const gridWidth = Math.min(width, MAX_OVERLAY_WIDTH) - 2 * GRID_INSET;
+  const columnCount = clampNumber(Math.floor(gridWidth / (MIN_TILE_WIDTH * fontScale)), 1, LAYER_KEYS.length / 2);
+
+  function openSettings(): void {
+    onClose();
+    navigation.navigate("Settings");
+  }
+
+  return (
+    <Sheet
+      title="Layers"
+      isModal={false}
+      headerAction={<Button variant="text" label="All settings" onPress={openSettings} style={styles.link} />}
+      onClose={onClose}
+    >
+      <View style={styles.grid}>
+        {LAYER_KEYS.slice(0, Math.max(MIN_LAYER_COUNT, 2 * columnCount)).map((key) => (
+          <View key={key} style={{ width: Math.floor(gridWidth / columnCount) }}>
+            <OptionControl optionKey={key} isCompact />
+          </View>
+        ))}
+      </View>
+      {height >= MIN_WINDOW_HEIGHT_FOR_SLIDER && <OptionControl optionKey="limitingMag" isCompact />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.sm },
+  grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", marginHorizontal: -SPACING.gutter },
+});

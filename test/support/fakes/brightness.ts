@@ -1,5 +1,12 @@
-import type { Brightness } from "@/services/brightness";
-
-export function createFakeBrightness(): Brightness {
-  return {};
+export function createFakeBrightness() {
+  const brightness = {
+    isDimmed: false,
+    async dimScreen() {
+      brightness.isDimmed = true;
+    },
+    async restoreScreen() {
+      brightness.isDimmed = false;
+    },
+  };
+  return brightness;
 }

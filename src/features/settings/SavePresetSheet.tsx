@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { Sheet } from "@/components/Sheet";
+import { TextField } from "@/components/TextField";
+import { getErrorMessage } from "@/core/input/inputResult";
+import { validateName } from "@/core/input/validateName";
+import { MAX_PRESET_NAME_LENGTH } from "@/core/records/presets";
+
+interface SavePresetSheetProps {
+  existingNames: readonly string[];
+  onSave(name: string): void;
+  onClose(): void;
+}
+
+export function SavePresetSheet({ existingNames, onSave, onClose }: SavePresetSheetProps): ReactElement {
+  const [text, setText] = useState("");
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const name = validateName(text, MAX_PRESET_NAME_LENGTH, existingNames);
+
+  function submitName(): void {
+    if (name.ok) onSave(name.value);
+    else setHasSubmitted(true);
+  }
+
+  function requestClose(): void {
+    if (text.trim() === "") onClose();
+    else setIsConfirmingDiscard(true);
+  }
+
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmSheet
+        title="Discard this preset?"
+        message="It has not been saved. Your current settings stay as they are."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+
+  return (
+    <Sheet title="Save preset" caption="Keeps every display setting as it is now." onClose={requestClose}>
+      <TextField
+        label="Name"
+        placeholder="Dark site"
+        value={text}
+        onChangeText={setText}
+        error={hasSubmitted ? getErrorMessage(name) : undefined}
+        autoFocus
+        autoComplete="off"
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onSubmitEditing={submitName}
+      />
+      <Button variant="primary" label="Save" onPress={submitName} />
+    </Sheet>
+  );
+}
