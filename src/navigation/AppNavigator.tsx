@@ -2,8 +2,10 @@ import { PortalProvider } from "@gorhom/portal";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DarkTheme, NavigationContainer, type LinkingOptions } from "@react-navigation/native";
 import { useMemo, type ReactElement } from "react";
+import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
 
+import { ModalBackground } from "@/components/modal/ModalBackground";
 import { RenderErrorBoundary } from "@/components/RenderErrorBoundary";
 import { AboutScreen } from "@/screens/AboutScreen";
 import { BackupScreen } from "@/screens/BackupScreen";
@@ -26,7 +28,7 @@ import { ROUTE_PATHS, TIME_CONTROL_PATH, type RouteParams } from "./routes";
 import { useLinkEffects } from "./useLinkEffects";
 
 // Already the default on phones. Without it a browser keeps inactive screens laid out and focusable.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 const Tab = createBottomTabNavigator<RouteParams>();
 
@@ -53,28 +55,30 @@ export function AppNavigator(): ReactElement {
   return (
     <NavigationContainer linking={linking} theme={navigationTheme} documentTitle={{ enabled: false }}>
       <PortalProvider>
-        <Tab.Navigator
-          backBehavior="fullHistory"
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ children }) => (
-            <RenderErrorBoundary title="This screen could not be shown">{children}</RenderErrorBoundary>
-          )}
-          tabBar={({ state }) => <ActionBar activeRouteName={state.routes[state.index].name} />}
-        >
-          <Tab.Screen name="Sky" component={SkyViewScreen} />
-          <Tab.Screen name="Search" getComponent={() => SearchScreen} />
-          <Tab.Screen name="ObjectDetail" getComponent={() => ObjectDetailScreen} />
-          <Tab.Screen name="Locations" getComponent={() => LocationsScreen} />
-          <Tab.Screen name="Tours" getComponent={() => ToursScreen} />
-          <Tab.Screen name="TourPlayer" getComponent={() => TourPlayerScreen} />
-          <Tab.Screen name="Settings" getComponent={() => DisplaySettingsScreen} />
-          <Tab.Screen name="About" getComponent={() => AboutScreen} />
-          <Tab.Screen name="Tonight" getComponent={() => TonightScreen} />
-          <Tab.Screen name="Events" getComponent={() => EventsScreen} />
-          <Tab.Screen name="Log" getComponent={() => ObservingLogScreen} />
-          <Tab.Screen name="Equipment" getComponent={() => EquipmentScreen} />
-          <Tab.Screen name="Backup" getComponent={() => BackupScreen} />
-        </Tab.Navigator>
+        <ModalBackground>
+          <Tab.Navigator
+            backBehavior="fullHistory"
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => (
+              <RenderErrorBoundary title="This screen could not be shown">{children}</RenderErrorBoundary>
+            )}
+            tabBar={({ state }) => <ActionBar activeRouteName={state.routes[state.index].name} />}
+          >
+            <Tab.Screen name="Sky" component={SkyViewScreen} />
+            <Tab.Screen name="Search" getComponent={() => SearchScreen} />
+            <Tab.Screen name="ObjectDetail" getComponent={() => ObjectDetailScreen} />
+            <Tab.Screen name="Locations" getComponent={() => LocationsScreen} />
+            <Tab.Screen name="Tours" getComponent={() => ToursScreen} />
+            <Tab.Screen name="TourPlayer" getComponent={() => TourPlayerScreen} />
+            <Tab.Screen name="Settings" getComponent={() => DisplaySettingsScreen} />
+            <Tab.Screen name="About" getComponent={() => AboutScreen} />
+            <Tab.Screen name="Tonight" getComponent={() => TonightScreen} />
+            <Tab.Screen name="Events" getComponent={() => EventsScreen} />
+            <Tab.Screen name="Log" getComponent={() => ObservingLogScreen} />
+            <Tab.Screen name="Equipment" getComponent={() => EquipmentScreen} />
+            <Tab.Screen name="Backup" getComponent={() => BackupScreen} />
+          </Tab.Navigator>
+        </ModalBackground>
       </PortalProvider>
     </NavigationContainer>
   );

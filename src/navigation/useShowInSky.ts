@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 
 import type { SkyObject } from "@/core/catalog/types";
+import { sessionRecord } from "@/core/records/session";
 import { getFramingFovDeg } from "@/core/scene/framing";
 import { OUT_OF_RANGE_MESSAGE } from "@/core/time/supportedRange";
 import type { CameraDestination } from "@/state/camera/cameraController";
@@ -9,6 +10,7 @@ import { useCameraController } from "@/state/camera/CameraProvider";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useSkyGetter } from "@/state/clock/useSkyTime";
 import { useNotices } from "@/state/NoticeProvider";
+import { useRecordPatch, useRecordStore } from "@/state/records/useRecord";
 import { useSkyViewStores } from "@/state/SkyViewProvider";
 
 interface SkyRequest extends CameraDestination {
@@ -26,15 +28,22 @@ export function useShowInSky(): (request: SkyRequest) => void {
   const getSky = useSkyGetter();
   const { selectedObject } = useSkyViewStores();
   const { showNotice } = useNotices();
+  const session = useRecordStore(sessionRecord);
+  const patchSession = useRecordPatch(sessionRecord);
 
   return useCallback(
     ({ object, utcMs, ...destination }) => {
       if (utcMs !== undefined && !clock.pauseAt(utcMs)) return showNotice(OUT_OF_RANGE_MESSAGE);
       navigation.navigate("Sky");
-      if (!object) return void camera.flyTo(destination);
-      selectedObject.setValue(object);
-      camera.flyTo({ target: object.target, fovDeg: destination.fovDeg ?? getFramingFovDeg(object, getSky()) });
+      if (object) selectedObject.setValue(object);
+      // While pointing, the arrow leads to the selection. Another time cannot be pointed at, so it ends the mode.
+      if (session.getValue().pointMode) {
+        if (utcMs === undefined) return;
+        patchSession({ pointMode: false });
+      }
+      const fovDeg = destination.fovDeg ?? (object && getFramingFovDeg(object, getSky()));
+      camera.flyTo({ target: object?.target, ...destination, fovDeg });
     },
-    [navigation, camera, clock, getSky, selectedObject, showNotice],
+    [navigation, camera, clock, getSky, selectedObject, showNotice, session, patchSession],
   );
 }

@@ -13,6 +13,11 @@ const MAX_DOTS_PER_PATH = 120;
 const COLOR_CLASS_COUNT = WHITE_COLOR_CLASS + 1;
 const FIRST_COLORED_LEVEL = DOT_LEVELS.findIndex((level) => level.isColored);
 
+// A dot is the caps of a stroke one path unit long: "M12 34h1". The text of each coordinate is formatted only once.
+const PREALLOCATED_COORDINATE_COUNT = 16_384;
+const dotPrefixes = new Array<string | undefined>(PREALLOCATED_COORDINATE_COUNT);
+const dotSuffixes = new Array<string | undefined>(PREALLOCATED_COORDINATE_COUNT);
+
 /** Collects points of light into as few shapes as their sizes and colours allow. */
 export interface PointSourceBatch {
   /** `colorIndexBV` is NaN when unknown. */
@@ -77,8 +82,10 @@ export function createPointSourceBatch(
         return;
       }
       const bucket = level * COLOR_CLASS_COUNT + colorClass;
-      // A dot is the caps of a stroke one path unit long.
-      openPathData[bucket] += "M" + ((x * unitsPerPoint) | 0) + " " + ((y * unitsPerPoint + 0.5) | 0) + "h1";
+      const column = (x * unitsPerPoint) | 0;
+      const row = (y * unitsPerPoint) | 0;
+      if (column < 0 || row < 0) return;
+      openPathData[bucket] += (dotPrefixes[column] ??= `M${column} `) + (dotSuffixes[row] ??= `${row}h1`);
       if (++dotCounts[bucket] % MAX_DOTS_PER_PATH === 0) closePath(bucket);
     },
 

@@ -1,69 +1,92 @@
 import type { StarTile } from "@/core/catalog/types";
-import { applyRotation } from "@/core/math/rotation";
-import { doConesOverlap, type Cone } from "@/core/math/vector";
+import { RAD_PER_DEG } from "@/core/math/scalar";
+import { getDotProduct, scaleVector, type Cone } from "@/core/math/vector";
 
-import { REFRACTION_TABLE, REFRACTION_TABLE_RESOLUTION } from "../refractionTable";
+import { getRefractionOffset } from "../refractionTable";
 import type { SceneContext } from "../types";
 
 /** Stars this many points outside the viewport still count as visible, so that glows do not pop at the edges. */
-export const STAR_SCREEN_MARGIN = 12;
+const SCREEN_MARGIN = 12;
+
+/** A tile whose stars' refraction differs by less than this many points is refracted as a whole. */
+const MAX_REFRACTION_ERROR = 0.15;
+
+/** Refraction raises nothing from below this sine of the geometric altitude. */
+const SIN_LOWEST_VISIBLE_ALT = -0.011;
 
 /** `magnitude` includes extinction. */
-export type StarVisitor = (x: number, y: number, magnitude: number, tile: StarTile, starIndex: number) => void;
+type StarVisitor = (x: number, y: number, magnitude: number, tile: StarTile, starIndex: number) => void;
 
-/**
- * Calls `visitStar` for each star that is on screen, within the magnitude limit and not behind opaque ground, in the
- * tiles that overlap `region`.
- */
+/** Calls `visitStar` for each star in or near `region` that is on screen, within the limit and not behind the ground. */
 export function visitVisibleStars(context: SceneContext, region: Cone<"j2000">, visitStar: StarVisitor): void {
   const { projection, sky, starScale } = context;
-
-  // The arithmetic of SkyProjection.projectJ2000, inlined: two allocations for each star would double the frame's cost.
-  const [[rightX, rightY, rightZ], [upX, upY, upZ], [backX, backY, backZ]] = projection.j2000ToView;
-  const [aberrationX, aberrationY, aberrationZ] = applyRotation(projection.j2000ToView, sky.aberration);
-  const [zenithX, zenithY, zenithZ] = projection.zenithInView;
-  const { width, height } = projection.viewport;
-  const centerX = width / 2;
-  const centerY = height / 2;
-  const focalLengthX = projection.camera.isMirrored ? -projection.focalLength : projection.focalLength;
-  const focalLengthY = -projection.focalLength;
-  const minCoordinate = -STAR_SCREEN_MARGIN;
-  const maxX = width + STAR_SCREEN_MARGIN;
-  const maxY = height + STAR_SCREEN_MARGIN;
-  const refractionTable = REFRACTION_TABLE;
-  const tableResolution = REFRACTION_TABLE_RESOLUTION;
+  const { focalLength, viewport, camera } = projection;
   const { getExtinctionMag } = context.dimming;
   const isGroundOpaque = context.groundOpacity === 1;
-  const unobstructedRegion = { center: sky.j2000ToHorizon[2], radiusDeg: isGroundOpaque ? 91 : 180 };
+  const zenith = sky.j2000ToHorizon[2];
+
+  // This is SkyProjection.projectJ2000 with its constants folded and its vectors unpacked. Without a JIT compiler the
+  // loop below is half the cost of a frame.
+  const right = scaleVector(projection.j2000ToView[0], camera.isMirrored ? -focalLength : focalLength);
+  const down = scaleVector(projection.j2000ToView[1], -focalLength);
+  const forward = scaleVector(projection.j2000ToView[2], -1);
+  const [[rightX, rightY, rightZ], [downX, downY, downZ], [forwardX, forwardY, forwardZ]] = [right, down, forward];
+  const [zenithX, zenithY, zenithZ] = zenith;
+  const zenithAberration = getDotProduct(zenith, sky.aberration);
+  const [zenithRight, zenithDown, zenithForward] = [right, down, forward].map((axis) => getDotProduct(axis, zenith));
+  const [aberrationRight, aberrationDown, aberrationForward] = [right, down, forward].map((axis) =>
+    getDotProduct(axis, sky.aberration),
+  );
+  const [minStarX, minStarY] = region.center.map((component) => component - region.radiusDeg * RAD_PER_DEG);
+  const [maxStarX, maxStarY] = region.center.map((component) => component + region.radiusDeg * RAD_PER_DEG);
+  const centerX = viewport.width / 2;
+  const centerY = viewport.height / 2;
+  const maxX = viewport.width + SCREEN_MARGIN;
+  const maxY = viewport.height + SCREEN_MARGIN;
 
   function visitTile(tile: StarTile, limitingMag: number): void {
-    if (!doConesOverlap(tile.bounds, unobstructedRegion) || !projection.isConeVisible(tile.bounds)) return;
-    const { directions, magnitudes } = tile;
-    const starCount = magnitudes.length;
-    for (let starIndex = 0; starIndex < starCount; starIndex++) {
+    const { bounds, directions, magnitudes } = tile;
+    const centerSinAlt = getDotProduct(zenith, bounds.center);
+    const sinAltSpread = bounds.radiusDeg * RAD_PER_DEG;
+    if (isGroundOpaque && centerSinAlt + sinAltSpread < SIN_LOWEST_VISIBLE_ALT) return;
+    if (!projection.isConeVisible(bounds)) return;
+
+    const minSinAlt = centerSinAlt - sinAltSpread;
+    const needsAltitudes =
+      getExtinctionMag !== undefined ||
+      minSinAlt <= 0 ||
+      ((getRefractionOffset(minSinAlt) - getRefractionOffset(centerSinAlt)) * focalLength) / 2 > MAX_REFRACTION_ERROR;
+    const tileOffset = needsAltitudes ? 0 : getRefractionOffset(centerSinAlt);
+    const baseRight = aberrationRight + tileOffset * zenithRight;
+    const baseDown = aberrationDown + tileOffset * zenithDown;
+    const baseDenominator = 1 + aberrationForward + tileOffset * zenithForward;
+
+    for (let starIndex = 0, starCount = magnitudes.length; starIndex < starCount; starIndex++) {
       let magnitude = magnitudes[starIndex];
       if (magnitude > limitingMag) return;
       const starX = directions[3 * starIndex];
+      if (starX < minStarX || starX > maxStarX) continue;
       const starY = directions[3 * starIndex + 1];
+      if (starY < minStarY || starY > maxStarY) continue;
       const starZ = directions[3 * starIndex + 2];
-      const viewX = rightX * starX + rightY * starY + rightZ * starZ + aberrationX;
-      const viewY = upX * starX + upY * starY + upZ * starZ + aberrationY;
-      const viewZ = backX * starX + backY * starY + backZ * starZ + aberrationZ;
 
-      const sinAlt = zenithX * viewX + zenithY * viewY + zenithZ * viewZ;
-      const tablePosition = (sinAlt + 1) * tableResolution;
-      const tableIndex = tablePosition | 0;
-      const lowerOffset = refractionTable[tableIndex];
-      const offset = lowerOffset + (refractionTable[tableIndex + 1] - lowerOffset) * (tablePosition - tableIndex);
-      if (isGroundOpaque && sinAlt + offset < 0) continue;
+      let starRight = baseRight + rightX * starX + rightY * starY + rightZ * starZ;
+      let starDown = baseDown + downX * starX + downY * starY + downZ * starZ;
+      let denominator = baseDenominator + forwardX * starX + forwardY * starY + forwardZ * starZ;
+      if (needsAltitudes) {
+        const sinAlt = zenithX * starX + zenithY * starY + zenithZ * starZ;
+        if (isGroundOpaque && sinAlt < SIN_LOWEST_VISIBLE_ALT) continue;
+        const offset = getRefractionOffset(sinAlt + zenithAberration);
+        starRight += offset * zenithRight;
+        starDown += offset * zenithDown;
+        denominator += offset * zenithForward;
+        if (getExtinctionMag) magnitude += getExtinctionMag(sinAlt + offset);
+      }
 
-      const denominator = 1 - viewZ - offset * zenithZ;
-      const x = centerX + (focalLengthX * (viewX + offset * zenithX)) / denominator;
-      const y = centerY + (focalLengthY * (viewY + offset * zenithY)) / denominator;
-      if (!(x >= minCoordinate && x <= maxX && y >= minCoordinate && y <= maxY)) continue;
-
-      if (getExtinctionMag) magnitude += getExtinctionMag(sinAlt + offset);
-      if (magnitude <= limitingMag) visitStar(x, y, magnitude, tile, starIndex);
+      const x = centerX + starRight / denominator;
+      if (!(x >= -SCREEN_MARGIN && x <= maxX)) continue;
+      const y = centerY + starDown / denominator;
+      if (y >= -SCREEN_MARGIN && y <= maxY && magnitude <= limitingMag) visitStar(x, y, magnitude, tile, starIndex);
     }
   }
 
