@@ -1,0 +1,41 @@
+import { render, screen } from "@testing-library/react-native";
+import { Image } from "expo-image";
+import { StyleSheet } from "react-native";
+
+import { Patch } from "@/features/sky/layers/Patch";
+import { Patches } from "@/features/sky/layers/Patches";
+
+const PATCH = {
+  imageId: "photograph_m31",
+  x: 100,
+  y: 200,
+  size: 1024,
+  rotationDeg: 30,
+  isMirrored: true,
+  opacity: 0.5,
+};
+
+test("a mirrored patch is flipped, then rotated, then moved to its position", () => {
+  render(<Patch patch={PATCH} />);
+  const { width, transform } = StyleSheet.flatten(screen.root.props.style);
+  expect(transform).toEqual([
+    { translateX: 100 },
+    { translateY: 200 },
+    { rotate: "30deg" },
+    { scaleX: -1024 / width },
+    { scaleY: 1024 / width },
+  ]);
+});
+
+test("moving a patch does not render its image again", () => {
+  render(<Patches patches={[PATCH]} />);
+  const { props } = screen.UNSAFE_getByType(Image);
+  screen.rerender(<Patches patches={[{ ...PATCH, x: 150, size: 2000, opacity: 1 }]} />);
+  expect(screen.UNSAFE_getByType(Image).props).toBe(props);
+});
+
+test("tintColor reaches an image that is already shown", () => {
+  render(<Patches patches={[PATCH]} />);
+  screen.rerender(<Patches patches={[PATCH]} tintColor="red" />);
+  expect(screen.UNSAFE_getByType(Image).props.tintColor).toBe("red");
+});
