@@ -50,7 +50,8 @@ function SheetContent(props: SheetProps): ReactElement {
     <View
       ref={dialogRef}
       {...layerProps}
-      aria-modal={isModal}
+      // On iOS a modal view hides its siblings, so only the topmost sheet may be one.
+      aria-modal={isModal && !layerProps["aria-hidden"]}
       role="dialog"
       aria-label={title}
       style={[styles.overlay, { paddingTop: insets.top + SPACING.sm }]}

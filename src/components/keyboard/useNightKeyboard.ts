@@ -13,7 +13,15 @@ export interface EditableProps extends Omit<TextInputProps, "style" | "selection
   onSubmitEditing?(): void;
 }
 
-const NUMERIC_KEYBOARDS = ["numeric", "decimal", "number-pad", "decimal-pad", "numbers-and-punctuation"];
+/** The values of `inputMode` and `keyboardType` that open on digits. Android coordinates use "visible-password". */
+const NUMERIC_KEYBOARDS = [
+  "numeric",
+  "decimal",
+  "number-pad",
+  "decimal-pad",
+  "numbers-and-punctuation",
+  "visible-password",
+];
 
 const RETURN_LABELS: Partial<Record<string, string>> = { next: "Next", search: "Search", go: "Go" };
 

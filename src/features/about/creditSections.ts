@@ -1,4 +1,5 @@
 import artworkCredits from "@assets/credits/artwork.json";
+import bodyCredits from "@assets/credits/bodies.json";
 import catalogCredits from "@assets/credits/catalog.json";
 import ephemerisCredits from "@assets/credits/ephemeris.json";
 import milkyWayCredits from "@assets/credits/milky_way.json";
@@ -40,10 +41,10 @@ const LIBRARY_DATA_CREDITS: Credit[] = [
 
 export const CREDIT_SECTIONS: readonly CreditSection[] = [
   { title: "Stars and deep sky", credits: catalogCredits },
-  { title: "Solar system", credits: ephemerisCredits },
+  { title: "Solar system", credits: [...ephemerisCredits, ...bodyCredits] },
   { title: "Artwork and Milky Way", credits: [...artworkCredits, ...milkyWayCredits] },
+  { title: "Deep-sky photographs", credits: photographCredits, isAuthorFirst: true },
   { title: "Places and time", credits: [...townCredits, ...LIBRARY_DATA_CREDITS] },
   { title: "Type and icons", credits: FONT_CREDITS },
   { title: "Software", credits: LIBRARY_CREDITS },
-  { title: "Deep-sky photographs", credits: photographCredits, isAuthorFirst: true },
 ];
