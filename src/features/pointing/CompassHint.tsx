@@ -2,12 +2,14 @@ import type { ReactElement } from "react";
 
 import { Hint } from "@/components/Hint";
 import { usePointingStores } from "@/state/pointing/PointingProvider";
-import { useSkyViewStores } from "@/state/SkyViewProvider";
 import { useStoreValue } from "@/state/store";
 
+interface CompassHintProps {
+  onAlign(): void;
+}
+
 /** Offers Align, or shows the alignment in force and offers to clear it. */
-export function CompassHint(): ReactElement {
-  const { activePanel } = useSkyViewStores();
+export function CompassHint({ onAlign }: CompassHintProps): ReactElement {
   const { compassAlignment } = usePointingStores();
   const alignment = useStoreValue(compassAlignment);
   return alignment ? (
@@ -17,10 +19,6 @@ export function CompassHint(): ReactElement {
       action={{ label: "Clear", onPress: () => compassAlignment.setValue(null) }}
     />
   ) : (
-    <Hint
-      icon="compass-outline"
-      message="Sky not lined up?"
-      action={{ label: "Align", onPress: () => activePanel.setValue({ name: "align" }) }}
-    />
+    <Hint icon="compass-outline" message="Sky not lined up?" action={{ label: "Align", onPress: onAlign }} />
   );
 }

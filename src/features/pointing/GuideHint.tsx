@@ -26,6 +26,6 @@ export function GuideHint({ object }: GuideHintProps): ReactElement | null {
   if (belowHorizonMessage !== null) return <Hint icon="eye-off-outline" message={belowHorizonMessage} testID="guide" />;
   if (!guidance) return null;
   if (isArrived) return <Hint icon="checkmark-circle-outline" message={`On target: ${object.name}`} testID="guide" />;
-  const message = `Move ${formatScreenDirection(guidance.screenAngleDeg)} · ${formatNumber(guidance.separationDeg)}° to go`;
+  const message = `${formatNumber(guidance.separationDeg)}° to go · ${formatScreenDirection(guidance.screenAngleDeg)}`;
   return <Hint icon="locate-outline" message={message} testID="guide" />;
 }

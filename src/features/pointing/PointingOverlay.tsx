@@ -9,7 +9,7 @@ import { useGeomagneticField } from "@/state/pointing/useGeomagneticField";
 import { useMotionTracking } from "@/state/pointing/useMotionTracking";
 import { useSensorCamera } from "@/state/pointing/useSensorCamera";
 import { useRecordPatch } from "@/state/records/useRecord";
-import { useSkyOverlay } from "@/state/SkyViewProvider";
+import { useSkyOverlay, useSkyViewStores } from "@/state/SkyViewProvider";
 import { useStoreValue } from "@/state/store";
 
 import { Reticle } from "./Reticle";
@@ -20,10 +20,12 @@ export function PointingOverlay(): ReactNode {
   const alignment = useStoreValue(usePointingStores().compassAlignment);
   const headingOffsetDeg = useGeomagneticField().declinationDeg + (alignment?.correctionDeg ?? 0);
   const hasPose = useHasPose();
+  const isAligning = useStoreValue(useSkyViewStores().activePanel)?.name === "align";
 
   useMotionTracking(useIsScreenActive(), () => patchSession({ pointMode: false }));
   useSensorCamera(useCallback((pose: DevicePose) => getViewOrientation(pose, headingOffsetDeg), [headingOffsetDeg]));
-  useSkyOverlay(hasPose ? buildGuideArrow : null);
+  // During Align the arrow would lead to where the faulty compass puts the object.
+  useSkyOverlay(hasPose && !isAligning ? buildGuideArrow : null);
 
   return hasPose && <Reticle />;
 }

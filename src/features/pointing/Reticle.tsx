@@ -4,7 +4,8 @@ import Svg, { Path } from "react-native-svg";
 
 import { RETICLE_RADIUS } from "@/core/pointing/reticle";
 import { formatCircle, formatCrosshair, toPathUnits } from "@/core/scene/pathData";
-import { useSelectedObject } from "@/state/SkyViewProvider";
+import { useSelectedObject, useSkyViewStores } from "@/state/SkyViewProvider";
+import { useStoreValue } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/theme";
 
@@ -22,6 +23,7 @@ const RING_PATH_DATA =
 export function Reticle(): ReactElement {
   const { colors } = useTheme();
   const hasGuideArrow = useSelectedObject() !== null;
+  const isAligning = useStoreValue(useSkyViewStores().activePanel)?.name === "align";
   return (
     <View style={styles.overlay}>
       <View aria-hidden style={styles.ring}>
@@ -29,9 +31,7 @@ export function Reticle(): ReactElement {
           <Path d={RING_PATH_DATA} fill="none" stroke={colors.accent} strokeWidth={toPathUnits(1.5)} />
         </Svg>
       </View>
-      <View style={[styles.labelRow, hasGuideArrow && styles.aboveArrow]}>
-        <ReticleLabel />
-      </View>
+      <View style={[styles.labelRow, hasGuideArrow && styles.aboveArrow]}>{!isAligning && <ReticleLabel />}</View>
     </View>
   );
 }

@@ -1,32 +1,20 @@
-import { useCallback, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
-import { getReticleContent } from "@/core/pointing/reticle";
-import { useAsyncValue } from "@/hooks/useAsyncValue";
-import { useCatalog } from "@/state/catalog";
+import { useSkyViewStores } from "@/state/SkyViewProvider";
 import { MIN_TARGET_SIZE, RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
-import { useSceneSample } from "../sky/useSceneSample";
-import { useSelectObjectById } from "../sky/useSelectObjectById";
 import { useDebouncedAnnouncement } from "./useDebouncedAnnouncement";
-
-const UPDATE_INTERVAL_MS = 200;
+import { useReticleSubject } from "./useReticleSubject";
 
 export function ReticleLabel(): ReactElement | null {
   const styles = useStyles();
-  const catalog = useCatalog();
-  const selectObjectById = useSelectObjectById();
-  const { objectId, constellation } = useSceneSample(getReticleContent, UPDATE_INTERVAL_MS) ?? {};
-  const object = useAsyncValue(
-    useCallback(async () => (objectId === undefined ? undefined : catalog.loadObject(objectId)), [catalog, objectId]),
-  ).value;
-
-  const subject = object ?? constellation;
-  const caption = object && constellation ? `${object.typeLabel} in ${constellation.name}` : subject?.typeLabel;
-  const description = subject ? `${subject.name}, ${caption}` : null;
+  const { selectedObject } = useSkyViewStores();
+  const subject = useReticleSubject();
+  const description = subject ? `${subject.object.name}, ${subject.caption}` : null;
   useDebouncedAnnouncement(description);
   if (!subject) return null;
 
@@ -35,14 +23,14 @@ export function ReticleLabel(): ReactElement | null {
       <Touchable
         aria-label={`Pointing at ${description}`}
         accessibilityHint="Selects it"
-        onPress={() => selectObjectById(subject.id)}
+        onPress={() => selectedObject.setValue(subject.object)}
         style={styles.label}
       >
         <AppText variant="rowTitle" color="accentLight" numberOfLines={1} maxFontSizeMultiplier={1.5} testID="reticle">
-          {subject.name}
+          {subject.object.name}
         </AppText>
         <AppText variant="tag" color="textBody" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-          {caption}
+          {subject.caption}
         </AppText>
       </Touchable>
     </View>

@@ -7,6 +7,7 @@ import { Pane } from "@/components/Pane";
 import { RoundButton } from "@/components/RoundButton";
 import { SlideIn } from "@/components/SlideIn";
 import { useDismissKey } from "@/hooks/useDismissKey";
+import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { useRealSky } from "@/state/pointing/useRealSky";
 import { SPACING } from "@/theme/metrics";
 
@@ -18,7 +19,9 @@ interface SensorPanelProps {
 
 /** The frame of Align and Push-to. It withholds its content until the sky shown is the real one. */
 export function SensorPanel({ title, onClose, children }: SensorPanelProps): ReactElement {
-  const { status, returnToRealSky } = useRealSky();
+  const { isLive, isRemote, returnToRealSky } = useRealSky();
+  const hasLocation = useActiveLocation().source !== "none";
+  const isRealSky = isLive && !isRemote;
   useDismissKey(onClose);
   return (
     <SlideIn>
@@ -29,9 +32,9 @@ export function SensorPanel({ title, onClose, children }: SensorPanelProps): Rea
           </AppText>
           <RoundButton label="Close" icon="close" variant="plain" onPress={onClose} />
         </View>
-        {status === "real" && children}
-        {status === "noLocation" && <AppText>Choose your location first.</AppText>}
-        {status === "simulated" && (
+        {hasLocation && isRealSky && children}
+        {!hasLocation && <AppText>Choose your location first.</AppText>}
+        {hasLocation && !isRealSky && (
           <>
             <AppText>This needs the sky as it is over you now, but the map shows another time or place.</AppText>
             <Button variant="primary" label="Show here and now" onPress={returnToRealSky} />

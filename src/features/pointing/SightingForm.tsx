@@ -58,7 +58,7 @@ export function SightingForm({
     if (currentPose) setErrorMessage(onConfirm(object, currentPose));
   }
 
-  const subject = `${formatReferenceName(chosen.object)} (${getCompassWord(chosen.azDeg)}, ${formatNumber(chosen.altDeg)}° up)`;
+  const subject = `${formatReferenceName(chosen.object)} (${getCompassWord(chosen.azDeg)}, ${formatNumber(chosen.altDeg)}°\u00A0up)`;
   return (
     <>
       <View role="radiogroup" aria-label="Object to align on" style={styles.row}>

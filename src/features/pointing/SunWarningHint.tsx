@@ -22,5 +22,5 @@ function isViewOrSelectionNearSun({ context: { sky, projection, selectedObject }
 
 export function SunWarningHint(): ReactNode {
   const isNearSun = useSceneSample(isViewOrSelectionNearSun, UPDATE_INTERVAL_MS);
-  return isNearSun && <SpokenHint icon="warning-outline" message="Never look straight at the Sun. It can blind you." />;
+  return isNearSun && <SpokenHint icon="warning-outline" message="Never look at the Sun. It can blind you." />;
 }
