@@ -69,6 +69,7 @@ export async function loadCatalog(reader: AssetReader): Promise<Catalog> {
     ...createCollections(reader, loadObjectById),
     loadObject: async (idOrName) => (await loadObjectById(idOrName)) ?? loadObjectByName(idOrName),
     search,
+    resetFailedReads: tracker.resetFailedReads,
     isLoading: tracker.isLoading,
     subscribe: tracker.subscribe,
   };

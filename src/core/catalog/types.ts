@@ -163,6 +163,8 @@ export interface Catalog {
   ): Promise<{ stars: readonly Star[]; deepSkyObjects: readonly DeepSkyObject[] }>;
   /** Finds objects by name, catalogue number or typed J2000 coordinates. */
   search(query: string, options?: SearchOptions): Promise<SearchResult>;
+  /** Lets the `get` methods repeat the reads that have failed. */
+  resetFailedReads(): void;
   /** Whether a read started by a `get` method is still in progress. */
   isLoading(): boolean;
   /** `listener` runs after each read started by a `get` method, with the error if it failed. Returns an unsubscriber. */

@@ -61,6 +61,10 @@ export function LiveSky({ viewport, topInset, bottomInset }: LiveSkyProps): Reac
       onScene: stores.scene.setValue,
       onError: (error) => setFailure({ error }),
     });
+    function retryReads(): void {
+      catalog.resetFailedReads();
+      requestFrame();
+    }
     const sources = [
       camera,
       clock,
@@ -73,7 +77,7 @@ export function LiveSky({ viewport, topInset, bottomInset }: LiveSkyProps): Reac
     const unsubscribers = [
       ...sources.map((source) => source.subscribe(requestFrame)),
       catalog.subscribe((error) => {
-        if (error) showNotice("Some sky data could not be loaded", { label: "Retry", onPress: requestFrame });
+        if (error) showNotice("Some sky data could not be loaded", { label: "Retry", onPress: retryReads });
         else requestFrame();
       }),
     ];

@@ -52,6 +52,12 @@ describe("after a frame's read fails", () => {
     expect(listener).toHaveBeenCalledWith(error);
   });
 
+  test("a frame after a reset repeats the read", () => {
+    catalog.resetFailedReads();
+    catalog.getStarTiles(MEDIUM_TIER_QUERY);
+    expect(catalog.isLoading()).toBe(true);
+  });
+
   test("the next frame does not repeat the read", () => {
     catalog.getStarTiles(MEDIUM_TIER_QUERY);
     expect(catalog.isLoading()).toBe(false);

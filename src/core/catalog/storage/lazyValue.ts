@@ -2,7 +2,9 @@ type ReadListener = (error?: Error) => void;
 
 /** Counts the reads that no caller awaits and reports the outcome of each to subscribers. */
 export interface ReadTracker {
-  trackRead(read: Promise<unknown>): void;
+  /** If `read` fails, `resetFailedReads` later calls `resetRead`. */
+  trackRead(read: Promise<unknown>, resetRead: () => void): void;
+  resetFailedReads(): void;
   isLoading(): boolean;
   subscribe(listener: ReadListener): () => void;
 }
@@ -10,7 +12,7 @@ export interface ReadTracker {
 export interface LazyValue<T> {
   /**
    * Returns the value if it is in memory. Otherwise the first call starts a read and registers it with `tracker`. A
-   * failed read is not repeated here, because this runs on every frame.
+   * failed read is not repeated until the tracker resets it, because this runs on every frame.
    */
   get(tracker: ReadTracker): T | undefined;
   /** Concurrent calls share one read. A call after a failure reads again. */
@@ -19,6 +21,7 @@ export interface LazyValue<T> {
 
 export function createReadTracker(): ReadTracker {
   const listeners = new Set<ReadListener>();
+  const failedReadResets: (() => void)[] = [];
   let pendingCount = 0;
 
   function finishRead(error?: Error): void {
@@ -27,13 +30,17 @@ export function createReadTracker(): ReadTracker {
   }
 
   return {
-    trackRead(read) {
+    trackRead(read, resetRead) {
       pendingCount++;
       read.then(
         () => finishRead(),
-        (reason) => finishRead(reason instanceof Error ? reason : new Error(String(reason))),
+        (reason) => {
+          failedReadResets.push(resetRead);
+          finishRead(reason instanceof Error ? reason : new Error(String(reason)));
+        },
       );
     },
+    resetFailedReads: () => failedReadResets.splice(0).forEach((resetRead) => resetRead()),
     isLoading: () => pendingCount > 0,
     subscribe(listener) {
       listeners.add(listener);
@@ -64,7 +71,7 @@ export function createLazyValue<T>(readValue: () => Promise<T>): LazyValue<T> {
   function get(tracker: ReadTracker): T | undefined {
     if (value === undefined && !isTracked) {
       isTracked = true;
-      tracker.trackRead(load());
+      tracker.trackRead(load(), () => (isTracked = false));
     }
     return value;
   }
