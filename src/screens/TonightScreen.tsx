@@ -1,7 +1,60 @@
-import type { ReactNode } from "react";
+import type { ReactElement } from "react";
 
+import { Button } from "@/components/Button";
 import { Page } from "@/components/page/Page";
+import { getNightName } from "@/core/planning/night/nightWording";
+import { getZoneAbbreviation } from "@/core/time/timeZone";
+import { LIGHT_POLLUTION_LABELS } from "@/features/locations/lightPollutionLabels";
+import { LocationLink } from "@/features/tonight/LocationLink";
+import { NightCard } from "@/features/tonight/NightCard";
+import { PageLink } from "@/features/tonight/PageLink";
+import { TargetTabs } from "@/features/tonight/targets/TargetTabs";
+import { useSelectedNight } from "@/features/tonight/useSelectedNight";
+import type { ScreenProps } from "@/navigation/routes";
+import { useSkyClock } from "@/state/clock/SkyClockProvider";
+import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 
-export function TonightScreen(): ReactNode {
-  return <Page kicker="Alidade" title="Tonight" />;
+export function TonightScreen({ navigation }: ScreenProps<"Tonight">): ReactElement {
+  const clock = useSkyClock();
+  const { timeZone, lightPollution } = useActiveLocation();
+  const { session, skyEpochDay, presentEpochDay, selectNight } = useSelectedNight();
+  const { night } = session;
+  const isSkyNight = night.epochDay === skyEpochDay;
+  const { startUtcMs, endUtcMs } = night.interval;
+  const zoneNames = new Set([startUtcMs, endUtcMs].map((utcMs) => getZoneAbbreviation(utcMs, timeZone)));
+
+  return (
+    <Page
+      kicker={night.moonPhase.name}
+      title={isSkyNight ? "Tonight" : getNightName(night.epochDay)}
+      actions={
+        <>
+          <PageLink label="Events" icon="calendar-outline" onPress={() => navigation.navigate("Events")} />
+          <PageLink
+            label="Log"
+            accessibleName="Observing log"
+            icon="book-outline"
+            onPress={() => navigation.navigate("Log")}
+          />
+        </>
+      }
+    >
+      <LocationLink
+        detail={`${LIGHT_POLLUTION_LABELS[lightPollution].toLowerCase()} sky · ${[...zoneNames].join(", then ")}`}
+      />
+      <NightCard night={night} onSelectNight={selectNight} />
+      {!isSkyNight && (
+        <Button
+          label="Return to tonight"
+          variant="text"
+          icon="arrow-undo-outline"
+          onPress={() => selectNight(skyEpochDay)}
+        />
+      )}
+      {isSkyNight && skyEpochDay !== presentEpochDay && (
+        <Button label="Return to today’s date" variant="text" icon="arrow-undo-outline" onPress={clock.returnToNow} />
+      )}
+      <TargetTabs session={session} />
+    </Page>
+  );
 }

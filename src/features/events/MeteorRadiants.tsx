@@ -1,5 +1,7 @@
-import type { ReactNode } from "react";
+import { buildMeteorRadiants } from "@/core/planning/events/radiantLayer";
+import { useSkyOverlay } from "@/state/SkyViewProvider";
 
-export function MeteorRadiants(): ReactNode {
+export function MeteorRadiants(): null {
+  useSkyOverlay(buildMeteorRadiants);
   return null;
 }

@@ -1,5 +1,3 @@
-import type { Calendar } from "@/services/calendar";
-
-export function createFakeCalendar(): Calendar {
-  return {};
+export function createFakeCalendar(outcome = "saved") {
+  return { addEntry: jest.fn(async () => outcome) };
 }

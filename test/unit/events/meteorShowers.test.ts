@@ -1,5 +1,5 @@
 import { findConstellationAbbreviation } from "@/core/astro/constellationLookup";
-import { getActiveShowers } from "@/core/planning/events/meteorRadiants";
+import { getShowersNearPeak } from "@/core/planning/events/meteorRadiants";
 import { findMeteorShowerPeaks } from "@/core/planning/events/meteorShowerPeaks";
 import { METEOR_SHOWERS } from "@/core/planning/events/meteorShowers";
 
@@ -52,9 +52,13 @@ test.each([
 });
 
 test.each([
-  ["2026-01-01", ["quadrantids"]],
   ["2026-03-01", []],
-  ["2026-08-01", ["southern-delta-aquariids", "perseids"]],
-])("the showers active on %s are %j", (date, expectedIds) => {
-  expect(getActiveShowers(Date.parse(date)).map(({ shower }) => shower.id)).toEqual(expectedIds);
+  ["2026-07-18", []],
+  ["2026-07-31", ["southern-delta-aquariids"]],
+  ["2026-08-10", ["perseids"]],
+  ["2026-12-14", ["geminids"]],
+  ["2027-01-04", ["quadrantids"]],
+  ["2027-01-10", []],
+])("the showers near their peak on %s are %j", (date, expectedIds) => {
+  expect(getShowersNearPeak(Date.parse(date)).map(({ shower }) => shower.id)).toEqual(expectedIds);
 });

@@ -1,7 +1,7 @@
 import { createBodyTarget } from "@/core/astro/bodies";
 import type { BodyId } from "@/core/astro/types";
 
-import type { EventObject, SkyEvent } from "./types";
+import type { EventBody, EventKind } from "./types";
 
 /** Every star brighter than magnitude 2.1 that the Moon can cover, and the brightest of the Pleiades. */
 export const EVENT_STAR_IDS: readonly string[] = [
@@ -14,7 +14,7 @@ export const EVENT_STAR_IDS: readonly string[] = [
   "hip92855", // Nunki
 ];
 
-export function createBodyObject(bodyId: BodyId): EventObject {
+export function createBodyObject(bodyId: BodyId): EventBody {
   return { id: bodyId, name: bodyId[0].toUpperCase() + bodyId.slice(1), target: createBodyTarget(bodyId) };
 }
 
@@ -24,6 +24,6 @@ export const BRIGHT_PLANETS = (["mercury", "venus", "mars", "jupiter", "saturn"]
 export const FAINT_PLANETS = (["uranus", "neptune"] as const).map(createBodyObject);
 
 /** `geocentricUtcMs` must not depend on the site, so that the id does not either. */
-export function createEventId(kind: SkyEvent["kind"], subject: string, geocentricUtcMs: number): string {
+export function createEventId(kind: EventKind, subject: string, geocentricUtcMs: number): string {
   return `${kind}-${subject}-${new Date(geocentricUtcMs).toISOString().slice(0, 10)}`;
 }

@@ -11,6 +11,12 @@ export interface ActiveShower {
   radiant: FixedTarget;
 }
 
+/** A shower is listed as active for weeks, but is worth watching only in about this share of that time. */
+const PEAK_ACTIVITY_FRACTION = 0.25;
+
+/** In solar longitude. Covers the nights on both sides of the peak at any site. */
+const MIN_PEAK_RADIUS_DEG = 1.6;
+
 const J2000_TO_ECLIPTIC = invertRotation(ECLIPTIC_TO_J2000);
 
 /** Returns the Sun's geometric longitude for equinox J2000, by which meteor showers are timed. */
@@ -25,10 +31,15 @@ export function getRadiant(shower: MeteorShower, solarLongitudeDeg: number): Fix
   return { kind: "fixed", direction: createDirection(raDeg + raDrift * offsetDeg, decDeg + decDrift * offsetDeg) };
 }
 
-/** Cheap enough to call on every frame. */
-export function getActiveShowers(utcMs: number): ActiveShower[] {
+function isNearPeak({ solarLongitudeDeg: { start, peak, end } }: MeteorShower, longitudeDeg: number): boolean {
+  const activityLimitDeg = longitudeDeg < peak ? peak - start : end - peak;
+  return Math.abs(longitudeDeg - peak) <= Math.max(MIN_PEAK_RADIUS_DEG, PEAK_ACTIVITY_FRACTION * activityLimitDeg);
+}
+
+export function getShowersNearPeak(utcMs: number): ActiveShower[] {
   const longitudeDeg = getSolarLongitudeDeg(utcMs);
-  return METEOR_SHOWERS.filter(
-    ({ solarLongitudeDeg }) => longitudeDeg >= solarLongitudeDeg.start && longitudeDeg <= solarLongitudeDeg.end,
-  ).map((shower) => ({ shower, radiant: getRadiant(shower, longitudeDeg) }));
+  return METEOR_SHOWERS.filter((shower) => isNearPeak(shower, longitudeDeg)).map((shower) => ({
+    shower,
+    radiant: getRadiant(shower, longitudeDeg),
+  }));
 }

@@ -8,6 +8,7 @@ import { TWILIGHT_SUN_ALT_DEG } from "@/core/astro/twilight";
 import type { Site, Sky, TimeInterval } from "@/core/astro/types";
 import { MS_PER_MINUTE } from "@/core/time/units";
 
+import { getTotalDurationMs } from "../night/night";
 import { createEventId, MOON } from "./eventObjects";
 import { createEventView, WIDE_FOV_DEG } from "./eventView";
 import { findAngleCrossings } from "./geometry";
@@ -38,8 +39,7 @@ function getMoonInterference(
   interval: TimeInterval,
 ): MeteorShowerEvent["moonInterference"] {
   const moonUpIntervals = findIntervalsAboveHorizon(createTrack(MOON.target, site), interval);
-  const moonUpMs = moonUpIntervals.reduce((sumMs, moonUpInterval) => sumMs + getDurationMs(moonUpInterval), 0);
-  const moonlightFraction = (illuminatedFraction * moonUpMs) / getDurationMs(interval);
+  const moonlightFraction = (illuminatedFraction * getTotalDurationMs(moonUpIntervals)) / getDurationMs(interval);
   if (moonlightFraction < 0.1) return "none";
   return moonlightFraction < 0.5 ? "moderate" : "strong";
 }

@@ -1,5 +1,5 @@
 import type { AltitudeSample } from "@/core/astro/track";
-import type { Target, TimeInterval } from "@/core/astro/types";
+import type { BodyTarget, Target, TimeInterval } from "@/core/astro/types";
 
 import type { MeteorShower } from "./meteorShowers";
 
@@ -8,6 +8,10 @@ export interface EventObject {
   id: string;
   name: string;
   target: Target;
+}
+
+export interface EventBody extends EventObject {
+  target: BodyTarget;
 }
 
 /**
@@ -106,14 +110,14 @@ export interface OccultationEvent extends EventBase {
 
 export interface OppositionEvent extends EventBase {
   kind: "opposition";
-  object: EventObject;
+  object: EventBody;
   magnitude: number;
   distanceAu: number;
 }
 
 export interface ElongationEvent extends EventBase {
   kind: "elongation";
-  object: EventObject;
+  object: EventBody;
   /** East of the Sun is the evening sky. */
   side: "east" | "west";
   elongationDeg: number;
@@ -152,3 +156,5 @@ export type SkyEvent =
   | ConjunctionEvent
   | MeteorShowerEvent
   | SeasonEvent;
+
+export type EventKind = SkyEvent["kind"];

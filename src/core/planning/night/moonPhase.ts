@@ -13,15 +13,16 @@ export interface NamedMoonPhase extends MoonPhase {
   name: string;
 }
 
-const PRINCIPAL_PHASE_NAMES = ["New Moon", "First quarter", "Full Moon", "Last quarter"];
+const PRINCIPAL_PHASE_NAMES = ["New", "First quarter", "Full", "Last quarter"];
 const INTERMEDIATE_PHASE_NAMES = ["Waxing crescent", "Waxing gibbous", "Waning gibbous", "Waning crescent"];
 
 /** Returns the phase at `utcMs`. It has the name of a principal phase that falls within 12 hours of then. */
 export function getMoonPhase(site: Site, utcMs: number): NamedMoonPhase {
   const startQuadrant = Math.floor(getMoonPhaseDeg(utcMs - MS_PER_DAY / 2) / 90);
   const endQuadrant = Math.floor(getMoonPhaseDeg(utcMs + MS_PER_DAY / 2) / 90);
+  const names = startQuadrant === endQuadrant ? INTERMEDIATE_PHASE_NAMES : PRINCIPAL_PHASE_NAMES;
   return {
-    name: (startQuadrant === endQuadrant ? INTERMEDIATE_PHASE_NAMES : PRINCIPAL_PHASE_NAMES)[endQuadrant],
+    name: `${names[endQuadrant]} Moon`,
     illuminatedFraction: createSky(site, utcMs).getBody("moon").illuminatedFraction,
     isWaxing: getMoonPhaseDeg(utcMs) < 180,
   };

@@ -26,7 +26,8 @@ export function getEpochDayUtcMs(epochDay: number, hour: number, timeZone: strin
 
 /** Returns the night of `epochDay`, from noon to noon in local mean solar time. */
 export function getNightInterval(site: Site, timeZone: string, epochDay: number): TimeInterval {
-  const midnightUtcMs = getSolarDay(site, getEpochDayUtcMs(epochDay, 12, timeZone)).endUtcMs;
+  // Just before 12:00, so that where the zone is exactly 12 hours from solar time, solar noon is at 00:00 of this date.
+  const midnightUtcMs = getSolarDay(site, getEpochDayUtcMs(epochDay, 12, timeZone) - 1).endUtcMs;
   return createIntervalAround(midnightUtcMs, MS_PER_DAY / 2);
 }
 

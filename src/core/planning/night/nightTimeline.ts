@@ -2,7 +2,7 @@ import { createBodyTarget } from "@/core/astro/bodies";
 import { findIntervalsAboveHorizon } from "@/core/astro/riseSet";
 import { intersectIntervals, padInterval } from "@/core/astro/timeInterval";
 import { createTrack, sampleAltitudes, type AltitudeSample } from "@/core/astro/track";
-import { PLANET_IDS, type PlanetId, type TimeInterval } from "@/core/astro/types";
+import { PLANET_IDS, type BodyId, type TimeInterval } from "@/core/astro/types";
 import { getUtcOffsetMs } from "@/core/time/timeZone";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "@/core/time/units";
 import { getWallClock } from "@/core/time/wallClock";
@@ -16,9 +16,8 @@ export interface NightTimeline {
   /** `nighttime` with a margin of daylight. */
   axis: TimeInterval;
   moonAltitudes: AltitudeSample[];
-  /** Every up interval is clipped to `nighttime`. */
-  moonUpIntervals: TimeInterval[];
-  planets: { planetId: PlanetId; upIntervals: TimeInterval[] }[];
+  /** The Moon and the planets, each with the parts of `nighttime` in which it is up. */
+  bodies: { bodyId: BodyId; upIntervals: TimeInterval[] }[];
 }
 
 const DAYLIGHT_MARGIN_MS = 50 * MS_PER_MINUTE;
@@ -31,15 +30,14 @@ export function computeNightTimeline(night: Night): NightTimeline {
     endUtcMs: dawnUtcMs ?? night.interval.endUtcMs,
   };
   const [axis] = intersectIntervals([padInterval(nighttime, DAYLIGHT_MARGIN_MS)], [night.interval]);
-  const moonTrack = createTrack(createBodyTarget("moon"), night.site);
+  const createBodyTrack = (bodyId: BodyId) => createTrack(createBodyTarget(bodyId), night.site);
   return {
     nighttime,
     axis,
-    moonAltitudes: sampleAltitudes(moonTrack, axis, MOON_STEP_COUNT),
-    moonUpIntervals: findIntervalsAboveHorizon(moonTrack, nighttime),
-    planets: PLANET_IDS.map((planetId) => ({
-      planetId,
-      upIntervals: findIntervalsAboveHorizon(createTrack(createBodyTarget(planetId), night.site), nighttime),
+    moonAltitudes: sampleAltitudes(createBodyTrack("moon"), axis, MOON_STEP_COUNT),
+    bodies: (["moon", ...PLANET_IDS] as const).map((bodyId) => ({
+      bodyId,
+      upIntervals: findIntervalsAboveHorizon(createBodyTrack(bodyId), nighttime),
     })),
   };
 }

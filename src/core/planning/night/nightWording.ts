@@ -1,7 +1,9 @@
 import { getDurationMs } from "@/core/astro/timeInterval";
 import type { TimeInterval } from "@/core/astro/types";
 import { getSolarSystemObject } from "@/core/catalog/solarSystem";
+import { getCompassWord } from "@/core/format/formatDirection";
 import { formatNumber } from "@/core/format/formatNumber";
+import type { HorizontalAngles } from "@/core/math/vector";
 import { formatDate, formatRoundedClockTime, type TimeFormat } from "@/core/time/formatTime";
 import { MS_PER_DAY, MS_PER_HOUR } from "@/core/time/units";
 
@@ -12,6 +14,8 @@ const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "
 
 /** A thinner Moon brightens a dark sky by less than about a fifth of a magnitude. */
 const MAX_HARMLESS_MOON_FRACTION = 0.15;
+
+const MIN_OVERHEAD_ALT_DEG = 85;
 
 export function formatEpochDay(epochDay: number): string {
   return formatDate(epochDay * MS_PER_DAY, "UTC");
@@ -25,6 +29,13 @@ export function getNightName(epochDay: number): string {
 /** Returns "21:05 to 23:40". */
 export function formatTimeRange({ startUtcMs, endUtcMs }: TimeInterval, format: TimeFormat): string {
   return `${formatRoundedClockTime(startUtcMs, format)} to ${formatRoundedClockTime(endUtcMs, format)}`;
+}
+
+/** Returns "33° up in the south", for a position above the horizon. */
+export function describeDirection({ azDeg, altDeg }: HorizontalAngles): string {
+  return altDeg >= MIN_OVERHEAD_ALT_DEG
+    ? "overhead"
+    : `${formatNumber(Math.max(0, altDeg))}° up in the ${getCompassWord(azDeg)}`;
 }
 
 /** Returns "Waxing gibbous, 72% lit". */
@@ -41,14 +52,15 @@ function describeTrueNight({ bands, moonlessIntervals, moonPhase }: Night, forma
       ? `A short night, dark and moonless from ${formatTimeRange(moonlessIntervals[0], format)}.`
       : "A moonless night: the best kind for faint objects.";
   }
-  if (moonPhase.illuminatedFraction < MAX_HARMLESS_MOON_FRACTION) return "A dark night, with only a thin Moon.";
+  if (moonPhase.illuminatedFraction < MAX_HARMLESS_MOON_FRACTION)
+    return "A dark night: the Moon is too thin to spoil it.";
   if (moonlessMs < MS_PER_HOUR) return "A moonlit night: best for the Moon, planets and double stars.";
 
   const longest = moonlessIntervals.reduce((a, b) => (getDurationMs(b) > getDurationMs(a) ? b : a));
   const startsAtDusk = darkBands.some(({ startUtcMs }) => startUtcMs === longest.startUtcMs);
   return startsAtDusk
-    ? `Dark from dusk until the Moon rises at ${formatRoundedClockTime(longest.endUtcMs, format)}.`
-    : `Moonlit at first, then dark from ${formatRoundedClockTime(longest.startUtcMs, format)}.`;
+    ? `Dark from the end of twilight until the Moon rises at ${formatRoundedClockTime(longest.endUtcMs, format)}.`
+    : `Moonlit at first, then dark once the Moon sets at ${formatRoundedClockTime(longest.startUtcMs, format)}.`;
 }
 
 function describeDarkness(night: Night, format: TimeFormat): string {
@@ -99,11 +111,11 @@ export function describeNightTimeline(night: Night, timeline: NightTimeline, for
     ...describeMoment("Twilight ends", twilight.duskUtcMs),
     ...describeMoment("Twilight begins", twilight.dawnUtcMs),
     ...describeMoment("Sunrise", daylight.dawnUtcMs),
-    `Moon: ${describeUpIntervals(timeline.moonUpIntervals, timeline.nighttime, format)}`,
+    describeMoonPhase(night),
     ...night.moonlessIntervals.map((interval) => `Dark and moonless from ${formatTimeRange(interval, format)}`),
-    ...timeline.planets.map(
-      ({ planetId, upIntervals }) =>
-        `${getSolarSystemObject(planetId).name}: ${describeUpIntervals(upIntervals, timeline.nighttime, format)}`,
+    ...timeline.bodies.map(
+      ({ bodyId, upIntervals }) =>
+        `${getSolarSystemObject(bodyId).name}: ${describeUpIntervals(upIntervals, timeline.nighttime, format)}`,
     ),
   ];
   return `${sentences.join(". ")}.`;

@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Touchable } from "@/components/Touchable";
+import { getPhaseBoundaries, getTotalDurationMs, type Night } from "@/core/planning/night/night";
+import { formatDuration, formatRoundedClockTime, roundToMinute } from "@/core/time/formatTime";
+import { useShowInSky } from "@/navigation/useShowInSky";
+import { useTimeFormat } from "@/state/clock/useSkyTime";
+import { MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
+
+interface NightSummaryProps {
+  night: Night;
+}
+
+/** Sunset, the moonless darkness and sunrise. Each opens the sky then, for those who cannot touch the chart. */
+export function NightSummary({ night }: NightSummaryProps): ReactElement {
+  const timeFormat = useTimeFormat();
+  const showInSky = useShowInSky();
+  const { duskUtcMs, dawnUtcMs } = getPhaseBoundaries(night, "day");
+  const readouts = [
+    { label: "Sunset", utcMs: duskUtcMs, style: styles.start },
+    {
+      label: "Moonless dark",
+      utcMs: night.moonlessIntervals.at(0)?.startUtcMs ?? null,
+      value: formatDuration(getTotalDurationMs(night.moonlessIntervals)),
+      style: styles.center,
+    },
+    { label: "Sunrise", utcMs: dawnUtcMs, style: styles.end },
+  ];
+
+  return (
+    <View style={styles.row}>
+      {readouts.map(({ label, utcMs, value, style }) =>
+        utcMs === null ? (
+          <View key={label} accessible style={[styles.readout, style]}>
+            <AppText variant="caption">{label}</AppText>
+            <AppText variant="readout" color="textSecondary" style={styles.value}>
+              None
+            </AppText>
+          </View>
+        ) : (
+          <Touchable
+            key={label}
+            accessibilityHint="Shows the sky at that time"
+            onPress={() => showInSky({ utcMs: roundToMinute(utcMs, timeFormat.timeZone) })}
+            style={[styles.readout, style]}
+          >
+            <AppText variant="caption">{label}</AppText>
+            <AppText variant="readout" color={value ? "accent" : "textPrimary"} style={styles.value}>
+              {value ?? formatRoundedClockTime(utcMs, timeFormat)}
+            </AppText>
+          </Touchable>
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.md,
+  },
+  readout: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
+  value: { fontSize: 17 },
+  start: { alignItems: "flex-start" },
+  center: { alignItems: "center" },
+  end: { alignItems: "flex-end" },
+});

@@ -1,0 +1,43 @@
+import AxeBuilder from "@axe-core/playwright";
+
+import { expect, getButton, LONDON_EVENING, openApp, test } from "../support/browser/fixtures";
+
+test("Tonight shows the night under way at 02:00", async ({ page }) => {
+  await openApp(page, "/tonight?lat=51.5074&lon=-0.1278&time=2027-01-16T02:00:00Z");
+  await expect(page.getByText("Fri 15 Jan 2027")).toBeVisible();
+  await expect(page.getByRole("img", { name: /Sunset at 16:20.*Jupiter: rises/ })).toBeVisible();
+});
+
+test("touching the middle of the chart shows the sky around midnight", async ({ page }) => {
+  await openApp(page, `/tonight?${LONDON_EVENING}`);
+  await page.getByTestId("night-chart").tap();
+  await expect(page.getByTestId("clock")).toContainText(/16 Jan 2027.*00:10/);
+});
+
+test("a night is picked from the month and stepped from there", async ({ page }) => {
+  await openApp(page, `/tonight?${LONDON_EVENING}`);
+  await page.getByRole("button", { name: /choose a night/ }).click();
+  await getButton(page, "Next month").click();
+  await page.getByRole("button", { name: /Sat 6 Feb 2027. New Moon/ }).click();
+  await expect(page.getByTestId("verdict")).toContainText("A moonless night");
+  await getButton(page, "Next night").click();
+  await expect(page.getByRole("heading", { name: "Sunday night" })).toBeVisible();
+});
+
+test("a target opens the sky at its best time", async ({ page }) => {
+  await openApp(page, `/tonight?${LONDON_EVENING}`);
+  await page.getByRole("radio", { name: "Binoculars" }).click();
+  const showButton = page.getByRole("button", { name: /^Show Orion Nebula in sky/ });
+  const [bestTime] = (await showButton.textContent()).match(/\d\d:\d\d/);
+  await showButton.click();
+  await expect(page.getByTestId("selection")).toContainText("Orion Nebula");
+  await expect(page.getByTestId("clock")).toContainText(bestTime);
+});
+
+test("Tonight has no serious accessibility violations", async ({ page }) => {
+  await openApp(page, `/tonight?${LONDON_EVENING}`);
+  await expect(page.getByTestId("target")).toHaveCount(10);
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual([]);
+});
