@@ -1,11 +1,20 @@
+import { createBodyTarget } from "@/core/astro/bodies";
 import { getDurationMs, intersectIntervals, padInterval } from "@/core/astro/timeInterval";
-import { findHighestAltitude, sampleAltitudes, type AltitudeSample, type Track } from "@/core/astro/track";
+import {
+  createTrack,
+  findHighestAltitude,
+  findIntervalsBelow,
+  sampleAltitudes,
+  type AltitudeSample,
+  type Track,
+} from "@/core/astro/track";
 import { findTwilightBands, type DaylightPhase, type TwilightBand } from "@/core/astro/twilight";
 import type { Site, TimeInterval } from "@/core/astro/types";
 import { formatNumber } from "@/core/format/formatNumber";
+import { getSolarDay } from "@/core/planning/events/visibility";
+import { findNightEpochDay, getNightInterval } from "@/core/planning/night/nightDate";
 import { formatRoundedClockTime, type TimeFormat } from "@/core/time/formatTime";
-import { MS_PER_DAY, MS_PER_HOUR } from "@/core/time/units";
-import { getWallClock, resolveWallClock } from "@/core/time/wallClock";
+import { MS_PER_HOUR } from "@/core/time/units";
 
 export interface AltitudeChart {
   /** The Sun is plotted through the day, and everything else through the night. */
@@ -19,7 +28,6 @@ export interface AltitudeChart {
 
 const SAMPLE_STEP_COUNT = 72;
 const DAYLIGHT_MARGIN_MS = 1.5 * MS_PER_HOUR;
-const TICK_STEPS_HOURS = [1, 2, 3, 4, 6, 12];
 
 /** From the best observing conditions to the worst. */
 const VIEWING_CONDITIONS: { phases: DaylightPhase[]; opening: string }[] = [
@@ -28,21 +36,16 @@ const VIEWING_CONDITIONS: { phases: DaylightPhase[]; opening: string }[] = [
   { phases: ["day"], opening: "Up only in daylight. Highest" },
 ];
 
-/** Returns the 24 hours that contain `utcMs` and start at `startHour` of local mean solar time. */
-function getSolarDay(site: Site, utcMs: number, startHour: number): TimeInterval {
-  const offsetMs = startHour * MS_PER_HOUR - (site.lonDeg / 360) * MS_PER_DAY;
-  const startUtcMs = Math.floor((utcMs - offsetMs) / MS_PER_DAY) * MS_PER_DAY + offsetMs;
-  return { startUtcMs, endUtcMs: startUtcMs + MS_PER_DAY };
-}
-
 /** Returns the night under way, or else the next, with a margin of daylight. In polar day it is noon to noon. */
-function findNightInterval(site: Site, utcMs: number): TimeInterval {
-  const noonToNoon = getSolarDay(site, utcMs, 12);
-  const darkBands = findTwilightBands(site, noonToNoon).filter(({ phase }) => phase !== "day");
-  if (darkBands.length === 0) return noonToNoon;
-  const night = { startUtcMs: darkBands[0].startUtcMs, endUtcMs: darkBands[darkBands.length - 1].endUtcMs };
-  if (utcMs > night.endUtcMs) return findNightInterval(site, noonToNoon.endUtcMs + 1);
-  return intersectIntervals([padInterval(night, DAYLIGHT_MARGIN_MS)], [noonToNoon])[0];
+function findPlottedNight(site: Site, timeZone: string, utcMs: number): TimeInterval {
+  const noonToNoon = getNightInterval(site, timeZone, findNightEpochDay(site, timeZone, utcMs));
+  const sunDownIntervals = findIntervalsBelow(createTrack(createBodyTarget("sun"), site), 0, noonToNoon);
+  const paddedIntervals = sunDownIntervals.map((interval) => padInterval(interval, DAYLIGHT_MARGIN_MS));
+  return (
+    intersectIntervals(paddedIntervals, [noonToNoon])
+      .sort((a, b) => getDurationMs(b) - getDurationMs(a))
+      .at(0) ?? noonToNoon
+  );
 }
 
 function formatPeak({ utcMs, altDeg }: AltitudeSample, format: TimeFormat): string {
@@ -66,7 +69,7 @@ function summarizeDay(track: Track, interval: TimeInterval, format: TimeFormat):
 export function buildAltitudeChart(track: Track, utcMs: number, format: TimeFormat): AltitudeChart {
   const { site, target } = track;
   const isSun = target.kind === "body" && target.bodyId === "sun";
-  const interval = isSun ? getSolarDay(site, utcMs, 0) : findNightInterval(site, utcMs);
+  const interval = isSun ? getSolarDay(site, utcMs) : findPlottedNight(site, format.timeZone, utcMs);
   const bands = findTwilightBands(site, interval);
   return {
     period: isSun ? "day" : "night",
@@ -75,18 +78,4 @@ export function buildAltitudeChart(track: Track, utcMs: number, format: TimeForm
     samples: sampleAltitudes(track, interval, SAMPLE_STEP_COUNT),
     summary: isSun ? summarizeDay(track, interval, format) : summarizeNight(track, bands, format),
   };
-}
-
-/** Returns about `maxTickCount` or fewer instants in `interval`, at evenly spaced whole hours of the wall clock. */
-export function listHourTicks(interval: TimeInterval, timeZone: string, maxTickCount: number): number[] {
-  const hourCount = getDurationMs(interval) / MS_PER_HOUR;
-  const stepHours = TICK_STEPS_HOURS.find((step) => hourCount / step <= maxTickCount) ?? 24;
-  const start = getWallClock(interval.startUtcMs, timeZone);
-  const ticksUtcMs: number[] = [];
-  for (let hour = start.hour + 1; hour <= start.hour + hourCount + 2; hour++) {
-    if (hour % stepHours !== 0) continue;
-    const { kind, utcMs } = resolveWallClock({ ...start, hour, minute: 0, second: 0 }, timeZone);
-    if (kind !== "skipped" && utcMs < interval.endUtcMs) ticksUtcMs.push(utcMs);
-  }
-  return ticksUtcMs;
 }

@@ -7,11 +7,11 @@ import { JUPITER_MOON_IDS, type BodyId, type BodyState, type Sky } from "@/core/
 import { formatAngularSize } from "@/core/format/formatAngle";
 import { formatNumber, formatSignificant } from "@/core/format/formatNumber";
 import { getSeparationDeg } from "@/core/math/vector";
+import { getMoonPhase } from "@/core/planning/night/moonPhase";
 import { formatDuration } from "@/core/time/formatTime";
 import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from "@/core/time/units";
 
 import type { Fact } from "./fact";
-import { getMoonPhaseName } from "./moonPhaseName";
 
 const JUPITER_MOON_STATES: Record<JupiterMoonVisibility, string> = {
   visible: "Beside Jupiter",
@@ -33,7 +33,7 @@ function formatLightTime(distanceAu: number): string {
 /** The facts that depend on where the body stands relative to the Sun. */
 function listSunlightFacts({ bodyId, direction, illuminatedFraction }: BodyState, sky: Sky): Fact[] {
   const illumination = `${formatNumber(100 * illuminatedFraction)}% lit`;
-  const phase = bodyId === "moon" ? `${getMoonPhaseName(sky.utcMs)} · ${illumination}` : illumination;
+  const phase = bodyId === "moon" ? `${getMoonPhase(sky.site, sky.utcMs).name} · ${illumination}` : illumination;
   const elongationDeg = getSeparationDeg(direction, sky.getBody("sun").direction);
   return [
     { id: "phase", label: "Phase", value: phase },

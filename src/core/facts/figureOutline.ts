@@ -1,7 +1,15 @@
 import type { Figure } from "@/core/catalog/types";
 import { getTangentBasis } from "@/core/math/rotation";
-import { getDotProduct } from "@/core/math/vector";
+import { DEG_PER_RAD } from "@/core/math/scalar";
+import { addVectors, getDotProduct, normalizeVector, scaleVector, type Vector } from "@/core/math/vector";
 import type { ScreenPoint } from "@/core/scene/viewProjection";
+
+/** The smallest north-up rectangle that holds a figure. */
+export interface FigureFrame {
+  center: Vector<"j2000">;
+  widthDeg: number;
+  heightDeg: number;
+}
 
 function getExtent(values: readonly number[]): { middle: number; length: number } {
   const min = Math.min(...values);
@@ -9,15 +17,34 @@ function getExtent(values: readonly number[]): { middle: number; length: number 
   return { middle: (min + max) / 2, length: max - min };
 }
 
-/** Projects the vertices stereographically, north up and east left, to fit a square of side `size` round the origin. */
-export function projectFigure({ vertices, bounds }: Figure, size: number): ScreenPoint[] {
-  const { east, north } = getTangentBasis(bounds.center);
+/** Stereographic, with x to the east and y to the north. A vertex θ from the centre lies at the radius tan(θ/2). */
+function projectVertices({ vertices, bounds: { center } }: Figure) {
+  const { east, north } = getTangentBasis(center);
   const points = vertices.map(({ direction }) => {
-    const divisor = 1 + getDotProduct(direction, bounds.center);
-    return { x: -getDotProduct(direction, east) / divisor, y: -getDotProduct(direction, north) / divisor };
+    const divisor = 1 + getDotProduct(direction, center);
+    return { x: getDotProduct(direction, east) / divisor, y: getDotProduct(direction, north) / divisor };
   });
-  const xExtent = getExtent(points.map(({ x }) => x));
-  const yExtent = getExtent(points.map(({ y }) => y));
+  return { points, xExtent: getExtent(points.map(({ x }) => x)), yExtent: getExtent(points.map(({ y }) => y)) };
+}
+
+/** Returns the vertices north up and east left, fitted to a square of side `size` round the origin. */
+export function projectFigure(figure: Figure, size: number): ScreenPoint[] {
+  const { points, xExtent, yExtent } = projectVertices(figure);
   const scale = size / Math.max(xExtent.length, yExtent.length);
-  return points.map(({ x, y }) => ({ x: (x - xExtent.middle) * scale, y: (y - yExtent.middle) * scale }));
+  return points.map(({ x, y }) => ({ x: (xExtent.middle - x) * scale, y: (yExtent.middle - y) * scale }));
+}
+
+export function getFigureFrame(figure: Figure): FigureFrame {
+  const { xExtent, yExtent } = projectVertices(figure);
+  const { east, north } = getTangentBasis(figure.bounds.center);
+  const offset = addVectors(scaleVector(east, xExtent.middle), scaleVector(north, yExtent.middle));
+  const getSpanDeg = (length: number) => 4 * Math.atan(length / 2) * DEG_PER_RAD;
+  return {
+    // The inverse of the projection.
+    center: normalizeVector(
+      addVectors(offset, scaleVector(figure.bounds.center, (1 - getDotProduct(offset, offset)) / 2)),
+    ),
+    widthDeg: getSpanDeg(xExtent.length),
+    heightDeg: getSpanDeg(yExtent.length),
+  };
 }

@@ -20,6 +20,12 @@ export function findHostConstellation(
   return constellations.find((constellation) => constellation.abbreviation === abbreviation);
 }
 
+/** Returns "Nebula in Orion" or, for an object that moves, "Planet · now in Cetus". */
+export function formatTypeAndConstellation(object: SkyObject, constellation: Constellation | undefined): string {
+  if (!constellation) return object.typeLabel;
+  return `${object.typeLabel} ${object.target.kind === "body" ? "· now in" : "in"} ${constellation.name}`;
+}
+
 /** Returns every name but the main one, with the catalogue designation first. */
 export function listOtherNames(object: SkyObject): string[] {
   const names = object.type === "deepSky" ? [object.designation, ...object.aliases] : object.aliases;

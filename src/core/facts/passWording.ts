@@ -28,7 +28,7 @@ const OVERHEAD_MIN_ALT_DEG = 85;
 const HORIZON_MAX_ALT_DEG = 0.5;
 
 const STATE_NOTES: Partial<Record<Pass["state"], string>> = {
-  neverSets: "From here it circles the pole of the sky and never sets.",
+  neverSets: "From here it circles the pole and never sets.",
   neverRises: "From here it never rises above the horizon.",
   upAllDay: "It does not set in the next 24 hours: it stays up all day and all night.",
   downAllDay: "It does not rise in the next 24 hours: it stays below the horizon all day.",
@@ -55,12 +55,10 @@ function getCalendarDay(utcMs: number, timeZone: string): TimeInterval {
 }
 
 /** The Moon rises and sets later each day, so about once a month a calendar day lacks one of the two. */
-function describeSkippedEvent(track: Track, utcMs: number, format: TimeFormat): string | undefined {
-  const { state } = findRiseAndSet(track, getCalendarDay(utcMs, format.timeZone));
-  if (state === "doesNotSet" || state === "alwaysUp") return "It does not set today.";
-  const nextRiseUtcMs = state === "risesAndSets" ? null : findNextRiseUtcMs(track, utcMs);
-  if (nextRiseUtcMs === null) return undefined;
-  return `It does not rise today. The next rise is at ${formatEventPhrase(nextRiseUtcMs, utcMs, format)}.`;
+function describeSkippedEvent(track: Track, utcMs: number, timeZone: string): string | undefined {
+  const { state } = findRiseAndSet(track, getCalendarDay(utcMs, timeZone));
+  if (state === "risesAndSets") return undefined;
+  return state === "doesNotSet" || state === "alwaysUp" ? "It does not set today." : "It does not rise today.";
 }
 
 /** Returns the text for each event that has no time. */
@@ -89,7 +87,7 @@ export function describePass(track: Track, utcMs: number, format: TimeFormat): P
     rise: describeEvent(pass.riseUtcMs, placeholders.rise),
     transit: describeEvent(pass.transit?.utcMs ?? null, placeholders.transit),
     set: describeEvent(pass.setUtcMs, placeholders.set),
-    note: STATE_NOTES[pass.state] ?? describeSkippedEvent(track, utcMs, format),
+    note: STATE_NOTES[pass.state] ?? describeSkippedEvent(track, utcMs, format.timeZone),
   };
 }
 

@@ -1,6 +1,10 @@
+import type { Sky } from "@/core/astro/types";
 import { SOLAR_SYSTEM_OBJECTS } from "@/core/catalog/solarSystem";
 import type { Catalog, SkyObject } from "@/core/catalog/types";
+import { listTargetsUpNow } from "@/core/planning/targets/listTargetsUpNow";
+import { loadTargetCandidates } from "@/core/planning/targets/loadTargetCandidates";
 import type { Favourite } from "@/core/records/favourites";
+import type { SiteConditions } from "@/core/records/locations";
 import { matchesSearchFilter } from "@/core/search/searchFilters";
 import type { SearchFilter, SearchResult } from "@/core/search/types";
 
@@ -30,9 +34,10 @@ const CATEGORY_TITLES: Record<Category, string> = {
   messier: "The Messier catalogue",
 };
 
+const UP_NOW_COUNT = 20;
 const UNKNOWN_MAGNITUDE = 99;
 
-export function createListingEntry(object: SkyObject, query?: string): ListingEntry {
+function createListingEntry(object: SkyObject, query?: string): ListingEntry {
   const matchingName = query ? findMatchingName(object, query) : undefined;
   return { objectId: object.id, object, alias: matchingName === object.name ? undefined : matchingName };
 }
@@ -54,6 +59,11 @@ async function loadCategoryObjects(catalog: Catalog, category: Category): Promis
         .filter(({ messierNumber }) => messierNumber !== null)
         .sort((a, b) => Number(a.messierNumber) - Number(b.messierNumber));
   }
+}
+
+export async function loadUpNowListing(catalog: Catalog, sky: Sky, conditions: SiteConditions): Promise<Listing> {
+  const objects = listTargetsUpNow(await loadTargetCandidates(catalog), sky, conditions, UP_NOW_COUNT);
+  return { title: "Best up now", entries: objects.map((object) => createListingEntry(object)) };
 }
 
 /** Lists a category for browsing, before anything is typed. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -25,12 +25,16 @@ interface SelectionCardProps {
   object: SkyObject;
 }
 
+const BUTTON_COLUMN_WIDTH = 62;
 const THUMBNAIL_SIZE = 56;
+/** In a narrower window the text needs the room. */
+const THUMBNAIL_MIN_WINDOW_WIDTH = 350;
 /** Larger text would cover the sky. Object Detail gives the same facts at any size. */
 const MAX_FONT_SCALE = 1.4;
 
 /** The label card of the selected object. */
 export function SelectionCard({ object }: SelectionCardProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   const sky = useSky(MS_PER_MINUTE);
   const track = useTrack(object.target);
   const timeFormat = useTimeFormat();
@@ -46,7 +50,7 @@ export function SelectionCard({ object }: SelectionCardProps): ReactElement {
           onPress={() => openObjectDetail(object.id)}
           style={styles.link}
         >
-          <ObjectThumbnail object={object} size={THUMBNAIL_SIZE} />
+          {width / fontScale >= THUMBNAIL_MIN_WINDOW_WIDTH && <ObjectThumbnail object={object} size={THUMBNAIL_SIZE} />}
           <View style={styles.text}>
             <View style={styles.nameRow}>
               <AppText
@@ -66,6 +70,11 @@ export function SelectionCard({ object }: SelectionCardProps): ReactElement {
             <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {describeSkyPosition(track, sky, timeFormat)}
             </AppText>
+            {object.type === "sun" && (
+              <AppText variant="caption" color="danger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                Never look at it directly
+              </AppText>
+            )}
           </View>
         </Touchable>
         <View style={styles.buttons}>
@@ -79,9 +88,26 @@ export function SelectionCard({ object }: SelectionCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { minHeight: 92, flexDirection: "row", padding: 0 },
-  link: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingLeft: 14, paddingVertical: 10 },
+  link: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingLeft: 14,
+    paddingRight: BUTTON_COLUMN_WIDTH,
+    paddingVertical: 10,
+  },
   text: { flex: 1, gap: 1 },
   nameRow: { flexDirection: "row", alignItems: "center", gap: 2 },
   name: { flexShrink: 1 },
-  buttons: { width: 62, alignItems: "center", justifyContent: "space-between" },
+  buttons: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: BUTTON_COLUMN_WIDTH,
+    alignItems: "center",
+    justifyContent: "space-between",
+    pointerEvents: "box-none",
+  },
 });

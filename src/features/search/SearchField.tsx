@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
+import type { TextInput } from "react-native";
 
 import { RoundButton } from "@/components/RoundButton";
 import { TextField } from "@/components/TextField";
@@ -9,8 +10,16 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+
+  function clearQuery(): void {
+    onChange("");
+    inputRef.current?.focus();
+  }
+
   return (
     <TextField
+      ref={inputRef}
       label="Search the sky"
       isLabelHidden
       icon="search-outline"
@@ -22,11 +31,8 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
       autoCorrect={false}
       spellCheck={false}
       enterKeyHint="search"
-      selectTextOnFocus
       trailing={
-        query !== "" && (
-          <RoundButton label="Clear" icon="close-circle-outline" variant="plain" onPress={() => onChange("")} />
-        )
+        query !== "" && <RoundButton label="Clear" icon="close-circle-outline" variant="plain" onPress={clearQuery} />
       }
     />
   );

@@ -17,7 +17,7 @@ interface SearchPageProps {
 }
 
 const TABS = [
-  { value: "all", label: "All" },
+  { value: "all", label: "All objects" },
   { value: "favourites", label: "Favourites" },
 ] as const;
 

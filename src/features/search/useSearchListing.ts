@@ -1,9 +1,18 @@
 import { useCallback } from "react";
 
-import { loadCategoryListing, loadFavouriteListing, loadMatchListing, type Listing } from "@/core/facts/searchListing";
+import {
+  loadCategoryListing,
+  loadFavouriteListing,
+  loadMatchListing,
+  loadUpNowListing,
+  type Listing,
+} from "@/core/facts/searchListing";
 import type { SearchFilter } from "@/core/search/types";
+import { MS_PER_MINUTE } from "@/core/time/units";
 import { useAsyncValue, type AsyncValue } from "@/hooks/useAsyncValue";
 import { useCatalog } from "@/state/catalog";
+import { useSky } from "@/state/clock/useSkyTime";
+import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { useFavourites } from "@/state/useFavourites";
 
 export interface SearchCriteria {
@@ -12,10 +21,15 @@ export interface SearchCriteria {
   filter: SearchFilter;
 }
 
+/** Long enough that the rows rarely reorder under the user's finger. */
+const RANKING_INTERVAL_MS = 15 * MS_PER_MINUTE;
+
 /** `limit` bounds the matches of a query. Every other listing is complete. */
 export function useSearchListing({ tab, query, filter }: SearchCriteria, limit: number): AsyncValue<Listing> {
   const catalog = useCatalog();
   const { favourites } = useFavourites();
+  const sky = useSky(RANKING_INTERVAL_MS);
+  const location = useActiveLocation();
   const trimmedQuery = query.trim();
 
   const loadFavourites = useCallback(
@@ -27,8 +41,8 @@ export function useSearchListing({ tab, query, filter }: SearchCriteria, limit: 
     [catalog, trimmedQuery, filter, limit],
   );
   const loadSuggestions = useCallback(
-    () => loadCategoryListing(catalog, filter === "all" ? "planet" : filter),
-    [catalog, filter],
+    () => (filter === "all" ? loadUpNowListing(catalog, sky, location) : loadCategoryListing(catalog, filter)),
+    [catalog, filter, sky, location],
   );
 
   const loadAllObjects = trimmedQuery === "" ? loadSuggestions : loadMatches;

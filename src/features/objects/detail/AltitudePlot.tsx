@@ -3,11 +3,13 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 
 import { AppText } from "@/components/AppText";
+import { DAYLIGHT_PHASE_COLORS } from "@/components/daylightPhaseColors";
 import { getDurationMs, isInInterval } from "@/core/astro/timeInterval";
 import type { AltitudeSample } from "@/core/astro/track";
-import type { DaylightPhase } from "@/core/astro/twilight";
-import { listHourTicks, type AltitudeChart } from "@/core/facts/altitudeChart";
+import type { AltitudeChart } from "@/core/facts/altitudeChart";
+import { listHourTicks } from "@/core/planning/night/nightTimeline";
 import { formatClockTime, type TimeFormat } from "@/core/time/formatTime";
+import { MS_PER_HOUR } from "@/core/time/units";
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/theme";
 
@@ -32,15 +34,8 @@ export const PLOT_HEIGHT = MARGIN.top + AREA_HEIGHT + MARGIN.bottom;
 
 const LABEL_WIDTH = 56;
 const LABEL_HEIGHT = 15;
+const TICK_STEPS_HOURS = [1, 2, 3, 4, 6];
 const GRID_ALTITUDES_DEG = [0, 30, 60, 90];
-
-const BAND_COLORS: Record<DaylightPhase, ColorName> = {
-  day: "daylight",
-  civil: "civilTwilight",
-  nautical: "nauticalTwilight",
-  astronomical: "astronomicalTwilight",
-  night: "darkness",
-};
 
 function getY(altDeg: number): number {
   return AREA_HEIGHT * (1 - altDeg / 90);
@@ -62,6 +57,11 @@ export function AltitudePlot({ chart, now, timeFormat, width }: AltitudePlotProp
   const areaWidth = width - MARGIN.left;
   const getX = (utcMs: number): number => (areaWidth * (utcMs - interval.startUtcMs)) / getDurationMs(interval);
   const curve = samples.map(({ utcMs, altDeg }) => `${getX(utcMs).toFixed(1)} ${getY(altDeg).toFixed(1)}`).join("L");
+  const minTickStepHours = (LABEL_WIDTH * getDurationMs(interval)) / MS_PER_HOUR / areaWidth;
+  const tickStepHours = TICK_STEPS_HOURS.find((stepHours) => stepHours >= minTickStepHours) ?? 12;
+  const ticks = listHourTicks(interval, timeFormat.timeZone).filter(
+    ({ utcMs, hour }) => hour % tickStepHours === 0 && getX(utcMs) < areaWidth - LABEL_WIDTH / 4,
+  );
   const isNowShown = isInInterval(now.utcMs, interval);
 
   return (
@@ -75,7 +75,7 @@ export function AltitudePlot({ chart, now, timeFormat, width }: AltitudePlotProp
               x={getX(startUtcMs)}
               width={areaWidth}
               height={AREA_HEIGHT}
-              fill={colors[BAND_COLORS[phase]]}
+              fill={colors[DAYLIGHT_PHASE_COLORS[phase]]}
             />
           ))}
           <Path
@@ -95,16 +95,14 @@ export function AltitudePlot({ chart, now, timeFormat, width }: AltitudePlotProp
       {GRID_ALTITUDES_DEG.map((altDeg) => (
         <AxisLabel key={altDeg} text={`${altDeg}°`} x={-MARGIN.left / 2 - 2} y={getY(altDeg)} />
       ))}
-      {listHourTicks(interval, timeFormat.timeZone, areaWidth / LABEL_WIDTH)
-        .filter((utcMs) => getX(utcMs) < areaWidth - LABEL_WIDTH / 4)
-        .map((utcMs) => (
-          <AxisLabel
-            key={utcMs}
-            text={formatClockTime(utcMs, timeFormat)}
-            x={getX(utcMs)}
-            y={AREA_HEIGHT + MARGIN.bottom - LABEL_HEIGHT / 2}
-          />
-        ))}
+      {ticks.map(({ utcMs }) => (
+        <AxisLabel
+          key={utcMs}
+          text={formatClockTime(utcMs, timeFormat)}
+          x={getX(utcMs)}
+          y={AREA_HEIGHT + MARGIN.bottom - LABEL_HEIGHT / 2}
+        />
+      ))}
       {isNowShown && <AxisLabel text="Now" color="accentLight" x={getX(now.utcMs)} y={-MARGIN.top / 2} />}
     </View>
   );

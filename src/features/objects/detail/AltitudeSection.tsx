@@ -6,10 +6,11 @@ import { Group } from "@/components/Group";
 import { getAltitudeSample, type Track } from "@/core/astro/track";
 import { buildAltitudeChart } from "@/core/facts/altitudeChart";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "@/core/time/units";
+import { useLayoutWidth } from "@/hooks/useLayoutWidth";
 import { useSkyTime, useTimeFormat } from "@/state/clock/useSkyTime";
 
 import { AltitudePlot, PLOT_HEIGHT } from "./AltitudePlot";
-import { useLayoutWidth } from "./useLayoutWidth";
+import { TwilightLegend } from "./TwilightLegend";
 
 interface AltitudeSectionProps {
   track: Track;
@@ -25,6 +26,7 @@ export function AltitudeSection({ track }: AltitudeSectionProps): ReactElement {
   return (
     <Group title={`Through the ${chart.period}`}>
       <View style={styles.content}>
+        <AppText color="textPrimary">{chart.summary}</AppText>
         <View
           accessible
           role="img"
@@ -36,7 +38,7 @@ export function AltitudeSection({ track }: AltitudeSectionProps): ReactElement {
             <AltitudePlot chart={chart} now={getAltitudeSample(track, utcMs)} timeFormat={timeFormat} width={width} />
           )}
         </View>
-        <AppText>{chart.summary}</AppText>
+        <TwilightLegend />
       </View>
     </Group>
   );

@@ -2,26 +2,26 @@ import { useCallback, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Hint } from "@/components/Hint";
+import { Spinner } from "@/components/Spinner";
+import type { Sky } from "@/core/astro/types";
 import type { SkyObject } from "@/core/catalog/types";
-import { CHART_ASPECT_RATIO, createFinderChartInput, getChartFovDeg } from "@/core/facts/finderChart";
+import { CHART_ASPECT_RATIO, getChartFovDeg, loadFinderChart } from "@/core/facts/finderChart";
 import { formatCredit } from "@/core/format/formatCredit";
 import { formatSignificant } from "@/core/format/formatNumber";
 import { displaySettingsRecord } from "@/core/records/displaySettings";
-import { loadScene } from "@/core/scene/loadScene";
 import type { ArtworkStyle } from "@/core/scene/patches/artworkRecord";
-import type { Sky } from "@/core/astro/types";
-import { MS_PER_HOUR, MS_PER_MINUTE } from "@/core/time/units";
+import { MS_PER_HOUR } from "@/core/time/units";
 import { getArtworkCredit } from "@/features/pictures/artworkCredit";
 import { SceneDrawing } from "@/features/sky/SceneDrawing";
 import { useAsyncValue } from "@/hooks/useAsyncValue";
 import { useLatestLoadedValue } from "@/hooks/useLatestLoadedValue";
+import { useLayoutWidth } from "@/hooks/useLayoutWidth";
 import { useCatalog } from "@/state/catalog";
 import { useSky } from "@/state/clock/useSkyTime";
 import { useRecordField } from "@/state/records/useRecord";
 import { useTheme } from "@/theme/theme";
 
 import { MediaCard } from "./MediaCard";
-import { useLayoutWidth } from "./useLayoutWidth";
 
 interface FinderChartProps {
   object: SkyObject;
@@ -39,7 +39,7 @@ function ChartDrawing({ object, sky, artworkStyle, width }: ChartDrawingProps): 
   const request = useAsyncValue(
     useCallback(() => {
       const viewport = { width, height: width / CHART_ASPECT_RATIO };
-      return loadScene(createFinderChartInput(object, { sky, catalog, palette, viewport, artworkStyle }));
+      return loadFinderChart(object, { sky, catalog, palette, viewport, artworkStyle });
     }, [object, sky, catalog, palette, width, artworkStyle]),
   );
   const scene = useLatestLoadedValue(request);
@@ -47,16 +47,18 @@ function ChartDrawing({ object, sky, artworkStyle, width }: ChartDrawingProps): 
   if (request.status === "failed") {
     return <Hint message="The chart could not be drawn" action={{ label: "Retry", onPress: request.retry }} />;
   }
+  // A chart in the other palette is withheld, so that night mode never shows colour.
+  if (scene?.context.palette !== palette) return <Spinner label="Drawing the chart" isLabelHidden />;
   return (
     <View accessible role="img" aria-label={`Star chart of ${object.name}`} style={styles.fill}>
-      {scene?.context.palette === palette && <SceneDrawing scene={scene} />}
+      <SceneDrawing scene={scene} />
     </View>
   );
 }
 
 /** A constellation's figure with its artwork, or the stars round any other object. */
 export function FinderChart({ object }: FinderChartProps): ReactElement {
-  const sky = useSky(object.target.kind === "body" ? MS_PER_MINUTE : MS_PER_HOUR);
+  const sky = useSky(MS_PER_HOUR);
   const artworkStyle = useRecordField(displaySettingsRecord, "artworkStyle");
   const [width, handleLayout] = useLayoutWidth();
   const caption =

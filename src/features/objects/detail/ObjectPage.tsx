@@ -8,7 +8,7 @@ import { SectionHeading } from "@/components/SectionHeading";
 import { Tag } from "@/components/Tag";
 import { describeObject } from "@/core/catalog/descriptions/describeObject";
 import type { SkyObject } from "@/core/catalog/types";
-import { findHostConstellation, listOtherNames } from "@/core/facts/objectSummary";
+import { findHostConstellation, formatTypeAndConstellation, listOtherNames } from "@/core/facts/objectSummary";
 import { MS_PER_HOUR } from "@/core/time/units";
 import { LogObservationButton } from "@/features/log/LogObservationButton";
 import { StarHopButton } from "@/features/telescope/StarHopButton";
@@ -46,7 +46,7 @@ export function ObjectPage({ object }: ObjectPageProps): ReactElement {
 
   return (
     <Page
-      kicker={constellation ? `${object.typeLabel} in ${constellation.name}` : object.typeLabel}
+      kicker={formatTypeAndConstellation(object, constellation)}
       title={object.name}
       titleTestID="object-name"
       actions={

@@ -23,10 +23,16 @@ export function Readout({ label, value, detail, isPhrase, testID }: ReadoutProps
   return (
     <View accessible style={fontScale > MAX_COLUMN_FONT_SCALE ? styles.fullRow : styles.column}>
       <AppText variant="caption">{label}</AppText>
-      <AppText variant={isPhrase ? "rowTitle" : "readout"} style={styles.value} testID={testID}>
-        {value}
-        {detail !== undefined && <AppText variant="label" color="accent">{`\n${detail}`}</AppText>}
-      </AppText>
+      <View testID={testID}>
+        <AppText variant={isPhrase ? "rowTitle" : "readout"} style={isPhrase ? styles.phrase : styles.number}>
+          {value}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="caption" color="accent">
+            {detail}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }
@@ -34,5 +40,7 @@ export function Readout({ label, value, detail, isPhrase, testID }: ReadoutProps
 const styles = StyleSheet.create({
   column: { flex: 1 },
   fullRow: { width: "100%" },
-  value: { lineHeight: 24 },
+  phrase: { lineHeight: 24 },
+  // Three 12-hour times must fit across the narrowest phone.
+  number: { fontSize: 17 },
 });

@@ -17,8 +17,8 @@ export const EMBLEM_VIEW_BOX = "-50 -50 100 100";
 
 const CROSSHAIR = "M-30 0h20M10 0h20M0 -30v20M0 10v20";
 
-/** SVG elements that represent an object without a picture. */
-export function ObjectEmblem({ object }: ObjectEmblemProps): ReactElement {
+/** SVG elements that represent an object without a picture. Every solar-system body has a picture. */
+export function ObjectEmblem({ object }: ObjectEmblemProps): ReactElement | null {
   const palette = useTheme().sky;
   switch (object.type) {
     case "constellation":
@@ -28,11 +28,11 @@ export function ObjectEmblem({ object }: ObjectEmblemProps): ReactElement {
       return <DeepSkyEmblem kind={object.kind} />;
     case "point":
       return <Path d={CROSSHAIR} stroke={palette.annotation} strokeWidth={2.5} />;
-    case "star": {
-      const { magnitude, colorIndexBV, companions } = object;
-      return <StarEmblem magnitude={magnitude} colorIndexBV={colorIndexBV} hasCompanion={companions.length > 0} />;
-    }
-    default:
-      return <StarEmblem magnitude={object.magnitude} />;
+    case "star":
+      return <StarEmblem star={object} />;
+    case "sun":
+    case "moon":
+    case "planet":
+      return null;
   }
 }

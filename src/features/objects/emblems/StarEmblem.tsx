@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
 
+import type { Star } from "@/core/catalog/types";
 import { getRampFraction, interpolateNumber } from "@/core/math/scalar";
 import { getColorClass } from "@/core/scene/stars/starScale";
 import { useTheme } from "@/theme/theme";
@@ -8,16 +9,15 @@ import { useTheme } from "@/theme/theme";
 import { EmblemGlow } from "./EmblemGlow";
 
 interface StarEmblemProps {
-  magnitude: number | null;
-  colorIndexBV?: number | null;
-  hasCompanion?: boolean;
+  star: Star;
 }
 
 const FAINTEST_MAG = 8;
 const BRIGHTEST_MAG = 0;
 
 /** A point of light in the star's colour, larger for a brighter star. */
-export function StarEmblem({ magnitude, colorIndexBV, hasCompanion }: StarEmblemProps): ReactElement {
+export function StarEmblem({ star }: StarEmblemProps): ReactElement {
+  const { magnitude, colorIndexBV, companions } = star;
   const { starColors, starWhite } = useTheme().sky;
   const color = starColors[getColorClass(colorIndexBV ?? NaN)] ?? starWhite;
   const radius = interpolateNumber(20, 44, getRampFraction(magnitude ?? FAINTEST_MAG, FAINTEST_MAG, BRIGHTEST_MAG));
@@ -30,7 +30,7 @@ export function StarEmblem({ magnitude, colorIndexBV, hasCompanion }: StarEmblem
         fill={color}
       />
       <Circle r={0.16 * radius} fill={starWhite} stroke={color} strokeWidth={2.5} />
-      {hasCompanion && <Circle cx={21} cy={-19} r={3} fill={starWhite} />}
+      {companions.length > 0 && <Circle cx={21} cy={-19} r={3} fill={starWhite} />}
     </>
   );
 }
