@@ -1,35 +1,89 @@
-import { PLANET_IDS, type BodyId } from "@/core/astro/types";
-import { getSolarSystemObject } from "@/core/catalog/solarSystem";
+import { getSeparationDeg } from "@/core/math/vector";
 
-import { createPointSourceBatch } from "../stars/pointSourceBatch";
+import { buildBodyLabels, buildPickTarget } from "../bodies/bodyTargets";
+import { getBodyView } from "../bodies/bodyView";
+import type { BodyDisc } from "../bodies/discShapes";
+import { enlargeMoon, getDrawnRadius, getEnlargement } from "../bodies/enlargement";
+import { createLightPoint } from "../bodies/glowShapes";
+import { buildMoonDisc } from "../bodies/moonDisc";
+import { buildMoonFeatureLabels } from "../bodies/moonFeatureLabels";
+import { findNeighborStars } from "../bodies/moonNeighbors";
+import { placePlanets, placeSunAndMoon, type PlacedBody } from "../bodies/placeBodies";
+import { buildPlanetDiscs, buildTransitDisc, createRoundDisc, getPlanetExtent } from "../bodies/planetDiscs";
+import { buildSunDiscs } from "../bodies/sunDiscs";
 import type { LabelCandidate, LayerContent, PickTarget, SceneContext } from "../types";
-import type { ScreenPoint } from "../viewProjection";
-import { getPointSourceRadius } from "./stars";
+import { getScreenDistance, type ScreenPoint } from "../viewProjection";
+import { buildAtmosphere, type Atmosphere } from "./atmosphere";
 
-/** A body that is large enough on screen to show its disc. */
-export interface BodyDisc extends ScreenPoint {
-  bodyId: BodyId;
-  radius: number;
+export type { BodyDisc };
+
+const NEIGHBOR_STAR_RADIUS = 1.5;
+
+/** Returns how far the planet's centre is inside the true limb of `cover`, in layout points. Negative is outside. */
+function getDepthInsideLimb(planet: PlacedBody, cover: PlacedBody): number {
+  const { direction, diameterDeg } = cover.state;
+  return cover.trueRadius * (1 - getSeparationDeg(planet.state.direction, direction) / (diameterDeg / 2));
 }
 
-export function buildBodies(context: SceneContext): LayerContent & { discs: BodyDisc[] } {
-  const { sky, projection, settings, starScale } = context;
-  const batch = createPointSourceBatch("bodies", context);
-  const discs: BodyDisc[] = [];
-  const labels: LabelCandidate[] = [];
-  const pickTargets: PickTarget[] = [];
-  const bodyIds: BodyId[] = [...(settings.showPlanets ? PLANET_IDS : []), "sun", "moon"];
-  for (const bodyId of bodyIds) {
-    const { direction, magnitude, diameterDeg } = sky.getBody(bodyId);
-    const { x, y, pointsPerDeg } = projection.projectJ2000(direction);
-    const isDisc = bodyId === "sun" || bodyId === "moon";
-    const radius = isDisc ? Math.max(10, (diameterDeg / 2) * pointsPerDeg) : getPointSourceRadius(magnitude, starScale);
-    if (!projection.isOnScreen({ x, y }, radius) || magnitude > starScale.limitingMag) continue;
-    if (isDisc) discs.push({ bodyId, x, y, radius });
-    else batch.addPoint(x, y, magnitude, NaN);
-    const text = getSolarSystemObject(bodyId).name;
-    labels.push({ key: bodyId, objectId: bodyId, text, kind: "body", x, y, clearance: radius, rank: magnitude - 10 });
-    pickTargets.push({ objectId: bodyId, x, y, radius, magnitude, isOpaque: isDisc });
-  }
-  return { ...batch.finishBatch(), discs, labels, pickTargets };
+function isOcculted(planet: PlacedBody, cover: PlacedBody): boolean {
+  return (
+    planet.state.distanceAu > cover.state.distanceAu && getDepthInsideLimb(planet, cover) > getPlanetExtent(planet)
+  );
+}
+
+function isInTransit(planet: PlacedBody, sun: PlacedBody): boolean {
+  return planet.state.distanceAu < sun.state.distanceAu && getDepthInsideLimb(planet, sun) > -planet.trueRadius;
+}
+
+/** Draws the Moon, and over it those of `neighborStars` that only its enlargement covers. */
+function buildMoon(
+  moon: PlacedBody,
+  neighborStars: readonly ScreenPoint[],
+  atmosphere: Atmosphere,
+  context: SceneContext,
+): { discs: BodyDisc[]; labels: LabelCandidate[] } {
+  const { starWhite } = context.palette;
+  const view = getBodyView(moon.state, context.sky);
+  const disc = buildMoonDisc(moon, view, atmosphere, context);
+  const starDiscs = neighborStars
+    .filter((star) => getScreenDistance(star, moon) < getDrawnRadius(moon))
+    .map((star, index) =>
+      createRoundDisc(`neighborStar${index}`, star, NEIGHBOR_STAR_RADIUS, createLightPoint(starWhite, starWhite, 1)),
+    );
+  return { discs: [disc, ...starDiscs], labels: buildMoonFeatureLabels(moon, view, disc.transform, context) };
+}
+
+export function buildBodies(context: SceneContext): LayerContent & { discs: BodyDisc[]; pickTargets: PickTarget[] } {
+  let atmosphere: Atmosphere | undefined;
+  const getAtmosphere = (): Atmosphere => (atmosphere ??= buildAtmosphere(context));
+
+  const enlargement = getEnlargement(context);
+  const trueSize = placeSunAndMoon(context);
+  const planets = placePlanets(context).filter(
+    (planet) => ![trueSize.sun, trueSize.moon].some((cover) => cover && isOcculted(planet, cover)),
+  );
+  const neighborStars = trueSize.moon && enlargement > 1 ? findNeighborStars(trueSize.moon, context) : [];
+  const sun = trueSize.sun && { ...trueSize.sun, enlargement };
+  const moon = trueSize.moon && enlargeMoon(trueSize.moon, enlargement, sun, [...planets, ...neighborStars]);
+  const sunAndMoon = [sun, moon].filter((body) => body !== undefined);
+
+  // At true size, nearer bodies cover farther ones. An enlarged disc goes underneath, so that it covers no planet falsely.
+  const bodies = [...sunAndMoon, ...planets];
+  if (enlargement === 1) bodies.sort((a, b) => b.state.distanceAu - a.state.distanceAu);
+
+  const sunContent = sun && buildSunDiscs(sun, context);
+  const moonContent = moon && buildMoon(moon, neighborStars, getAtmosphere(), context);
+  const discs = bodies.flatMap((body) => {
+    if (sunContent && body === sun) return sunContent.disc;
+    if (moonContent && body === moon) return moonContent.discs;
+    if (sun && isInTransit(body, sun)) return buildTransitDisc(body, sun, context.palette.bodies);
+    return buildPlanetDiscs(body, getAtmosphere, context);
+  });
+  const labels = bodies.flatMap((body) => buildBodyLabels(body, enlargement > 1 ? sunAndMoon : [], context));
+
+  return {
+    discs: sunContent ? [...discs, sunContent.glare] : discs,
+    labels: moonContent ? [...labels, ...moonContent.labels] : labels,
+    pickTargets: bodies.map((body) => buildPickTarget(body, context)),
+  };
 }
