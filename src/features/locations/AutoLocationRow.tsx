@@ -67,7 +67,7 @@ export function AutoLocationRow({ isSelected }: AutoLocationRowProps): ReactElem
       {isSelected && problem !== undefined && (
         <View style={styles.problem}>
           <AppText role="status" variant="caption" color="warning" style={styles.problemText}>
-            {problem} Showing the sky over {activeLocation.name}.
+            {problem} Using “{activeLocation.name}” for now.
           </AppText>
           {status === "blocked" ? (
             <Button variant="text" label="Open settings" onPress={openSettings} />

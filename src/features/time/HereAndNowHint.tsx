@@ -26,7 +26,8 @@ export function HereAndNowHint(): ReactElement | null {
   if (!isPointing) return isLive ? null : <BackToNowButton onPress={clock.returnToNow} />;
 
   const isRemote = isRemoteLocation(location, isFixCurrent ? lastAutoFix : null);
-  if (isLive && !isRemote) return null;
+  const differences = [isRemote && "place", !isLive && "time"].filter(Boolean);
+  if (differences.length === 0) return null;
 
   function returnToHereAndNow(): void {
     if (isRemote) selectAutoLocation();
@@ -36,7 +37,7 @@ export function HereAndNowHint(): ReactElement | null {
   return (
     <Hint
       icon="alert-circle-outline"
-      message={`This is the sky${isRemote ? ` over ${location.name}` : ""}${isLive ? "" : " at another time"}`}
+      message={`This sky is for another ${differences.join(" and ")}`}
       action={{ label: "Show my sky", onPress: returnToHereAndNow }}
     />
   );

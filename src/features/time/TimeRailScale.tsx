@@ -3,12 +3,12 @@ import { View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
 import { AppText } from "@/components/AppText";
-import { findTwilightBands, type DaylightPhase } from "@/core/astro/twilight";
+import { DAYLIGHT_PHASE_COLORS } from "@/components/daylightPhaseColors";
+import { findTwilightBands } from "@/core/astro/twilight";
 import { formatClockTime } from "@/core/time/formatTime";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "@/core/time/units";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
-import type { ColorName } from "@/theme/palettes";
 import { createThemedStyles, useTheme } from "@/theme/theme";
 
 interface TimeRailScaleProps {
@@ -25,14 +25,6 @@ export const RAIL_BAND_HEIGHT = 26;
 /** Covers the widest sheet when the needle is furthest from the centre. */
 const HALF_SPAN_MS = 8 * MS_PER_HOUR;
 const HOUR_WIDTH = MS_PER_HOUR / RAIL_MS_PER_POINT;
-
-const PHASE_COLORS: Record<DaylightPhase, ColorName> = {
-  day: "daylight",
-  civil: "civilTwilight",
-  nautical: "nauticalTwilight",
-  astronomical: "astronomicalTwilight",
-  night: "darkness",
-};
 
 /** Hours over bands of daylight and twilight. It slides on the UI thread and renders only when it is recentred. */
 export const TimeRailScale = memo(function TimeRailScale({
@@ -58,7 +50,7 @@ export const TimeRailScale = memo(function TimeRailScale({
       {findTwilightBands(site, span).map(({ phase, startUtcMs }) => (
         <View
           key={startUtcMs}
-          style={[styles.band, { left: getX(startUtcMs), backgroundColor: colors[PHASE_COLORS[phase]] }]}
+          style={[styles.band, { left: getX(startUtcMs), backgroundColor: colors[DAYLIGHT_PHASE_COLORS[phase]] }]}
         />
       ))}
       {listTimes(RAIL_TICK_INTERVAL_MS).map((utcMs) => (

@@ -49,8 +49,8 @@ export function useLocationActions(): LocationActions {
     deleteLocation(id) {
       void savedLocations.updateValue((locations) => locations.filter((location) => location.id !== id));
       if (session.getValue().activeLocationId !== id) return;
-      selectLocation(AUTO_LOCATION_ID);
-      locator.requestFix("automatic");
+      patchSession({ activeLocationId: AUTO_LOCATION_ID });
+      if (linkLocation.getValue() === null) locator.requestFix("automatic");
     },
   };
 }

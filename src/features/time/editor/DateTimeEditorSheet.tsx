@@ -10,6 +10,7 @@ import { getWallClock, resolveWallClock, type WallClock } from "@/core/time/wall
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 
+import { SystemWallClockPicker } from "./SystemWallClockPicker";
 import { WallClockPicker } from "./WallClockPicker";
 
 interface DateTimeEditorSheetProps {
@@ -64,6 +65,7 @@ export function DateTimeEditorSheet({ initialUtcMs, onSubmit, onClose }: DateTim
       footer={footer}
     >
       <WallClockPicker wallClock={wallClock} onChange={setWallClock} />
+      <SystemWallClockPicker wallClock={wallClock} onChange={setWallClock} />
     </Sheet>
   );
 }

@@ -1,7 +1,5 @@
 import type { ReactElement } from "react";
 
-import { Group } from "@/components/Group";
-
 import { listNumbers, NumberGrid } from "./NumberGrid";
 
 interface MinutePickerProps {
@@ -17,7 +15,7 @@ export function formatMinute(minute: number): string {
 export function MinutePicker({ minute, onChange }: MinutePickerProps): ReactElement {
   const roundedMinute = minute - (minute % 5);
   return (
-    <Group>
+    <>
       <NumberGrid
         label="Five-minute steps"
         columnCount={4}
@@ -28,12 +26,13 @@ export function MinutePicker({ minute, onChange }: MinutePickerProps): ReactElem
       />
       <NumberGrid
         label="Exact minute"
+        hasDivider
         columnCount={4}
         options={listNumbers(roundedMinute + 1, 4)}
         formatOption={formatMinute}
         value={minute}
         onChange={onChange}
       />
-    </Group>
+    </>
   );
 }

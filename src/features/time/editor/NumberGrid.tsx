@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
-import { MIN_TARGET_SIZE, RADII } from "@/theme/metrics";
+import { MIN_TARGET_SIZE, RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
 interface NumberGridProps {
@@ -15,6 +15,8 @@ interface NumberGridProps {
   value: number;
   onChange(value: number): void;
   formatOption?(value: number): string;
+  /** Separates the grid from one above it. */
+  hasDivider?: boolean;
 }
 
 /** Returns `count` numbers from `first`, `step` apart. */
@@ -23,7 +25,7 @@ export function listNumbers(first: number, count: number, step = 1): number[] {
 }
 
 export function NumberGrid(props: NumberGridProps): ReactElement {
-  const { label, columnCount, options, value, onChange, formatOption = String } = props;
+  const { label, columnCount, options, value, onChange, formatOption = String, hasDivider } = props;
   const styles = useStyles();
 
   function renderCell(index: number): ReactElement {
@@ -52,7 +54,7 @@ export function NumberGrid(props: NumberGridProps): ReactElement {
   }
 
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} style={hasDivider && styles.divided}>
       {listNumbers(0, Math.ceil(options.length / columnCount), columnCount).map((startIndex) => (
         <View key={startIndex} style={styles.row}>
           {listNumbers(startIndex, columnCount).map(renderCell)}
@@ -63,6 +65,7 @@ export function NumberGrid(props: NumberGridProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  divided: { marginTop: SPACING.sm, paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
   row: { flexDirection: "row" },
   cell: { flex: 1, minHeight: MIN_TARGET_SIZE, alignItems: "center", justifyContent: "center" },
   highlight: {

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import { Group } from "@/components/Group";
 import { MAX_YEAR, MIN_YEAR } from "@/core/time/supportedRange";
 
 import { listNumbers, NumberGrid } from "./NumberGrid";
@@ -17,7 +16,7 @@ export function YearPicker({ year, onChange }: YearPickerProps): ReactElement {
   const century = year - (year % 100);
   const decade = year - (year % 10);
   return (
-    <Group>
+    <>
       <NumberGrid
         label="Century"
         columnCount={5}
@@ -29,6 +28,7 @@ export function YearPicker({ year, onChange }: YearPickerProps): ReactElement {
       {century < MAX_YEAR && (
         <NumberGrid
           label="Decade"
+          hasDivider
           columnCount={5}
           options={listNumbers(century, 10, 10)}
           formatOption={(option) => `’${String(option).slice(2)}s`}
@@ -37,8 +37,15 @@ export function YearPicker({ year, onChange }: YearPickerProps): ReactElement {
         />
       )}
       {century < MAX_YEAR && (
-        <NumberGrid label="Year" columnCount={5} options={listNumbers(decade, 10)} value={year} onChange={onChange} />
+        <NumberGrid
+          label="Year"
+          hasDivider
+          columnCount={5}
+          options={listNumbers(decade, 10)}
+          value={year}
+          onChange={onChange}
+        />
       )}
-    </Group>
+    </>
   );
 }
