@@ -58,7 +58,13 @@ function TownResults({ query, onSelect }: { query: string; onSelect(town: Town):
 }
 
 export function TownSearch({ label, onSelect }: TownSearchProps): ReactElement {
+  const { towns } = useLocationStores();
   const [query, setQuery] = useState("");
+
+  /** Reads the search tables before the first keystroke. The search itself retries and reports a failed read. */
+  function preloadTowns(): void {
+    towns.searchTowns("").catch(() => {});
+  }
 
   function selectTown(town: Town): void {
     Keyboard.dismiss();
@@ -75,6 +81,7 @@ export function TownSearch({ label, onSelect }: TownSearchProps): ReactElement {
         icon="search-outline"
         value={query}
         onChangeText={setQuery}
+        onFocus={preloadTowns}
         maxLength={MAX_QUERY_LENGTH}
         autoCorrect={false}
         enterKeyHint="search"
