@@ -1,5 +1,11 @@
-import type { Speech } from "@/services/speech";
-
-export function createFakeSpeech(): Speech {
-  return {};
+/** `utterance` is what is being read aloud, with its listeners, or null. */
+export function createFakeSpeech() {
+  const speech = {
+    utterance: null,
+    speakText(text, listeners) {
+      speech.utterance = { text, ...listeners };
+      return () => (speech.utterance = null);
+    },
+  };
+  return speech;
 }

@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Page } from "@/components/page/Page";
+import type { Tour } from "@/core/tours/tour";
+import { useShowInSky } from "@/navigation/useShowInSky";
+import { useIsConnected } from "@/state/tours/useTours";
+
+import { DownloadButton } from "./DownloadButton";
+import { DownloadProgressBar } from "./DownloadProgressBar";
+import { Thumbnail } from "./Thumbnail";
+import { TourVideo } from "./TourVideo";
+import { useTourDownload } from "./useTourDownload";
+import { useTourObject } from "./useTourObject";
+import { VideoFrame } from "./VideoFrame";
+import { VideoMessage } from "./VideoMessage";
+
+interface TourPlayerProps {
+  tour: Tour;
+}
+
+export function TourPlayer({ tour }: TourPlayerProps): ReactElement {
+  const object = useTourObject(tour);
+  const showInSky = useShowInSky();
+  const isConnected = useIsConnected();
+  const download = useTourDownload(tour);
+  const [attempt, setAttempt] = useState({ index: 0, tour });
+  // A download that finishes during playback does not restart the video.
+  const keepsStreaming = tour.downloaded && !attempt.tour.downloaded && isConnected;
+  const { videoUrl } = keepsStreaming ? attempt.tour : tour;
+
+  return (
+    <Page kicker={object ? `Video tour · ${object.name}` : "Video tour"} title={tour.title}>
+      {tour.downloaded || isConnected ? (
+        <TourVideo
+          key={`${attempt.index} ${videoUrl}`}
+          tour={tour}
+          videoUrl={videoUrl}
+          onRetry={() => setAttempt({ index: attempt.index + 1, tour })}
+        />
+      ) : (
+        <VideoFrame>
+          <Thumbnail source={tour.thumbUrl} style={StyleSheet.absoluteFill} />
+          <VideoMessage icon="cloud-offline-outline" message="Needs connection">
+            <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+              Go online to watch this tour.
+            </AppText>
+          </VideoMessage>
+        </VideoFrame>
+      )}
+      {object && (
+        <Button variant="primary" label="Show in sky" icon="locate-outline" onPress={() => showInSky({ object })} />
+      )}
+      {download.isSupported && <DownloadButton tour={tour} isConnected={isConnected} />}
+      {download.progress && <DownloadProgressBar {...download.progress} />}
+    </Page>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactElement } from "react";
+
+import { Tag } from "@/components/Tag";
+import { formatMegabytes, formatPlaybackTime } from "@/core/tours/formatMedia";
+import type { Tour } from "@/core/tours/tour";
+
+import { DownloadButton } from "./DownloadButton";
+import { DownloadProgressBar } from "./DownloadProgressBar";
+import { PictureRow } from "./PictureRow";
+import { useTourDownload } from "./useTourDownload";
+import { useTourObject } from "./useTourObject";
+
+interface TourRowProps {
+  tour: Tour;
+  isConnected: boolean;
+}
+
+export const TourRow = memo(function TourRow({ tour, isConnected }: TourRowProps) {
+  const navigation = useNavigation();
+  const object = useTourObject(tour);
+  const { isSupported, progress } = useTourDownload(tour);
+  const size = isSupported && tour.sizeBytes && formatMegabytes(tour.sizeBytes);
+
+  function renderStatus(): ReactElement | null {
+    if (progress) return <DownloadProgressBar {...progress} />;
+    if (tour.downloaded) return <Tag label="Downloaded" icon="checkmark-circle-outline" color="success" />;
+    return isConnected ? null : <Tag label="Needs connection" icon="cloud-offline-outline" color="warning" />;
+  }
+
+  return (
+    <PictureRow
+      testID="tour"
+      picture={tour.thumbUrl}
+      title={tour.title}
+      caption={[object?.name, formatPlaybackTime(tour.durationSec), size].filter(Boolean).join(" · ")}
+      status={renderStatus()}
+      action={isSupported && <DownloadButton isCompact tour={tour} isConnected={isConnected} />}
+      onPress={() => navigation.navigate("TourPlayer", { tourId: tour.id })}
+    />
+  );
+});
