@@ -14,7 +14,10 @@ const SHEETS = [
   { title: "Reset to defaults?", path: "settings", buttons: ["Reset to defaults"] },
   { title: "New place", path: "locations", buttons: ["Add place", "Save"] },
   { title: "Sky conditions", path: "locations", buttons: ["Sky conditions"] },
+  { title: "Telescope tools", path: "sky", buttons: ["Telescope tools"] },
+  { title: "New telescope", path: "equipment", buttons: ["Add telescope", "Save"] },
   { title: "Choose a night", path: "tonight", buttons: [/choose a night$/] },
+  { title: "Time zone", path: "locations", buttons: ["Add place", /^Automatic/] },
 ];
 
 /** Views of the sky that have strong colours outside night mode. */

@@ -97,7 +97,7 @@ test("a slider responds at the edge of its 44-point target", async ({ page }) =>
   await openApp(page, "/settings");
   const slider = page.getByRole("slider", { name: "Artwork opacity" });
   const { width } = await slider.boundingBox();
-  await slider.click({ position: { x: width / 2, y: 43 } });
+  await slider.tap({ position: { x: width / 2, y: 43 } });
   await expect(slider).toHaveAttribute("aria-valuetext", "50%");
 });
 

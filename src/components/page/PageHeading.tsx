@@ -15,7 +15,7 @@ export function PageHeading({ kicker, title, titleTestID }: PageHeadingProps): R
   return (
     <View style={styles.heading}>
       <AppText variant="kicker">{kicker}</AppText>
-      <AppText variant="pageTitle" role="heading" maxFontSizeMultiplier={1.4} testID={titleTestID}>
+      <AppText variant="pageTitle" role="heading" aria-level={1} maxFontSizeMultiplier={1.4} testID={titleTestID}>
         {title}
       </AppText>
     </View>

@@ -8,7 +8,7 @@ import { Group } from "@/components/Group";
 import type { CreditSection } from "./creditSections";
 
 /** A section with more credits than this starts collapsed. */
-const MAX_EXPANDED_ROW_COUNT = 15;
+const MAX_EXPANDED_ROW_COUNT = 10;
 const COLLAPSED_ROW_COUNT = 3;
 
 export function CreditGroup({ title, credits, isAuthorFirst }: CreditSection): ReactElement {

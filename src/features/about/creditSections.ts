@@ -41,7 +41,8 @@ const LIBRARY_DATA_CREDITS: Credit[] = [
 
 export const CREDIT_SECTIONS: readonly CreditSection[] = [
   { title: "Stars and deep sky", credits: catalogCredits },
-  { title: "Solar system", credits: [...ephemerisCredits, ...bodyCredits] },
+  { title: "Orbits and events", credits: ephemerisCredits },
+  { title: "Moon and planets", credits: bodyCredits },
   { title: "Artwork and Milky Way", credits: [...artworkCredits, ...milkyWayCredits] },
   { title: "Deep-sky photographs", credits: photographCredits, isAuthorFirst: true },
   { title: "Places and time", credits: [...townCredits, ...LIBRARY_DATA_CREDITS] },

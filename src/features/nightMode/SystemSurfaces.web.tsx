@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { RADII } from "@/theme/metrics";
 import type { Colors } from "@/theme/palettes";
 import { useTheme } from "@/theme/theme";
 
@@ -15,7 +16,7 @@ function createStyleSheetText(colors: Colors): string {
     ::selection { color: ${colors.onAccent}; background-color: ${colors.accent}; }
     ::spelling-error, ::grammar-error { text-decoration-color: ${colors.danger}; }
     :where(:focus-visible) { outline: 2px solid ${colors.accentLight}; outline-offset: -2px; }
-    [role="switch"]:focus-visible { outline-offset: 2px; }
+    [role="switch"]:focus-visible { outline-offset: 4px; border-radius: ${RADII.field}px; }
     [role="dialog"]:focus-visible { outline: none; }
     input:autofill { background-clip: text; -webkit-text-fill-color: ${colors.textPrimary}; }
     ::-webkit-search-cancel-button { display: none; }

@@ -47,7 +47,7 @@ export function SavePresetSheet({ existingNames, onSave, onClose }: SavePresetSh
     <Sheet title="Save preset" caption="Keeps every display setting as it is now." onClose={requestClose}>
       <TextField
         label="Name"
-        placeholder="Dark site"
+        placeholder="Such as Dark site"
         value={text}
         onChangeText={setText}
         error={hasSubmitted ? getErrorMessage(name) : undefined}
