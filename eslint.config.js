@@ -50,6 +50,7 @@ module.exports = defineConfig([
       "no-restricted-syntax": ["error", ...hermesRestrictions, colorLiteralRestriction],
     },
   },
+  { files: ["src/**/*.web.{ts,tsx}"], rules: { "no-restricted-globals": "off" } },
   { files: ["src/theme/**"], rules: { "no-restricted-syntax": ["error", ...hermesRestrictions] } },
   {
     files: ["src/core/**"],

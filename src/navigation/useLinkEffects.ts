@@ -1,6 +1,6 @@
 import { useLayoutEffect } from "react";
 
-import { parseLinkSite, parseLinkTime } from "@/core/links/linkParams";
+import { parseLinkSite, parseLinkTime, type LinkParams } from "@/core/links/linkParams";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useLocationStores } from "@/state/location/ActiveLocationProvider";
 import { useVisitSite } from "@/state/location/useVisitSite";
@@ -21,13 +21,20 @@ export function useLinkEffects(): void {
 
   // A layout effect, so that the first frame already shows the link's sky.
   useLayoutEffect(() => {
+    function applyTime(params: LinkParams): void {
+      const utcMs = parseLinkTime(params, activeLocation.getValue().timeZone, showNotice);
+      if (utcMs !== undefined && utcMs !== clock.getUtcMs()) clock.pauseAt(utcMs, { isSaved: false });
+    }
+
     function applyLink(url: string): void {
       const [address, query] = url.split("#")[0].split("?");
       const params = Object.fromEntries(new URLSearchParams(query));
       const site = parseLinkSite(params, showNotice);
-      if (site) visitSite(site);
-      const utcMs = parseLinkTime(params, activeLocation.getValue().timeZone, showNotice);
-      if (utcMs !== undefined) clock.pauseAt(utcMs, { isSaved: false });
+      const siteRefinement = site && visitSite(site);
+      applyTime(params);
+      // A time with no offset depends on the site's zone, which the refinement can correct.
+      const clockState = clock.getValue();
+      void siteRefinement?.then(() => clock.getValue() === clockState && applyTime(params));
       if (address.replace(/\/$/, "").endsWith(`/${TIME_CONTROL_PATH}`)) openSheet.setValue("time");
     }
 

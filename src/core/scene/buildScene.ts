@@ -140,7 +140,12 @@ export function buildScene(input: SceneInput): Scene {
     glows,
     discs: bodies.discs,
     foregroundPaths: collectPaths(foregroundLayers),
-    labels: placeLabels(uniqueCandidates, { bounds, obstacles: glows, previousLabels, settings }),
+    labels: placeLabels(uniqueCandidates, {
+      bounds,
+      obstacles: [...glows, ...(bodies.pickTargets ?? [])],
+      previousLabels,
+      settings,
+    }),
     pickTargets,
     starCount: stars.starCount,
     context,

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { formatClockTime, formatDate } from "@/core/time/formatTime";
@@ -9,26 +9,27 @@ import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useSkyTime, useTimeFormat } from "@/state/clock/useSkyTime";
 import { useStoreValue } from "@/state/store";
 
+/** In a narrower window, or with larger text, the date takes a line of its own. */
+const SINGLE_LINE_MIN_WIDTH = 360;
+
 export function ClockReadout(): ReactElement {
   const { timeMode, rate } = useStoreValue(useSkyClock());
   const utcMs = useSkyTime(MS_PER_MINUTE);
   const format = useTimeFormat();
-  const status = { live: "Live", fixed: "Paused", running: `${rate}×` }[timeMode];
+  const { width, fontScale } = useWindowDimensions();
+  const separator = width / fontScale < SINGLE_LINE_MIN_WIDTH ? "\n" : " · ";
+  const time = `${formatClockTime(utcMs, format)} ${getZoneAbbreviation(utcMs, format.timeZone)}`;
   return (
-    <View style={styles.row} testID="clock">
-      <AppText variant="caption" color="textBody" maxFontSizeMultiplier={1.3} style={styles.time}>
-        {formatDate(utcMs, format.timeZone)} · {formatClockTime(utcMs, format)}{" "}
-        {getZoneAbbreviation(utcMs, format.timeZone)} ·{" "}
-        <AppText variant="caption" color={timeMode === "live" ? "success" : "warning"} style={styles.status}>
-          {status}
-        </AppText>
+    <AppText variant="caption" color="textBody" maxFontSizeMultiplier={1.3} style={styles.readout} testID="clock">
+      {`${formatDate(utcMs, format.timeZone)}${separator}${time} · `}
+      <AppText variant="caption" color={timeMode === "live" ? "success" : "warning"} style={styles.status}>
+        {{ live: "Live", fixed: "Paused", running: `${rate}×` }[timeMode]}
       </AppText>
-    </View>
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { maxWidth: "100%" },
-  time: { textAlign: "center", fontVariant: ["tabular-nums"] },
+  readout: { textAlign: "center", fontVariant: ["tabular-nums"] },
   status: { fontWeight: "700" },
 });

@@ -1,11 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
-import { getCalendars } from "expo-localization";
 
 import type { Services } from "../services";
 import { assetReader } from "./assetReader";
 import { brightness } from "./brightness";
 import { calendar } from "./calendar";
+import { uses24HourClock } from "./clockPreference";
 import { documents } from "./documents";
 import { haptics } from "./haptics";
 import { links } from "./links";
@@ -29,5 +29,5 @@ export const deviceServices: Services = {
   storage: AsyncStorage,
   tours,
   createUuid: () => randomUUID(),
-  uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
+  uses24HourClock,
 };

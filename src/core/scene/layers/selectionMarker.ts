@@ -4,6 +4,8 @@ import type { LayerContent, PickTarget, SceneContext } from "../types";
 const MIN_MARKER_RADIUS = 15;
 /** An object larger than this needs no marker to be found. */
 const MAX_MARKER_RADIUS = 70;
+/** Round a larger disc, the ring would look like an annular eclipse. */
+const MAX_DISC_MARKER_RADIUS = 30;
 const TICK_LENGTH = 5;
 
 /** Rings the selected object and names it. `pickTargets` supply its drawn size. */
@@ -11,9 +13,13 @@ export function buildSelectionMarker(context: SceneContext, pickTargets: readonl
   const { selectedObject: object, projection, palette, starScale } = context;
   if (!object || object.type === "constellation" || object.type === "asterism") return {};
   const center = projection.projectTarget(object.target);
-  const objectRadius = pickTargets.find((target) => target.objectId === object.id)?.radius ?? 0;
-  const radius = Math.max(MIN_MARKER_RADIUS, objectRadius + 7);
-  if (radius > MAX_MARKER_RADIUS || !projection.isOnScreen(center, radius)) return {};
+  const drawnTarget = pickTargets.find((target) => target.objectId === object.id);
+  const radius = Math.max(MIN_MARKER_RADIUS, (drawnTarget?.radius ?? 0) + 7);
+  if (
+    radius > (drawnTarget?.isOpaque ? MAX_DISC_MARKER_RADIUS : MAX_MARKER_RADIUS) ||
+    !projection.isOnScreen(center, radius)
+  )
+    return {};
 
   const isBelowLimit = object.type === "star" && (object.magnitude ?? 0) > starScale.limitingMag - 1;
   const ringPathData = formatCircle(center, radius) + formatCrosshair(center, radius, radius + TICK_LENGTH);

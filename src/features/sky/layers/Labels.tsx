@@ -16,6 +16,9 @@ type LabelTextProps = Pick<PlacedLabel, "text" | "kind" | "size" | "side" | "wid
 /** Extra width beyond the estimate, so that a wider font is not truncated. */
 const OVERFLOW_WIDTH = 40;
 
+/** Names on the bright face of the Moon need a backing to be read. */
+const BACKING_ALPHA_HEX = "99";
+
 const LabelText = memo(function LabelText({ text, kind, size, side, width, palette }: LabelTextProps) {
   const { isDisplayFace, ...font } = getLabelStyle(kind, size);
   const alignment = side === "right" ? styles.alignStart : side === "left" ? styles.alignEnd : styles.alignCenter;
@@ -27,6 +30,7 @@ const LabelText = memo(function LabelText({ text, kind, size, side, width, palet
           styles.text,
           font,
           isDisplayFace && styles.displayFace,
+          kind === "surfaceFeature" && [styles.backed, { backgroundColor: palette.labelShadow + BACKING_ALPHA_HEX }],
           { color: palette.labels[kind], textShadowColor: palette.labelShadow },
         ]}
       >
@@ -51,5 +55,6 @@ const styles = StyleSheet.create({
   alignCenter: { alignItems: "center", marginLeft: -OVERFLOW_WIDTH / 2 },
   alignEnd: { alignItems: "flex-end", marginLeft: -OVERFLOW_WIDTH },
   text: { textShadowRadius: 3, userSelect: "none" },
+  backed: { borderRadius: 4, paddingHorizontal: 3, marginHorizontal: -3, overflow: "hidden" },
   displayFace: { fontFamily: FONT_FAMILIES.display },
 });
