@@ -1,5 +1,5 @@
-/** About one frame. A slice overruns it by at most one step of the generator. */
-const SLICE_BUDGET_MS = 16;
+/** Most of one frame. A slice overruns it by at most one step of the generator. */
+const SLICE_BUDGET_MS = 12;
 
 /** Advances `generator` until it returns or the budget of one slice is spent, and returns its last result. */
 export function runTimeSlice<Progress, Result>(

@@ -40,7 +40,8 @@ export function EventsScreen(): ReactElement {
       renderItem={renderEvent}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
-      onEndReached={feedState.loadMore}
+      // After an empty page the end is still in view, so continuing unasked could search for centuries.
+      onEndReached={feedState.isLastPageEmpty ? undefined : feedState.loadMore}
       onEndReachedThreshold={1}
       ListFooterComponent={<FeedFooter {...feedState} />}
     >

@@ -41,3 +41,20 @@ test("Tonight has no serious accessibility violations", async ({ page }) => {
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual([]);
 });
+
+test("a sideways drag on the chart shows the sky at the moment where it ends", async ({ page }) => {
+  await openApp(page, `/tonight?${LONDON_EVENING}`);
+  const { x, y, width } = await page.getByText("03:00", { exact: true }).boundingBox();
+  await page.mouse.move(60, y);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y, { steps: 6 });
+  await page.mouse.up();
+  await expect(page.getByTestId("clock")).toContainText("03:00");
+});
+
+test("during the night, a target that is setting is best now and opens the live sky", async ({ page }) => {
+  await page.clock.setSystemTime("2027-01-15T23:05:00Z");
+  await openApp(page, "/tonight?lat=51.5074&lon=-0.1278");
+  await page.getByRole("button", { name: /^Show Moon in sky. Best now/ }).click();
+  await expect(page.getByTestId("clock")).toContainText("Live");
+});

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from "expo-calendar/legacy";
 import { Platform } from "react-native";
 
@@ -18,7 +18,7 @@ const EVENTS_LINK = "events?lat=51.5&lon=-0.13&time=2200-12-20T12:00:00Z";
 async function addFirstEventToCalendar(calendar) {
   await renderApp({ link: EVENTS_LINK, calendar });
   const [card] = await screen.findAllByTestId("event");
-  fireEvent.press(within(card).getByLabelText("Add to calendar"));
+  await act(async () => fireEvent.press(within(card).getByLabelText("Add to calendar")));
 }
 
 test("a target added to the plan appears in it", async () => {

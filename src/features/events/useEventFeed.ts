@@ -16,6 +16,8 @@ import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 export interface EventFeedState {
   feed: EventFeed | undefined;
   status: "searching" | "idle" | "complete" | "failed";
+  /** Whether the last page added no event. */
+  isLastPageEmpty: boolean;
   /** Searches one more page. It does nothing unless the status is "idle". */
   loadMore(): void;
   retry(): void;
@@ -28,14 +30,18 @@ export function useEventFeed({
 }: Pick<EventQuery, "startUtcMs" | "kinds" | "isVisibleOnly">): EventFeedState {
   const catalog = useCatalog();
   const { site, timeZone } = useActiveLocation();
+  // The query depends on these values rather than on `site`, which is replaced when the location is only renamed.
+  const { latDeg, lonDeg, elevationM } = site;
   const {
     value: stars,
     status: starStatus,
     retry,
   } = useAsyncValue(useCallback(() => loadEventStars(catalog), [catalog]));
   const emptyFeed = useMemo(
-    () => stars && createEventFeed({ site, timeZone, startUtcMs, stars, kinds, isVisibleOnly }),
-    [site, timeZone, startUtcMs, stars, kinds, isVisibleOnly],
+    () =>
+      stars &&
+      createEventFeed({ site: { latDeg, lonDeg, elevationM }, timeZone, startUtcMs, stars, kinds, isVisibleOnly }),
+    [latDeg, lonDeg, elevationM, timeZone, startUtcMs, stars, kinds, isVisibleOnly],
   );
   const [loadedFeed, setLoadedFeed] = useState<EventFeed>();
   const baseFeed = loadedFeed?.query === emptyFeed?.query ? loadedFeed : emptyFeed;
@@ -50,6 +56,7 @@ export function useEventFeed({
   return {
     feed: result ?? progress ?? baseFeed,
     status: getStatus(),
+    isLastPageEmpty: result?.events.length === baseFeed?.events.length,
     loadMore() {
       if (getStatus() === "idle") setLoadedFeed(result);
     },

@@ -40,7 +40,7 @@ export function MonthSheet({ epochDay, onSelect, onClose }: MonthSheetProps): Re
   );
 
   return (
-    <Sheet title="Choose a night" caption="The Moon, and the hours of moonless darkness" onClose={onClose}>
+    <Sheet title="Choose a night" caption="Moon phases and moonless dark hours" onClose={onClose}>
       <View style={styles.calendar}>
         <View style={styles.row}>
           <RoundButton
@@ -90,8 +90,9 @@ export function MonthSheet({ epochDay, onSelect, onClose }: MonthSheetProps): Re
 }
 
 const styles = StyleSheet.create({
-  // Wider than the sheet's content, so that seven 44-point targets fit a 320-point screen.
-  calendar: { gap: 2, marginHorizontal: -13 },
+  // Wider than the sheet's content, so that seven 44-point targets fit a 320-point screen. As high as six weeks, so
+  // that the arrows stay in place from month to month.
+  calendar: { minHeight: 475, gap: 2, marginHorizontal: -13 },
   row: { flexDirection: "row", alignItems: "center" },
   centered: { flex: 1, textAlign: "center" },
   cell: { flex: 1 },

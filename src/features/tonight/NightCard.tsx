@@ -44,5 +44,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.darkness,
   },
-  verdict: { paddingHorizontal: SPACING.lg, fontSize: 20, textAlign: "center" },
+  verdict: { minHeight: 54, paddingHorizontal: SPACING.md, fontSize: 19, textAlign: "center" },
 }));

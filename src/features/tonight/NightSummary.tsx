@@ -5,9 +5,10 @@ import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
 import { getPhaseBoundaries, getTotalDurationMs, type Night } from "@/core/planning/night/night";
 import { formatDuration, formatRoundedClockTime, roundToMinute } from "@/core/time/formatTime";
-import { useShowInSky } from "@/navigation/useShowInSky";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
+
+import { useShowMoment } from "./useShowMoment";
 
 interface NightSummaryProps {
   night: Night;
@@ -16,7 +17,7 @@ interface NightSummaryProps {
 /** Sunset, the moonless darkness and sunrise. Each opens the sky then, for those who cannot touch the chart. */
 export function NightSummary({ night }: NightSummaryProps): ReactElement {
   const timeFormat = useTimeFormat();
-  const showInSky = useShowInSky();
+  const showMoment = useShowMoment();
   const { duskUtcMs, dawnUtcMs } = getPhaseBoundaries(night, "day");
   const readouts = [
     { label: "Sunset", utcMs: duskUtcMs, style: styles.start },
@@ -43,7 +44,7 @@ export function NightSummary({ night }: NightSummaryProps): ReactElement {
           <Touchable
             key={label}
             accessibilityHint="Shows the sky at that time"
-            onPress={() => showInSky({ utcMs: roundToMinute(utcMs, timeFormat.timeZone) })}
+            onPress={() => showMoment(roundToMinute(utcMs, timeFormat.timeZone))}
             style={[styles.readout, style]}
           >
             <AppText variant="caption">{label}</AppText>

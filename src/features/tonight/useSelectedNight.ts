@@ -44,8 +44,7 @@ export function useSelectedNight(): SelectedNight {
 
   const night = useMemo(() => computeNight(site, timeZone, epochDay), [site, timeZone, epochDay]);
   // The device's clock decides what has passed, so that looking ahead in the sky does not shorten the lists.
-  const startUtcMs =
-    epochDay === presentEpochDay ? deviceUtcMs - (deviceUtcMs % SAMPLE_STEP_MS) : night.interval.startUtcMs;
+  const startUtcMs = epochDay === presentEpochDay ? deviceUtcMs - (deviceUtcMs % SAMPLE_STEP_MS) : -Infinity;
   const session = useMemo(() => ({ night, siteConditions: location, startUtcMs }), [night, location, startUtcMs]);
 
   return {

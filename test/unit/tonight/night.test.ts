@@ -1,15 +1,20 @@
 import fc from "fast-check";
 
+import { observeTarget } from "@/core/astro/observation";
+import { createSky } from "@/core/astro/sky";
+import { loadCatalog } from "@/core/catalog/loadCatalog";
 import { getPhaseBoundaries } from "@/core/planning/night/night";
 import { findNightEpochDay } from "@/core/planning/night/nightDate";
 import { computeMonthNights, listMonthWeeks } from "@/core/planning/night/nightMonth";
 import { computeNightTimeline, listHourTicks } from "@/core/planning/night/nightTimeline";
 import { describeNightTimeline, describeNightVerdict } from "@/core/planning/night/nightWording";
+import { listStarTransits } from "@/core/planning/night/starTransits";
 import { formatRoundedClockTime } from "@/core/time/formatTime";
 import { MS_PER_DAY } from "@/core/time/units";
 
+import { fileAssetReader } from "../../../scripts/support/fileAssetReader";
 import { siteArbitrary, utcMsArbitrary } from "../../support/arbitraries";
-import { getErrorSeconds, getRowSite } from "../../support/astronomy";
+import { getErrorSeconds, getReferenceObject, getRowSite } from "../../support/astronomy";
 import { readReferenceTable } from "../../support/referenceTables";
 import { createNight, LONDON, parseEpochDay, runToCompletion, SYDNEY, TROMSO } from "./tonightTestSupport";
 
@@ -72,6 +77,14 @@ test.each([
   const startUtcMs = Date.parse(startTime);
   const ticks = listHourTicks({ startUtcMs, endUtcMs: startUtcMs + MS_PER_DAY / 6 }, LONDON.timeZone);
   expect(ticks.map(({ hour }) => hour)).toEqual(expectedHours);
+});
+
+test("Sirius is charted at the time and altitude at which it is due south", async () => {
+  const transits = listStarTransits(createNight(LONDON, "2027-01-15"), await loadCatalog(fileAssetReader));
+  const transit = transits.find(({ magnitude }) => magnitude < -1);
+  const observation = observeTarget(getReferenceObject("Sirius").target, createSky(LONDON.site, transit.utcMs));
+  expect(observation.azDeg).toBeCloseTo(180, 1);
+  expect(observation.altDeg).toBeCloseTo(transit.altDeg, 0);
 });
 
 test("January 2027 is laid out from a Friday over five weeks", () => {

@@ -61,12 +61,13 @@ export function describeEventVisibility(event: SkyEvent, format: TimeFormat): Vi
 
   const { startUtcMs, endUtcMs } = visibility.interval;
   const getWeekday = (utcMs: number) => formatWeekday(utcMs, format.timeZone);
-  const isOnEventDay = [startUtcMs, endUtcMs].every((utcMs) => getWeekday(utcMs) === getWeekday(event.utcMs));
-  const formatTime = (utcMs: number) =>
-    (isOnEventDay ? "" : `${getWeekday(utcMs)} `) + formatRoundedClockTime(utcMs, format);
+  const passesMidnight = getWeekday(startUtcMs) !== getWeekday(endUtcMs);
+  const needsStartDay = passesMidnight || getWeekday(startUtcMs) !== getWeekday(event.utcMs);
+  const formatTime = (utcMs: number, hasDay: boolean) =>
+    (hasDay ? `${getWeekday(utcMs)} ` : "") + formatRoundedClockTime(utcMs, format);
   return {
-    verdict: `Visible ${formatTime(startUtcMs)} to ${formatTime(endUtcMs)}`,
-    detail: `Best ${formatTime(view.utcMs)}, ${describeDirection(view)}.`,
+    verdict: `Visible ${formatTime(startUtcMs, needsStartDay)} to ${formatTime(endUtcMs, passesMidnight)}`,
+    detail: `Best ${formatTime(view.utcMs, passesMidnight)}, ${describeDirection(view)}.`,
   };
 }
 

@@ -19,6 +19,9 @@ type SearchTask = () => SkyEvent[];
 /** A longer interval is searched in parts, so that the cost of one task stays bounded. */
 const MAX_TASK_INTERVAL_MS = 32 * MS_PER_DAY;
 
+/** The phases are searched first, and so bear the cost of evaluating the lunar series. */
+const MAX_MOON_PHASE_INTERVAL_MS = 8 * MS_PER_DAY;
+
 function listSearchTasks(
   site: Site,
   interval: TimeInterval,
@@ -26,7 +29,7 @@ function listSearchTasks(
   kinds?: readonly EventKind[],
 ): SearchTask[] {
   const tasksByKind: Record<EventKind, SearchTask[]> = {
-    moonPhase: [() => findMoonPhases(site, interval)],
+    moonPhase: splitInterval(interval, MAX_MOON_PHASE_INTERVAL_MS).map((part) => () => findMoonPhases(site, part)),
     season: [() => findSeasons(site, interval)],
     solarEclipse: [() => findSolarEclipses(site, interval)],
     lunarEclipse: [() => findLunarEclipses(site, interval)],

@@ -17,7 +17,7 @@ export const MIN_EPOCH_DAY = Date.UTC(MIN_YEAR, 0, 1) / MS_PER_DAY;
 export const MAX_EPOCH_DAY = Date.UTC(MAX_YEAR, 11, 31) / MS_PER_DAY;
 
 /** However early the Sun rises, a night lasts this long after solar midnight. */
-const MIN_MORNING_DURATION_MS = 5 * MS_PER_HOUR;
+const MIN_MORNING_DURATION_MS = 4 * MS_PER_HOUR;
 
 /** Returns the instant at which the wall clock of `timeZone` shows `hour` o'clock on `epochDay`. */
 export function getEpochDayUtcMs(epochDay: number, hour: number, timeZone: string): number {

@@ -12,7 +12,7 @@ import type { BestView, TargetProfile } from "./types";
 export interface ObservingSession {
   night: Night;
   siteConditions: SiteConditions;
-  /** Earlier moments have passed. */
+  /** The present, rounded down to `SAMPLE_STEP_MS`: earlier moments have passed. −Infinity for a whole night. */
   startUtcMs: number;
 }
 

@@ -26,7 +26,7 @@ export const SHOWPIECES: Record<string, Showpiece | undefined> = {
   "ast-big-dipper": { eye: 70, eyeMag: 3.3, note: "Its two end stars point to the Pole Star" },
   "ast-summer-triangle": { eye: 68, eyeMag: 2, note: "Vega, Deneb and Altair, bright in any sky" },
   "ast-teapot": { eye: 60, eyeMag: 3.4, note: "Its spout points to the centre of our galaxy" },
-  "ast-pegasus-square": { eye: 50, eyeMag: 3.1, note: "Four stars that lead on to Andromeda" },
+  "ast-great-square-of-pegasus": { eye: 50, eyeMag: 3.1, note: "Four stars that lead on to Andromeda" },
 
   m45: { eye: 84, binoculars: 98, telescope: 60, eyeMag: 3.6, aidedMag: 2, note: "The Seven Sisters, young and blue" },
   hyades: { eye: 58, binoculars: 76, eyeMag: 3.9, aidedMag: 2, note: "A V of stars beside orange Aldebaran" },

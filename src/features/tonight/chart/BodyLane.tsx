@@ -1,9 +1,11 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { useLayoutWidth } from "@/hooks/useLayoutWidth";
 import { SPACING } from "@/theme/metrics";
-import { createThemedStyles } from "@/theme/theme";
+import { useTheme } from "@/theme/theme";
 
 import type { ChartSpan } from "./chartScale";
 
@@ -15,31 +17,39 @@ interface BodyLaneProps {
   chartWidth: number;
 }
 
-/** A bar at least this wide holds its label. */
-const MIN_LABELLED_BAR_WIDTH = 136;
-
 const BAR_HEIGHT = 21;
 
 /** Puts the label inside the widest bar or, if that is too short, beside it on the side with more room. */
-function getLabelPlacement(spans: ChartSpan[], chartWidth: number): { isFromRight: boolean; offset: number } {
+function getLabelPlacement(
+  spans: ChartSpan[],
+  labelWidth: number,
+  chartWidth: number,
+): { isFromRight: boolean; offset: number } {
   if (spans.length === 0) return { isFromRight: false, offset: SPACING.md };
   const { left, width } = spans.reduce((widest, span) => (span.width > widest.width ? span : widest));
-  if (width >= MIN_LABELLED_BAR_WIDTH) return { isFromRight: false, offset: left };
+  const fitsBeside = labelWidth <= Math.max(left, chartWidth - left - width);
+  if (labelWidth <= width || !fitsBeside) return { isFromRight: false, offset: left };
   const isFromRight = left > chartWidth - left - width;
   return { isFromRight, offset: isFromRight ? chartWidth - left : left + width };
 }
 
 export function BodyLane({ name, times, color, spans, chartWidth }: BodyLaneProps): ReactElement {
-  const styles = useStyles();
-  const { isFromRight, offset } = getLabelPlacement(spans, chartWidth);
+  const { colors, isNight } = useTheme();
+  const [labelWidth, handleLabelLayout] = useLayoutWidth();
+  const { isFromRight, offset } = getLabelPlacement(spans, labelWidth, chartWidth);
   return (
     <View>
       {spans.map((span, index) => (
-        <View key={index} style={[styles.bar, span, { borderColor: color }]} />
+        <View key={index} style={[styles.bar, span, { borderBottomColor: color }]}>
+          <LinearGradient
+            colors={[colors.daylight, color]}
+            style={[StyleSheet.absoluteFill, { opacity: isNight ? 0.12 : 0.28 }]}
+          />
+        </View>
       ))}
       <View style={[styles.labelRow, isFromRight && styles.reversed]}>
         <View style={[styles.spacer, { width: offset }]} />
-        <AppText variant="caption" color="textBody" style={styles.label}>
+        <AppText variant="caption" color="textBody" onLayout={handleLabelLayout} style={styles.label}>
           <AppText variant="caption" style={[styles.name, spans.length > 0 && { color }]}>
             {name}
           </AppText>
@@ -50,15 +60,15 @@ export function BodyLane({ name, times, color, spans, chartWidth }: BodyLaneProp
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   bar: {
     position: "absolute",
     top: 0,
     bottom: 0,
-    borderRadius: BAR_HEIGHT / 2,
-    borderWidth: 1,
-    backgroundColor: colors.nauticalTwilight,
-    opacity: 0.65,
+    overflow: "hidden",
+    borderTopLeftRadius: 7,
+    borderTopRightRadius: 7,
+    borderBottomWidth: 1.5,
   },
   labelRow: { minHeight: BAR_HEIGHT, flexDirection: "row", alignItems: "center" },
   reversed: { flexDirection: "row-reverse" },
@@ -66,4 +76,4 @@ const useStyles = createThemedStyles((colors) => ({
   spacer: { flexShrink: 1 },
   label: { flexShrink: 0, maxWidth: "100%", paddingHorizontal: 9 },
   name: { fontWeight: "700" },
-}));
+});

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { DAYLIGHT_PHASE_COLORS } from "@/components/daylightPhaseColors";
 import { getSolarSystemObject } from "@/core/catalog/solarSystem";
 import { formatNumber } from "@/core/format/formatNumber";
 import type { Night } from "@/core/planning/night/night";
@@ -11,7 +12,7 @@ import { useTheme } from "@/theme/theme";
 
 import { getBodyColor } from "../bodyColor";
 import { BodyLane } from "./BodyLane";
-import { PHASE_COLORS, type ChartScale } from "./chartScale";
+import type { ChartScale } from "./chartScale";
 
 interface BodyLanesProps {
   night: Night;
@@ -29,7 +30,11 @@ export const BodyLanes = memo(function BodyLanes({ night, timeline, scale }: Bod
       {night.bands.map((band) => (
         <View
           key={band.startUtcMs}
-          style={[styles.band, scale.getSpan(band), { backgroundColor: theme.colors[PHASE_COLORS[band.phase]] }]}
+          style={[
+            styles.band,
+            scale.getSpan(band),
+            { backgroundColor: theme.colors[DAYLIGHT_PHASE_COLORS[band.phase]] },
+          ]}
         />
       ))}
       {timeline.bodies.map(({ bodyId, upIntervals }) => (
@@ -47,6 +52,6 @@ export const BodyLanes = memo(function BodyLanes({ night, timeline, scale }: Bod
 });
 
 const styles = StyleSheet.create({
-  lanes: { gap: 3, paddingVertical: 10 },
+  lanes: { gap: 4, paddingVertical: 10 },
   band: { position: "absolute", top: 0, bottom: 0, opacity: 0.4 },
 });

@@ -7,13 +7,14 @@ import type { Night } from "@/core/planning/night/night";
 import type { NightTimeline } from "@/core/planning/night/nightTimeline";
 import { describeNightTimeline } from "@/core/planning/night/nightWording";
 import { MS_PER_MINUTE } from "@/core/time/units";
-import { useShowInSky } from "@/navigation/useShowInSky";
+import { useLayoutWidth } from "@/hooks/useLayoutWidth";
 import { useSkyTime, useTimeFormat } from "@/state/clock/useSkyTime";
 
+import { useShowMoment } from "../useShowMoment";
 import { BodyLanes } from "./BodyLanes";
-import { createChartScale } from "./chartScale";
+import { createChartScale, PANORAMA_HEIGHT } from "./chartScale";
 import { HourScale } from "./HourScale";
-import { PANORAMA_HEIGHT, SkyPanorama } from "./SkyPanorama";
+import { SkyPanorama } from "./SkyPanorama";
 import { TimeCursor } from "./TimeCursor";
 
 interface NightChartProps {
@@ -28,8 +29,8 @@ const DRAG_THRESHOLD = 8;
 export function NightChart({ night, timeline }: NightChartProps): ReactElement {
   const timeFormat = useTimeFormat();
   const skyUtcMs = useSkyTime(MS_PER_MINUTE);
-  const showInSky = useShowInSky();
-  const [width, setWidth] = useState(0);
+  const showMoment = useShowMoment();
+  const [width, handleLayout] = useLayoutWidth();
   const [touchedUtcMs, setTouchedUtcMs] = useState<number | null>(null);
   const scale = useMemo(() => createChartScale(timeline.axis, width), [timeline, width]);
   const description = useMemo(() => describeNightTimeline(night, timeline, timeFormat), [night, timeline, timeFormat]);
@@ -39,7 +40,7 @@ export function NightChart({ night, timeline }: NightChartProps): ReactElement {
     const getTouchedUtcMs = ({ x }: { x: number }) => Math.round(scale.getUtcMs(x) / TOUCH_STEP_MS) * TOUCH_STEP_MS;
     const moveCursor = (event: { x: number }) => setTouchedUtcMs(getTouchedUtcMs(event));
     function showTouchedMoment(event: { x: number }, isCompleted: boolean): void {
-      if (isCompleted) showInSky({ utcMs: getTouchedUtcMs(event) });
+      if (isCompleted) showMoment(getTouchedUtcMs(event));
     }
     const pan = Gesture.Pan()
       .runOnJS(true)
@@ -51,7 +52,7 @@ export function NightChart({ night, timeline }: NightChartProps): ReactElement {
       .onFinalize(() => setTouchedUtcMs(null));
     const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onEnd(showTouchedMoment);
     return Gesture.Race(pan, tap);
-  }, [scale, showInSky]);
+  }, [scale, showMoment]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -60,8 +61,7 @@ export function NightChart({ night, timeline }: NightChartProps): ReactElement {
         role="img"
         aria-label={description}
         collapsable={false}
-        // A hidden screen has zero width in a browser.
-        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+        onLayout={handleLayout}
         testID="night-chart"
       >
         <View style={styles.panorama}>

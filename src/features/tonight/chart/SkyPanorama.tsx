@@ -1,13 +1,14 @@
 import { memo, useId, type ReactElement } from "react";
 import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, RadialGradient, Rect, Stop } from "react-native-svg";
 
-import { RAD_PER_DEG } from "@/core/math/scalar";
+import { DAYLIGHT_PHASE_COLORS } from "@/components/daylightPhaseColors";
 import { getPhaseBoundaries, type Night } from "@/core/planning/night/night";
 import type { NightTimeline } from "@/core/planning/night/nightTimeline";
 import { useTheme } from "@/theme/theme";
 
 import { MoonDisc } from "../MoonDisc";
-import { PHASE_COLORS, type ChartScale } from "./chartScale";
+import { getAltitudeY, PANORAMA_HEIGHT, type ChartScale } from "./chartScale";
+import { PanoramaStars } from "./PanoramaStars";
 
 interface SkyPanoramaProps {
   night: Night;
@@ -15,20 +16,13 @@ interface SkyPanoramaProps {
   scale: ChartScale;
 }
 
-export const PANORAMA_HEIGHT = 118;
-
 const MOON_RADIUS = 13;
-const MOON_HALO_RADIUS = 32;
-const ZENITH_Y = 26;
+const MOON_HALO_RADIUS = 28;
 
 /** The colours of two twilight bands blend over at most this distance on each side of their boundary. */
 const BLEND_WIDTH = 14;
 
-function getAltitudeY(altDeg: number): number {
-  return PANORAMA_HEIGHT - (PANORAMA_HEIGHT - ZENITH_Y) * Math.sin(altDeg * RAD_PER_DEG);
-}
-
-/** The sky from dusk to dawn: the twilights, the glow of sunset and sunrise, and the Moon at the top of its arc. */
+/** The sky from dusk to dawn: the twilights, the Sun's glow, the stars and the Moon at the top of its arc. */
 export const SkyPanorama = memo(function SkyPanorama({ night, timeline, scale }: SkyPanoramaProps): ReactElement {
   const { colors, isNight } = useTheme();
   const id = useId();
@@ -42,7 +36,7 @@ export const SkyPanorama = memo(function SkyPanorama({ night, timeline, scale }:
     const span = scale.getSpan(band);
     const inset = Math.min(BLEND_WIDTH, span.width / 2);
     const xs = span.width > 0 ? [span.left + inset, span.left + span.width - inset] : [];
-    return xs.map((x) => ({ offset: x / width, color: colors[PHASE_COLORS[band.phase]] }));
+    return xs.map((x) => ({ offset: x / width, color: colors[DAYLIGHT_PHASE_COLORS[band.phase]] }));
   });
 
   const arcPoints = timeline.moonAltitudes.map(({ utcMs, altDeg }) => ({
@@ -86,6 +80,7 @@ export const SkyPanorama = memo(function SkyPanorama({ night, timeline, scale }:
       </Defs>
       <Rect width={width} height={PANORAMA_HEIGHT} fill={`url(#${id}twilight)`} />
       <Rect width={width} height={PANORAMA_HEIGHT} fill={`url(#${id}zenith)`} />
+      <PanoramaStars night={night} scale={scale} />
       <Path d={`${arcPath}V${2 * PANORAMA_HEIGHT}H0Z`} fill={`url(#${id}moonlight)`} />
       {sunTimesUtcMs.map((utcMs) => (
         <G key={utcMs} opacity={glowOpacity}>

@@ -8,8 +8,7 @@ import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { RADII } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
-import type { ChartScale } from "./chartScale";
-import { PANORAMA_HEIGHT } from "./SkyPanorama";
+import { PANORAMA_HEIGHT, type ChartScale } from "./chartScale";
 
 interface TimeCursorProps {
   utcMs: number;

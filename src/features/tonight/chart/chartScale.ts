@@ -1,7 +1,5 @@
-import type { DaylightPhase } from "@/core/astro/twilight";
 import type { TimeInterval } from "@/core/astro/types";
-import { getRampFraction, interpolateNumber } from "@/core/math/scalar";
-import type { ColorName } from "@/theme/palettes";
+import { getRampFraction, interpolateNumber, RAD_PER_DEG } from "@/core/math/scalar";
 
 export interface ChartSpan {
   left: number;
@@ -17,13 +15,22 @@ export interface ChartScale {
   getSpan(interval: TimeInterval): ChartSpan;
 }
 
-export const PHASE_COLORS: Record<DaylightPhase, ColorName> = {
-  day: "daylight",
-  civil: "civilTwilight",
-  nautical: "nauticalTwilight",
-  astronomical: "astronomicalTwilight",
-  night: "darkness",
-};
+export const PANORAMA_HEIGHT = 118;
+
+/** Leaves room above the zenith for the Moon and its halo. */
+const ZENITH_Y = 22;
+
+/** Altitude follows a sine up to this phase, which rounds the top of a high arc without crowding the zenith. */
+const ZENITH_PHASE_RAD = 75 * RAD_PER_DEG;
+
+/** Returns the y of `altDeg` in the panorama. */
+export function getAltitudeY(altDeg: number): number {
+  return interpolateNumber(
+    PANORAMA_HEIGHT,
+    ZENITH_Y,
+    Math.sin((altDeg / 90) * ZENITH_PHASE_RAD) / Math.sin(ZENITH_PHASE_RAD),
+  );
+}
 
 export function createChartScale(axis: TimeInterval, width: number): ChartScale {
   const getX = (utcMs: number) => width * getRampFraction(utcMs, axis.startUtcMs, axis.endUtcMs);

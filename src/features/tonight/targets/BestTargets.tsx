@@ -15,6 +15,7 @@ import { useCatalog } from "@/state/catalog";
 import { useRecordField, useRecordPatch } from "@/state/records/useRecord";
 import { SPACING } from "@/theme/metrics";
 
+import { BestViewButton } from "./BestViewButton";
 import { TargetCard } from "./TargetCard";
 import { TargetList } from "./TargetList";
 
@@ -58,7 +59,9 @@ export function BestTargets({ session }: BestTargetsProps): ReactElement {
       />
       <TargetList hasFailed={status === "failed"} onRetry={retry} progress={result ? null : (progress ?? 0)}>
         {targets.slice(0, shownCount).map(({ object, reason, view }) => (
-          <TargetCard key={object.id} object={object} caption={reason} view={view} testID="target" />
+          <TargetCard key={object.id} object={object} caption={reason} testID="target">
+            <BestViewButton object={object} view={view} isNow={view.utcMs === session.startUtcMs} />
+          </TargetCard>
         ))}
         {targets.length > shownCount && (
           <Button label="Show more" variant="text" onPress={() => setShownCount(shownCount + PAGE_SIZE)} />

@@ -12,6 +12,7 @@ import { useCatalog } from "@/state/catalog";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useFavourites } from "@/state/useFavourites";
 
+import { BestViewButton } from "./BestViewButton";
 import { TargetCard } from "./TargetCard";
 import { TargetList } from "./TargetList";
 
@@ -59,9 +60,10 @@ export function FavouritesPlan({ session }: FavouritesPlanProps): ReactElement {
               ? "In view only briefly"
               : `In view ${formatTimeRange(window, timeFormat)}`
           }
-          view={view}
           testID="plan-step"
-        />
+        >
+          <BestViewButton object={object} view={view} isNow={view.utcMs === session.startUtcMs} />
+        </TargetCard>
       ))}
       {unobservableObjects.length > 0 && <SectionHeading title="Not this night" />}
       {unobservableObjects.map((object) => (
