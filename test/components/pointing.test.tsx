@@ -9,6 +9,19 @@ import { createFakeMotionSource, createScriptedMotionSource } from "../../dev/fa
 import { fileAssetReader } from "../../scripts/support/fileAssetReader";
 import { renderApp } from "../support/renderApp";
 
+// Replaces the telescope sheet, so that "Telescope tools" starts Push-to directly.
+jest.mock("@/features/telescope/TelescopeTools", () => ({
+  TelescopeTools() {
+    const { useEffect } = jest.requireActual("react");
+    const { PushToPanel } = jest.requireActual("@/features/pushTo/PushToPanel");
+    const { useSkyViewStores } = jest.requireActual("@/state/SkyViewProvider");
+    const { useStoreValue } = jest.requireActual("@/state/store");
+    const { activePanel, openSheet } = useSkyViewStores();
+    useEffect(() => openSheet.subscribe(() => activePanel.setValue({ name: "pushTo" })), [activePanel, openSheet]);
+    return useStoreValue(activePanel)?.name === "pushTo" && <PushToPanel />;
+  },
+}));
+
 const LONDON = { latDeg: 51.5074, lonDeg: -0.1278, elevationM: 25 };
 const LONDON_DECLINATION_DEG = 1.2;
 /** Every frame draws the whole sky, so a low frame rate keeps these tests quick. */
@@ -94,7 +107,6 @@ test("Push-to aligns a skewed phone on two stars and gives the way to the target
   const { motion, aimAtObject } = createFakePhone({ azErrorDeg: 25, altErrorDeg: -70 });
   await renderApp({ link: "sky?fov=40&select=M42", motion });
   await pressButton("Telescope tools");
-  await pressButton(/Push-to/);
   for (const step of [1, 2]) {
     await screen.findByText(`Push-to · star ${step} of 2`);
     const instruction = await screen.findByText(/in the eyepiece/);
@@ -104,4 +116,12 @@ test("Push-to aligns a skewed phone on two stars and gives the way to the target
   await aimAtObject("M42", { rightDeg: 20, upDeg: -12 });
   expect(screen.getByLabelText("Left 20°")).toBeOnTheScreen();
   expect(screen.getByLabelText("Up 12°")).toBeOnTheScreen();
+});
+
+test("turning Point-to-sky on closes Push-to", async () => {
+  await renderApp({ motion: createFakePhone().motion });
+  await pressButton("Telescope tools");
+  await screen.findByText(/^Push-to/);
+  await pressButton("Point-to-sky");
+  expect(screen.queryByText(/^Push-to/)).toBeNull();
 });

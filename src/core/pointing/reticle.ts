@@ -3,8 +3,9 @@ import { convertApparentToJ2000 } from "@/core/astro/observation";
 import type { Constellation } from "@/core/catalog/types";
 import { clampNumber } from "@/core/math/scalar";
 import type { Scene } from "@/core/scene/buildScene";
+import { formatCircle, formatCrosshair } from "@/core/scene/pathData";
 import { findNearbyTargets } from "@/core/scene/picking";
-import type { PickTarget } from "@/core/scene/types";
+import type { LayerContent, PickTarget, SceneContext } from "@/core/scene/types";
 import type { ScreenPoint } from "@/core/scene/viewProjection";
 
 export interface ReticleContent {
@@ -15,6 +16,8 @@ export interface ReticleContent {
 
 /** The radius of the reticle's ring in layout points. */
 export const RETICLE_RADIUS = 22;
+const TICK_LENGTH = 6;
+const RING_PATH_KEY = "reticleRing";
 
 const NAMING_RADIUS_DEG = 2;
 /** In layout points. In a narrow field, 2° would reach beyond the screen. */
@@ -49,4 +52,15 @@ export function getReticleContent(scene: Scene): ReticleContent {
     objectId: target?.objectId,
     constellation: catalog.constellations.find((constellation) => constellation.abbreviation === abbreviation),
   };
+}
+
+export function buildReticleRing({ projection, palette }: SceneContext): LayerContent {
+  const center = { x: projection.viewport.width / 2, y: projection.viewport.height / 2 };
+  const pathData =
+    formatCircle(center, RETICLE_RADIUS) + formatCrosshair(center, RETICLE_RADIUS - TICK_LENGTH, RETICLE_RADIUS);
+  return { paths: [{ key: RING_PATH_KEY, pathData, stroke: palette.annotation, strokeWidth: 1.5 }] };
+}
+
+export function hasReticleRing(scene: Scene): boolean {
+  return scene.foregroundPaths.some((path) => path.key === RING_PATH_KEY);
 }

@@ -1,7 +1,9 @@
 import { useCallback, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { buildGuideArrow } from "@/core/pointing/guideArrow";
 import { getViewOrientation, type DevicePose } from "@/core/pointing/heading";
+import { buildReticleRing, RETICLE_RADIUS } from "@/core/pointing/reticle";
 import { sessionRecord } from "@/core/records/session";
 import { useIsScreenActive } from "@/hooks/useIsScreenActive";
 import { useHasPose, usePointingStores } from "@/state/pointing/PointingProvider";
@@ -9,10 +11,11 @@ import { useGeomagneticField } from "@/state/pointing/useGeomagneticField";
 import { useMotionTracking } from "@/state/pointing/useMotionTracking";
 import { useSensorCamera } from "@/state/pointing/useSensorCamera";
 import { useRecordPatch } from "@/state/records/useRecord";
-import { useSkyOverlay, useSkyViewStores } from "@/state/SkyViewProvider";
+import { useSelectedObject, useSkyOverlay, useSkyViewStores } from "@/state/SkyViewProvider";
 import { useStoreValue } from "@/state/store";
+import { SPACING } from "@/theme/metrics";
 
-import { Reticle } from "./Reticle";
+import { ReticleLabel } from "./ReticleLabel";
 
 /** Point-to-sky runs while this is mounted and its screen is showing. */
 export function PointingOverlay(): ReactNode {
@@ -20,12 +23,35 @@ export function PointingOverlay(): ReactNode {
   const alignment = useStoreValue(usePointingStores().compassAlignment);
   const headingOffsetDeg = useGeomagneticField().declinationDeg + (alignment?.correctionDeg ?? 0);
   const hasPose = useHasPose();
+  const hasSelection = useSelectedObject() !== null;
   const isAligning = useStoreValue(useSkyViewStores().activePanel)?.name === "align";
 
   useMotionTracking(useIsScreenActive(), () => patchSession({ pointMode: false }));
   useSensorCamera(useCallback((pose: DevicePose) => getViewOrientation(pose, headingOffsetDeg), [headingOffsetDeg]));
-  // During Align the arrow would lead to where the faulty compass puts the object.
-  useSkyOverlay(hasPose && !isAligning ? buildGuideArrow : null);
+  useSkyOverlay(hasPose ? buildReticleRing : null);
+  // During Align the arrow and the name would lead to where the faulty compass puts the object.
+  const isGuiding = hasPose && !isAligning;
+  useSkyOverlay(isGuiding ? buildGuideArrow : null);
 
-  return hasPose && <Reticle />;
+  return (
+    isGuiding && (
+      <View style={[styles.labelRow, hasSelection && styles.aboveArrow]}>
+        <ReticleLabel />
+      </View>
+    )
+  );
 }
+
+const styles = StyleSheet.create({
+  // Above the ring, where the cards of a small phone cannot cover it.
+  labelRow: {
+    position: "absolute",
+    left: SPACING.gutter,
+    right: SPACING.gutter,
+    bottom: "50%",
+    alignItems: "center",
+    paddingBottom: RETICLE_RADIUS + 12,
+    pointerEvents: "box-none",
+  },
+  aboveArrow: { paddingBottom: RETICLE_RADIUS + 36 },
+});

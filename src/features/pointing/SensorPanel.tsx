@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Pane } from "@/components/Pane";
 import { RoundButton } from "@/components/RoundButton";
 import { SlideIn } from "@/components/SlideIn";
+import { useScrollProps } from "@/components/useScrollProps";
 import { useDismissKey } from "@/hooks/useDismissKey";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { useRealSky } from "@/state/pointing/useRealSky";
@@ -17,11 +18,16 @@ interface SensorPanelProps {
   children: ReactNode;
 }
 
+/** With large text the content scrolls instead of covering the whole sky. */
+const MAX_CONTENT_HEIGHT_FRACTION = 0.5;
+
 /** The frame of Align and Push-to. It withholds its content until the sky shown is the real one. */
 export function SensorPanel({ title, onClose, children }: SensorPanelProps): ReactElement {
   const { isLive, isRemote, returnToRealSky } = useRealSky();
   const hasLocation = useActiveLocation().source !== "none";
   const isRealSky = isLive && !isRemote;
+  const maxHeight = useWindowDimensions().height * MAX_CONTENT_HEIGHT_FRACTION;
+  const scrollProps = useScrollProps();
   useDismissKey(onClose);
   return (
     <SlideIn>
@@ -32,21 +38,24 @@ export function SensorPanel({ title, onClose, children }: SensorPanelProps): Rea
           </AppText>
           <RoundButton label="Close" icon="close" variant="plain" onPress={onClose} />
         </View>
-        {hasLocation && isRealSky && children}
-        {!hasLocation && <AppText>Choose your location first.</AppText>}
-        {hasLocation && !isRealSky && (
-          <>
-            <AppText>This needs the sky as it is over you now, but the map shows another time or place.</AppText>
-            <Button variant="primary" label="Show here and now" onPress={returnToRealSky} />
-          </>
-        )}
+        <ScrollView {...scrollProps} style={{ maxHeight }} contentContainerStyle={styles.content}>
+          {hasLocation && isRealSky && children}
+          {!hasLocation && <AppText>Choose your location first.</AppText>}
+          {hasLocation && !isRealSky && (
+            <>
+              <AppText>This needs the sky as it is over you now, but the map shows another time or place.</AppText>
+              <Button variant="primary" label="Show here and now" onPress={returnToRealSky} />
+            </>
+          )}
+        </ScrollView>
       </Pane>
     </SlideIn>
   );
 }
 
 const styles = StyleSheet.create({
-  pane: { gap: SPACING.sm, paddingTop: 0 },
-  header: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.sm, marginBottom: -SPACING.sm },
+  pane: { paddingTop: 0 },
+  content: { gap: SPACING.sm },
+  header: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.sm },
   title: { flex: 1 },
 });

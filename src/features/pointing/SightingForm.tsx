@@ -46,7 +46,14 @@ export function SightingForm({
     ...initialReferences.filter(({ object }) => object.id !== selectedId),
   ].slice(0, SUGGESTION_COUNT);
   const chosen = suggestions.find(({ object }) => object.id === chosenId) ?? suggestions.at(0);
-  if (!chosen) return <AppText>Nothing bright enough is well placed now. Try again when the sky is darker.</AppText>;
+  if (!chosen) {
+    return (
+      <>
+        <AppText>Nothing bright enough is well placed now. Try again when the sky is darker.</AppText>
+        {secondaryAction}
+      </>
+    );
+  }
 
   function chooseObject(objectId: string): void {
     setChosenId(objectId);

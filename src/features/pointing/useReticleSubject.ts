@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 
 import type { Constellation, SkyObject } from "@/core/catalog/types";
-import { getReticleContent } from "@/core/pointing/reticle";
+import { getReticleContent, hasReticleRing, type ReticleContent } from "@/core/pointing/reticle";
+import type { Scene } from "@/core/scene/buildScene";
 import { useCatalog } from "@/state/catalog";
 
 import { useSceneSample } from "../sky/useSceneSample";
@@ -12,16 +13,23 @@ interface ReticleSubject {
 }
 
 const UPDATE_INTERVAL_MS = 200;
+/** The previous name stays this long while the next one loads, so that the label does not flicker. */
+const MAX_STALE_NAME_MS = 100;
+
+/** A frame without the ring predates the first reading, and shows wherever the view was dragged to. */
+function selectContent(scene: Scene): ReticleContent | undefined {
+  return hasReticleRing(scene) ? getReticleContent(scene) : undefined;
+}
 
 function createSubject(object: SkyObject | undefined, constellation: Constellation): ReticleSubject {
   if (!object) return { object: constellation, caption: constellation.typeLabel };
   return { object, caption: `${object.typeLabel} in ${constellation.name}` };
 }
 
-/** Returns the object under the reticle, or else the constellation. The previous one stays while the next one loads. */
+/** Returns the object under the reticle, or else the constellation. */
 export function useReticleSubject(): ReticleSubject | undefined {
   const catalog = useCatalog();
-  const { objectId, constellation } = useSceneSample(getReticleContent, UPDATE_INTERVAL_MS) ?? {};
+  const { objectId, constellation } = useSceneSample(selectContent, UPDATE_INTERVAL_MS) ?? {};
   const [subject, setSubject] = useState<ReticleSubject>();
 
   useEffect(() => {
@@ -29,7 +37,8 @@ export function useReticleSubject(): ReticleSubject | undefined {
     let isCurrent = true;
     const showObject = (object?: SkyObject): unknown => isCurrent && setSubject(createSubject(object, constellation));
     const loading = objectId === undefined ? Promise.resolve(undefined) : catalog.loadObject(objectId);
-    loading.then(showObject, () => showObject());
+    const timer = setTimeout(() => showObject(), MAX_STALE_NAME_MS);
+    loading.then(showObject, () => showObject()).finally(() => clearTimeout(timer));
     return () => {
       isCurrent = false;
     };

@@ -48,6 +48,8 @@ export function SyncControls({ sync }: SyncControlsProps): ReactElement {
     UPDATE_INTERVAL_MS,
   );
 
+  const undoAction = { label: "Undo", onPress: () => telescopeSync.setValue(sync) };
+
   function resyncOnStar(star: SkyObject): void {
     const attitude = pose.getValue()?.attitude;
     if (!attitude) return;
@@ -58,12 +60,12 @@ export function SyncControls({ sync }: SyncControlsProps): ReactElement {
     });
     if (!alignment) return showNotice(`Centre ${star.name} in the eyepiece first. If it is centred, realign.`);
     telescopeSync.setValue({ alignment, syncedUtcMs: sky.utcMs });
-    showNotice(`Synced on ${star.name}`);
+    showNotice(`Synced on ${star.name}`, undoAction);
   }
 
   function clearAlignment(): void {
     telescopeSync.setValue(null);
-    showNotice("Alignment cleared", { label: "Undo", onPress: () => telescopeSync.setValue(sync) });
+    showNotice("Alignment cleared", undoAction);
   }
 
   return (

@@ -4,13 +4,14 @@ import { AppText } from "@/components/AppText";
 import { ErrorText } from "@/components/ErrorText";
 import { getHorizontalAngles } from "@/core/math/vector";
 import type { DevicePose } from "@/core/pointing/heading";
+import { buildReticleRing } from "@/core/pointing/reticle";
 import { isSunVisible } from "@/core/pointing/sunSafety";
 import { getTubeDirection } from "@/core/pointing/telescopeAlignment";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { useSky } from "@/state/clock/useSkyTime";
 import type { TelescopeSync } from "@/state/pointing/PointingProvider";
 import { useSensorCamera } from "@/state/pointing/useSensorCamera";
-import { useSelectedObject } from "@/state/SkyViewProvider";
+import { useSelectedObject, useSkyOverlay } from "@/state/SkyViewProvider";
 
 import { SyncControls } from "./SyncControls";
 import { TargetFigures } from "./TargetFigures";
@@ -23,6 +24,7 @@ interface TelescopeGuideProps {
 export function TelescopeGuide({ sync }: TelescopeGuideProps): ReactElement {
   const target = useSelectedObject();
   const sky = useSky(MS_PER_MINUTE);
+  useSkyOverlay(buildReticleRing);
   useSensorCamera(
     useCallback(
       ({ attitude }: DevicePose) => ({

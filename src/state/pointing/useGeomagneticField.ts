@@ -1,21 +1,12 @@
 import { useMemo, useState } from "react";
 
 import { getGeomagneticField, type GeomagneticField } from "@/core/pointing/magneticModel";
-import { sessionRecord } from "@/core/records/session";
 
-import { useActiveLocation } from "../location/ActiveLocationProvider";
-import { useRecordField } from "../records/useRecord";
+import { useDeviceSite } from "./useDeviceSite";
 
-/**
- * Returns today's field at the phone's last fix, whatever time and place the sky shows. If there has never been a fix,
- * it uses the chosen place and `isAtFix` is false.
- */
+/** Returns today's field at `useDeviceSite()`, whatever time the sky shows. */
 export function useGeomagneticField(): GeomagneticField & { isAtFix: boolean } {
-  const fix = useRecordField(sessionRecord, "lastAutoFix");
-  const chosenSite = useActiveLocation().site;
+  const { site, isAtFix } = useDeviceSite();
   const [utcMs] = useState(Date.now);
-  return useMemo(() => {
-    const site = fix ? { latDeg: fix.lat, lonDeg: fix.lon, elevationM: fix.elevationM } : chosenSite;
-    return { ...getGeomagneticField(site, utcMs), isAtFix: fix !== null };
-  }, [fix, chosenSite, utcMs]);
+  return useMemo(() => ({ ...getGeomagneticField(site, utcMs), isAtFix }), [site, isAtFix, utcMs]);
 }
