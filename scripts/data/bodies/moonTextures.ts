@@ -1,6 +1,6 @@
 import sharp from "sharp";
 
-import { clampNumber, getRampFraction, wrapSignedDegrees } from "@/core/math/scalar";
+import { getRampFraction, wrapSignedDegrees } from "@/core/math/scalar";
 import { getSphericalAngles, type Vector } from "@/core/math/vector";
 import { MOON_TEXTURES, unprojectFromMoonTexture } from "@/core/scene/bodies/moonTexture";
 
@@ -16,6 +16,8 @@ const SMALL_SIDE_PIXELS = 480;
 
 /** The change in brightness for a unit of slope, under a low Sun. */
 const RELIEF_CONTRAST = 2.1;
+const MAX_BRIGHTENING = 0.24;
+const MAX_DARKENING = 0.9;
 
 /** The large night texture is dimmer, so that the red labels on it can be read. */
 const LARGE_NIGHT_PEAK_LEVEL = 0.55;
@@ -25,12 +27,14 @@ function renderTexture(surface: Surface): Raster {
   return renderSquare(LARGE_SIDE_PIXELS, (x, y) => surface(unprojectFromMoonTexture({ x, y: -y })));
 }
 
-/** Returns the factor by which slopes brighten or darken the ground. It is 1 where the Sun is high. */
+/** Returns the factor by which slopes brighten or darken the ground. It is 1 under a high Sun and in earthshine. */
 function getReliefFactor(normalMap: Raster, direction: Vector<"body">, sunLonDeg: number): number {
   const eastwardSlope = 2 * sampleMap(normalMap, direction)[0] - 1;
   const sunOffsetDeg = sunLonDeg - wrapSignedDegrees(getSphericalAngles(direction).lonDeg);
-  const strength = Math.sign(sunOffsetDeg) * getRampFraction(Math.abs(sunOffsetDeg), 10, 85);
-  return clampNumber(1 + RELIEF_CONTRAST * strength * eastwardSlope, 0.15, 1.35);
+  const strength = getRampFraction(Math.abs(sunOffsetDeg), 10, 85) * getRampFraction(Math.abs(sunOffsetDeg), 138, 123);
+  const change = RELIEF_CONTRAST * strength * Math.sign(sunOffsetDeg) * eastwardSlope;
+  const limit = change > 0 ? MAX_BRIGHTENING : MAX_DARKENING;
+  return 1 + limit * Math.tanh(change / limit);
 }
 
 /** Returns the encoded textures by image id. Without `hasRelief` they show only the Moon's markings. */

@@ -14,9 +14,9 @@ export type MappedBodyId = Exclude<BodyId, "sun">;
 
 /** Most of the maps have exaggerated or dull colours. These bring each nearer to the view in a telescope. */
 const COLOR_CORRECTIONS: Record<MappedBodyId, { saturation: number; gain: Color; offset?: number }> = {
-  moon: { saturation: 1, gain: [1.2, 1.185, 1.15], offset: 4 },
+  moon: { saturation: 0.85, gain: [1.18, 1.17, 1.17] },
   mercury: { saturation: 0.8, gain: [1.6, 1.56, 1.5] },
-  venus: { saturation: 0.42, gain: [0.92, 0.93, 0.88], offset: 42 },
+  venus: { saturation: 0.42, gain: [1, 0.99, 0.94], offset: 38 },
   mars: { saturation: 0.74, gain: [1.36, 1.36, 1.2], offset: 12 },
   jupiter: { saturation: 0.9, gain: [1.27, 1.15, 1.01] },
   saturn: { saturation: 1, gain: [1.04, 1.04, 0.98] },

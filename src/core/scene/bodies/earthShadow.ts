@@ -39,9 +39,9 @@ export function buildEarthShadow(
   const getAdaptedColor = (color: string): string =>
     interpolateColor(shadow, color, interpolateNumber(0.3, 1, umbralFraction ** 2));
   const stops = [
-    { radius: 0.2 * umbraRadius, color: getAdaptedColor(umbraCenter), opacity: 0.86 },
-    { radius: umbraRadius - 6 * UMBRA_BLUR, color: getAdaptedColor(umbraEdge), opacity: 0.78 },
-    { radius: umbraRadius - UMBRA_BLUR, color: getAdaptedColor(umbraEdge), opacity: 0.7 },
+    { radius: 0.2 * umbraRadius, color: getAdaptedColor(umbraCenter), opacity: 0.8 },
+    { radius: umbraRadius - 6 * UMBRA_BLUR, color: getAdaptedColor(umbraEdge), opacity: 0.74 },
+    { radius: umbraRadius - UMBRA_BLUR, color: getAdaptedColor(umbraEdge), opacity: 0.64 },
     { radius: umbraRadius + UMBRA_BLUR, color: interpolateColor(shadow, umbraEdge, 0.2), opacity: 0.44 },
     { radius: interpolateNumber(umbraRadius, penumbraRadius, 0.16), color: shadow, opacity: 0.24 },
     { radius: interpolateNumber(umbraRadius, penumbraRadius, 0.45), color: shadow, opacity: 0.09 },

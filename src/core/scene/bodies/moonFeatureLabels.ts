@@ -14,6 +14,8 @@ const DENSITY_FACTORS: Record<DisplaySettings["labelDensity"], number> = { low: 
 
 /** Nearer to the limb than this cosine, about 78° from the centre of the disc, a feature is too foreshortened to see. */
 const MIN_COS_VIEW_ANGLE = 0.2;
+/** Under a Sun lower than about 2°, the ground is too dark to show a feature. */
+const MIN_SIN_SUN_ALT = 0.035;
 
 /** Names the features that face the observer and are in sunlight. A crater's label stands beside it. */
 export function buildMoonFeatureLabels(
@@ -31,7 +33,7 @@ export function buildMoonFeatureLabels(
     if (minMoonRadius > effectiveRadius) break;
     const direction = createDirection<"body">(lonDeg, latDeg);
     const [east, north, cosViewAngle] = applyRotation(view.bodyToView, direction);
-    if (cosViewAngle < MIN_COS_VIEW_ANGLE || getDotProduct(direction, sunDirection) < 0) continue;
+    if (cosViewAngle < MIN_COS_VIEW_ANGLE || getDotProduct(direction, sunDirection) < MIN_SIN_SUN_ALT) continue;
     labels.push({
       key: `moon-${name}`,
       text: name,

@@ -10,11 +10,11 @@ const ANGLE_FACTOR = 0.8;
 
 /** Each texture has the relief shading of one part of the month. `sunLonDeg` is the subsolar longitude. */
 export const MOON_TEXTURES = [
-  { name: "moon_first_quarter", sunLonDeg: 95 },
+  { name: "moon_first_quarter", sunLonDeg: 110 },
   { name: "moon_waxing_gibbous", sunLonDeg: 45 },
   { name: "moon_full", sunLonDeg: 0 },
   { name: "moon_waning_gibbous", sunLonDeg: -45 },
-  { name: "moon_last_quarter", sunLonDeg: -95 },
+  { name: "moon_last_quarter", sunLonDeg: -110 },
 ] as const;
 
 export function getMoonTextureName(sunLonDeg: number): string {

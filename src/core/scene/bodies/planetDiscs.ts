@@ -9,6 +9,7 @@ import type { SceneContext } from "../types";
 import type { ScreenPoint } from "../viewProjection";
 import { getBodyView, getDiscTransform } from "./bodyView";
 import { createCenteredGradient, createDiscFill, type BodyDisc, type DiscShape } from "./discShapes";
+import { scaleOffset } from "./enlargement";
 import { findFaceShape } from "./faceImages";
 import { createLightPoint } from "./glowShapes";
 import { buildPhaseShade } from "./phaseShade";
@@ -83,7 +84,7 @@ export function buildPlanetDiscs(
 
 /** Draws Mercury or Venus in transit, at its place on the Sun's disc however much that is enlarged. */
 export function buildTransitDisc(planet: PlacedBody, sun: PlacedBody, palette: BodyPalette): BodyDisc {
-  const center = { x: sun.x + (planet.x - sun.x) * sun.enlargement, y: sun.y + (planet.y - sun.y) * sun.enlargement };
+  const center = scaleOffset(planet, sun, sun.enlargement);
   const radius = Math.max(MIN_SILHOUETTE_RADIUS, planet.trueRadius * sun.enlargement);
   return createRoundDisc(planet.state.bodyId, center, radius, createDiscFill("silhouette", palette.shadow));
 }

@@ -3,7 +3,7 @@ import { getSeparationDeg } from "@/core/math/vector";
 import { buildBodyLabels, buildPickTarget } from "../bodies/bodyTargets";
 import { getBodyView } from "../bodies/bodyView";
 import type { BodyDisc } from "../bodies/discShapes";
-import { enlargeMoon, getDrawnRadius, getEnlargement } from "../bodies/enlargement";
+import { enlargeBody, enlargeMoonWithSun, getDrawnRadius, getMaxEnlargement } from "../bodies/enlargement";
 import { createLightPoint } from "../bodies/glowShapes";
 import { buildMoonDisc } from "../bodies/moonDisc";
 import { buildMoonFeatureLabels } from "../bodies/moonFeatureLabels";
@@ -57,29 +57,32 @@ export function buildBodies(context: SceneContext): LayerContent & { discs: Body
   let atmosphere: Atmosphere | undefined;
   const getAtmosphere = (): Atmosphere => (atmosphere ??= buildAtmosphere(context));
 
-  const enlargement = getEnlargement(context);
-  const trueSize = placeSunAndMoon(context);
+  const maxEnlargement = getMaxEnlargement(context);
+  const isWideField = maxEnlargement > 1;
+  const { sun: trueSun, moon: trueMoon } = placeSunAndMoon(context);
   const planets = placePlanets(context).filter(
-    (planet) => ![trueSize.sun, trueSize.moon].some((cover) => cover && isOcculted(planet, cover)),
+    (planet) => ![trueSun, trueMoon].some((cover) => cover && isOcculted(planet, cover)),
   );
-  const neighborStars = trueSize.moon && enlargement > 1 ? findNeighborStars(trueSize.moon, context) : [];
-  const sun = trueSize.sun && { ...trueSize.sun, enlargement };
-  const moon = trueSize.moon && enlargeMoon(trueSize.moon, enlargement, sun, [...planets, ...neighborStars]);
+  const neighborStars = trueMoon && isWideField ? findNeighborStars(trueMoon, context) : [];
+  const sunNeighbors = planets.filter((planet) => !(trueSun && isInTransit(planet, trueSun)));
+  const sun = trueSun && enlargeBody(trueSun, maxEnlargement, sunNeighbors);
+  const newMoon = trueMoon && sun && enlargeMoonWithSun(trueMoon, sun);
+  const moon = newMoon ?? (trueMoon && enlargeBody(trueMoon, maxEnlargement, [...planets, ...neighborStars]));
   const sunAndMoon = [sun, moon].filter((body) => body !== undefined);
 
   // At true size, nearer bodies cover farther ones. An enlarged disc goes underneath, so that it covers no planet falsely.
   const bodies = [...sunAndMoon, ...planets];
-  if (enlargement === 1) bodies.sort((a, b) => b.state.distanceAu - a.state.distanceAu);
+  if (!isWideField) bodies.sort((a, b) => b.state.distanceAu - a.state.distanceAu);
 
   const sunContent = sun && buildSunDiscs(sun, context);
-  const moonContent = moon && buildMoon(moon, neighborStars, getAtmosphere(), context);
+  const moonContent = moon && buildMoon(moon, newMoon ? [] : neighborStars, getAtmosphere(), context);
   const discs = bodies.flatMap((body) => {
     if (sunContent && body === sun) return sunContent.disc;
     if (moonContent && body === moon) return moonContent.discs;
     if (sun && isInTransit(body, sun)) return buildTransitDisc(body, sun, context.palette.bodies);
     return buildPlanetDiscs(body, getAtmosphere, context);
   });
-  const labels = bodies.flatMap((body) => buildBodyLabels(body, enlargement > 1 ? sunAndMoon : [], context));
+  const labels = bodies.flatMap((body) => buildBodyLabels(body, isWideField ? sunAndMoon : [], context));
 
   return {
     discs: sunContent ? [...discs, sunContent.glare] : discs,
