@@ -7,9 +7,17 @@ import { TextField } from "@/components/TextField";
 interface SearchFieldProps {
   query: string;
   onChange(query: string): void;
+  /** The accessible name. */
+  label?: string;
+  placeholder?: string;
 }
 
-export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({
+  query,
+  onChange,
+  label = "Search the sky",
+  placeholder = "Saturn, Orion, M31…",
+}: SearchFieldProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
 
   function clearQuery(): void {
@@ -20,10 +28,10 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
   return (
     <TextField
       ref={inputRef}
-      label="Search the sky"
+      label={label}
       isLabelHidden
       icon="search-outline"
-      placeholder="Saturn, Orion, M31…"
+      placeholder={placeholder}
       value={query}
       onChangeText={onChange}
       autoCapitalize="none"

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from "react";
-import { FlatList, Platform, StyleSheet, View } from "react-native";
+import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
 import { usePageContentStyle } from "@/components/page/usePageContentStyle";
@@ -23,14 +23,19 @@ interface SearchResultsProps {
   onChange(changes: Partial<SearchCriteria>): void;
 }
 
-/** A keystroke renders one page, which is just over a phone's screen of rows. Scrolling adds more. */
-const PAGE_ROW_COUNT = 10;
+/** Includes the gap. */
+const MIN_ROW_HEIGHT = 80;
+/** The height of the navigation row, the field and the chips. */
+const MIN_HEADER_HEIGHT = 160;
 
+/** A keystroke renders only enough rows to fill the window. Scrolling adds more. */
 export function SearchResults({ criteria, onChange }: SearchResultsProps): ReactElement {
   const listRef = useRef<FlatList<ListingEntry>>(null);
   const sky = useSky(MS_PER_MINUTE);
-  const [paging, setPaging] = useState({ criteria, rowLimit: PAGE_ROW_COUNT });
-  const rowLimit = paging.criteria === criteria ? paging.rowLimit : PAGE_ROW_COUNT;
+  const pageRowCount = Math.max(1, Math.ceil((useWindowDimensions().height - MIN_HEADER_HEIGHT) / MIN_ROW_HEIGHT));
+  const [paging, setPaging] = useState({ criteria, pageCount: 1 });
+  const pageCount = paging.criteria === criteria ? paging.pageCount : 1;
+  const rowLimit = pageCount * pageRowCount;
   const request = useSearchListing(criteria, rowLimit);
   const listing = useLatestLoadedValue(request);
   const entries = listing && request.status !== "failed" ? listing.entries.slice(0, rowLimit) : [];
@@ -39,8 +44,8 @@ export function SearchResults({ criteria, onChange }: SearchResultsProps): React
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [criteria]);
 
-  function showNextPage(): void {
-    if (entries.length === rowLimit) setPaging({ criteria, rowLimit: 3 * rowLimit });
+  function showMoreRows(): void {
+    if (entries.length === rowLimit) setPaging({ criteria, pageCount: 3 * pageCount });
   }
 
   function renderEmptyList(): ReactElement {
@@ -76,9 +81,9 @@ export function SearchResults({ criteria, onChange }: SearchResultsProps): React
           )}
         </View>
       )}
-      initialNumToRender={PAGE_ROW_COUNT}
+      initialNumToRender={pageRowCount}
       windowSize={7}
-      onEndReached={showNextPage}
+      onEndReached={showMoreRows}
       onEndReachedThreshold={0.2}
       ListHeaderComponent={
         <View style={styles.header}>
