@@ -9,19 +9,6 @@ import { createFakeMotionSource, createScriptedMotionSource } from "../../dev/fa
 import { fileAssetReader } from "../../scripts/support/fileAssetReader";
 import { renderApp } from "../support/renderApp";
 
-// Replaces the telescope sheet, so that "Telescope tools" starts Push-to directly.
-jest.mock("@/features/telescope/TelescopeTools", () => ({
-  TelescopeTools() {
-    const { useEffect } = jest.requireActual("react");
-    const { PushToPanel } = jest.requireActual("@/features/pushTo/PushToPanel");
-    const { useSkyViewStores } = jest.requireActual("@/state/SkyViewProvider");
-    const { useStoreValue } = jest.requireActual("@/state/store");
-    const { activePanel, openSheet } = useSkyViewStores();
-    useEffect(() => openSheet.subscribe(() => activePanel.setValue({ name: "pushTo" })), [activePanel, openSheet]);
-    return useStoreValue(activePanel)?.name === "pushTo" && <PushToPanel />;
-  },
-}));
-
 const LONDON = { latDeg: 51.5074, lonDeg: -0.1278, elevationM: 25 };
 const LONDON_DECLINATION_DEG = 1.2;
 /** Every frame draws the whole sky, so a low frame rate keeps these tests quick. */
@@ -55,6 +42,11 @@ async function startPointing(motion, link = "sky") {
   return services;
 }
 
+async function startPushTo() {
+  await pressButton("Telescope tools");
+  await pressButton(/Push-to/);
+}
+
 beforeAll(async () => {
   catalog = await loadCatalog(fileAssetReader);
 });
@@ -82,6 +74,7 @@ test("the sensors stop while another screen is showing", async () => {
   const unsubscribe = jest.fn();
   await startPointing({ isContinuous: true, subscribe: () => unsubscribe });
   await pressButton("Tours");
+  await advanceTime(1000);
   expect(unsubscribe).toHaveBeenCalledTimes(1);
 });
 
@@ -106,7 +99,7 @@ test("Align asks to return to the present sky first", async () => {
 test("Push-to aligns a skewed phone on two stars and gives the way to the target", async () => {
   const { motion, aimAtObject } = createFakePhone({ azErrorDeg: 25, altErrorDeg: -70 });
   await renderApp({ link: "sky?fov=40&select=M42", motion });
-  await pressButton("Telescope tools");
+  await startPushTo();
   for (const step of [1, 2]) {
     await screen.findByText(`Push-to · star ${step} of 2`);
     const instruction = await screen.findByText(/in the eyepiece/);
@@ -120,7 +113,7 @@ test("Push-to aligns a skewed phone on two stars and gives the way to the target
 
 test("turning Point-to-sky on closes Push-to", async () => {
   await renderApp({ motion: createFakePhone().motion });
-  await pressButton("Telescope tools");
+  await startPushTo();
   await screen.findByText(/^Push-to/);
   await pressButton("Point-to-sky");
   expect(screen.queryByText(/^Push-to/)).toBeNull();
