@@ -3,6 +3,7 @@ import * as v from "valibot";
 import { createRangeSchema, defineListRecord, defineObjectRecord } from "./recordDefinition";
 
 export const MAX_EQUIPMENT_NAME_LENGTH = 40;
+export const IMAGE_TYPES = ["inverted", "mirrored", "upright"] as const;
 
 /** The limits that both the stored record and the form enforce. */
 export const EQUIPMENT_RANGES = {
@@ -26,7 +27,7 @@ const specificationSchema = v.variant("kind", [
     kind: v.literal("telescope"),
     apertureMm: createQuantitySchema("telescopeApertureMm"),
     focalLengthMm: createQuantitySchema("telescopeFocalLengthMm"),
-    imageType: v.picklist(["inverted", "mirrored", "upright"]),
+    imageType: v.picklist(IMAGE_TYPES),
   }),
   v.object({
     kind: v.literal("eyepiece"),

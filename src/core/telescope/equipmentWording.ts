@@ -36,11 +36,15 @@ export function getViewName(field: OpticalField): string {
   return field.shape === "circle" ? "Eyepiece view" : "Camera view";
 }
 
+export function formatSetupNames({ instrument, attachment }: OpticalSetup): string {
+  return attachment ? `${instrument.name} with ${attachment.name}` : instrument.name;
+}
+
 /** Returns a description such as "Dobsonian 200 with 25 mm, 48×". */
-export function describeSetup({ instrument, attachment, field }: OpticalSetup): string {
-  if (!attachment) return instrument.name;
-  const names = `${instrument.name} with ${attachment.name}`;
-  return field?.shape === "circle" ? `${names}, ${formatMagnification(field.magnification)}` : names;
+export function describeSetup(setup: OpticalSetup): string {
+  const names = formatSetupNames(setup);
+  const { attachment, field } = setup;
+  return attachment && field?.shape === "circle" ? `${names}, ${formatMagnification(field.magnification)}` : names;
 }
 
 /** Returns the line under an item's name. */

@@ -43,7 +43,7 @@ function getCameraField(camera: EquipmentOfKind<"camera">, focalLengthMm: number
 }
 
 /** The true field is the apparent field over the magnification, which ignores the eyepiece's distortion. */
-function getTelescopeField(telescope: EquipmentOfKind<"telescope">, attachment: Attachment): OpticalField {
+export function getTelescopeField(telescope: EquipmentOfKind<"telescope">, attachment: Attachment): OpticalField {
   if (attachment.kind === "camera") return getCameraField(attachment, telescope.focalLengthMm);
   const magnification = telescope.focalLengthMm / attachment.focalLengthMm;
   const diameterDeg = attachment.apparentFieldDeg / magnification;
@@ -51,7 +51,7 @@ function getTelescopeField(telescope: EquipmentOfKind<"telescope">, attachment: 
 }
 
 /** Returns the item with `chosenId`, or the first item if that one has been deleted or none was chosen. */
-export function findChosenItem<Item extends { id: string }>(
+function findChosenItem<Item extends { id: string }>(
   items: readonly Item[],
   chosenId: string | null,
 ): Item | undefined {
@@ -79,4 +79,16 @@ export function resolveSetup(equipment: readonly Equipment[], choice: EquipmentC
       };
     }
   }
+}
+
+/** Returns `choice` changed to use `item`. An attachment needs a telescope, so one replaces any other instrument. */
+export function getChoiceForItem(
+  item: Equipment,
+  equipment: readonly Equipment[],
+  choice: EquipmentChoice,
+): EquipmentChoice {
+  if (listInstruments([item]).length > 0) return { ...choice, instrumentId: item.id };
+  const telescopes = equipment.filter(({ kind }) => kind === "telescope");
+  const instrumentId = findChosenItem(telescopes, choice.instrumentId)?.id ?? choice.instrumentId;
+  return { ...choice, instrumentId, attachmentId: item.id };
 }

@@ -1,7 +1,24 @@
 import type { ReactNode } from "react";
 
+import { Button } from "@/components/Button";
 import type { SkyObject } from "@/core/catalog/types";
+import { isHopTarget } from "@/core/planning/starHops/planStarHop";
+import { useSkyViewStores } from "@/state/SkyViewProvider";
 
-export function StarHopButton(_props: { object: SkyObject }): ReactNode {
-  return null;
+import { useOpenTool } from "./useOpenTool";
+
+interface StarHopButtonProps {
+  object: SkyObject;
+}
+
+export function StarHopButton({ object }: StarHopButtonProps): ReactNode {
+  const { selectedObject } = useSkyViewStores();
+  const openTool = useOpenTool();
+
+  function startHop(): void {
+    selectedObject.setValue(object);
+    openTool("starHop");
+  }
+
+  return isHopTarget(object) && <Button label="Star hop to it" icon="analytics-outline" onPress={startHop} />;
 }

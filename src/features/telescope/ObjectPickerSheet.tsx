@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Hint } from "@/components/Hint";
+import { Sheet } from "@/components/Sheet";
+import type { SkyObject } from "@/core/catalog/types";
+import { MS_PER_MINUTE } from "@/core/time/units";
+import { ObjectRow } from "@/features/objects/ObjectRow";
+import { SearchField } from "@/features/search/SearchField";
+import { useSearchListing } from "@/features/search/useSearchListing";
+import { useLatestLoadedValue } from "@/hooks/useLatestLoadedValue";
+import { useSky } from "@/state/clock/useSkyTime";
+import { createStore, useStoreValue, type Store } from "@/state/store";
+import { SPACING } from "@/theme/metrics";
+
+interface ObjectPickerSheetProps {
+  title: string;
+  onSelect(object: SkyObject): void;
+  onClose(): void;
+}
+
+const MAX_ROW_COUNT = 8;
+
+/** Reads the query from a store, because props reach a sheet one render late, which moves the caret. */
+function QueryField({ queryStore }: { queryStore: Store<string> }): ReactElement {
+  return <SearchField query={useStoreValue(queryStore)} onChange={queryStore.setValue} />;
+}
+
+/** A search that returns an object to a tool without leaving Sky View. */
+export function ObjectPickerSheet({ title, onSelect, onClose }: ObjectPickerSheetProps): ReactElement {
+  const sky = useSky(MS_PER_MINUTE);
+  const [queryStore] = useState(() => createStore(""));
+  const query = useStoreValue(queryStore);
+  const request = useSearchListing({ tab: "all", query, filter: "all" }, MAX_ROW_COUNT);
+  const listing = useLatestLoadedValue(request);
+
+  function selectObject(object: SkyObject): void {
+    onClose();
+    onSelect(object);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <QueryField queryStore={queryStore} />
+      <View style={styles.results}>
+        {request.status === "failed" && (
+          <Hint message="The search could not be run" action={{ label: "Retry", onPress: request.retry }} />
+        )}
+        {listing?.entries.length === 0 && (
+          <AppText color="textSecondary">{listing.notice ?? "No objects match"}</AppText>
+        )}
+        {listing?.entries
+          .slice(0, MAX_ROW_COUNT)
+          .map(
+            ({ object, alias }) =>
+              object && (
+                <ObjectRow
+                  key={object.id}
+                  object={object}
+                  alias={alias}
+                  sky={sky}
+                  onPress={() => selectObject(object)}
+                />
+              ),
+          )}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Room for every row keeps the field still while the number of matches changes.
+  results: { minHeight: MAX_ROW_COUNT * 90, gap: SPACING.sm },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+import { MAX_PANEL_FONT_SCALE } from "../ToolPanel";
+
+interface HopTextProps {
+  text: string;
+}
+
+export function HopText({ text }: HopTextProps): ReactElement {
+  useAnnouncement(text);
+  return (
+    <AppText role="status" color="textPrimary" maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE} style={styles.text}>
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { lineHeight: 19 },
+});
