@@ -20,7 +20,8 @@ function advanceTime(durationMs) {
 }
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }
 
 /** Returns a fake phone whose azimuth and altitude read high by the given errors. */
@@ -74,7 +75,6 @@ test("the sensors stop while another screen is showing", async () => {
   const unsubscribe = jest.fn();
   await startPointing({ isContinuous: true, subscribe: () => unsubscribe });
   await pressButton("Tours");
-  await advanceTime(1000);
   expect(unsubscribe).toHaveBeenCalledTimes(1);
 });
 
