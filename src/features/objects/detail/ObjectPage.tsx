@@ -66,7 +66,7 @@ export function ObjectPage({ object }: ObjectPageProps): ReactElement {
       {object.type === "sun" && <SunWarning />}
       {picture ? <PictureCard picture={picture} name={object.name} /> : <FinderChart object={object} />}
       <Button variant="primary" icon="locate-outline" label="Centre in sky" onPress={() => showInSky({ object })} />
-      <PositionPane track={track} />
+      <PositionPane track={track} isFigure={"figure" in object} />
 
       <SectionHeading title="About" />
       <AppText variant="prose" style={styles.description}>

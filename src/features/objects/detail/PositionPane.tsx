@@ -20,6 +20,8 @@ import { Readout } from "./Readout";
 
 interface PositionPaneProps {
   track: Track;
+  /** True for a constellation or asterism, which `track` represents by one point. */
+  isFigure: boolean;
 }
 
 const PASS_EVENTS = [
@@ -40,7 +42,7 @@ function HorizontalReadouts({ target }: { target: Target }): ReactElement {
 }
 
 /** Where the object is at the sky's time, and when it rises, transits and sets. */
-export function PositionPane({ track }: PositionPaneProps): ReactElement {
+export function PositionPane({ track, isFigure }: PositionPaneProps): ReactElement {
   const styles = useStyles();
   const sky = useSky(MS_PER_MINUTE);
   const timeFormat = useTimeFormat();
@@ -68,6 +70,9 @@ export function PositionPane({ track }: PositionPaneProps): ReactElement {
         })}
       </View>
       {pass.note !== undefined && <AppText>{pass.note}</AppText>}
+      {isFigure && (
+        <AppText variant="caption">For the middle of the figure. Its stars rise and set at other times.</AppText>
+      )}
     </Pane>
   );
 }
