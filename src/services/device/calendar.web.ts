@@ -1,6 +1,7 @@
 import createICalendar from "ical-generator";
 
 import type { Calendar } from "../calendar";
+import { documents } from "./documents";
 
 export const calendar: Calendar = {
   async addEntry({ id, title, notes, locationName, startUtcMs, endUtcMs }) {
@@ -13,10 +14,7 @@ export const calendar: Calendar = {
       start: new Date(startUtcMs),
       end: new Date(endUtcMs),
     });
-    const link = document.createElement("a");
-    link.href = `data:text/calendar;charset=utf-8,${encodeURIComponent(iCalendar.toString())}`;
-    link.download = `${id}.ics`;
-    link.click();
+    await documents.saveDocument({ fileName: `${id}.ics`, mimeType: "text/calendar", text: iCalendar.toString() });
     return "downloaded";
   },
 };

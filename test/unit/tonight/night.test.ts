@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { observeTarget } from "@/core/astro/observation";
 import { createSky } from "@/core/astro/sky";
 import { loadCatalog } from "@/core/catalog/loadCatalog";
-import { getPhaseBoundaries } from "@/core/planning/night/night";
+import { computeNight, getPhaseBoundaries } from "@/core/planning/night/night";
 import { findNightEpochDay } from "@/core/planning/night/nightDate";
 import { computeMonthNights, listMonthWeeks } from "@/core/planning/night/nightMonth";
 import { computeNightTimeline, listHourTicks } from "@/core/planning/night/nightTimeline";
@@ -34,8 +34,8 @@ test.each(["civil", "nautical", "astronomical"])("%s twilight ends within 10 s o
   const rows = readReferenceTable("riseset.csv").filter((row) => row.kind === phase && row.set_rate > 3);
   expect(rows.length).toBeGreaterThan(5);
   for (const row of rows) {
-    const localNoonUtcMs = row.set_utc.getTime() + (row.lon / 360 - 0.5) * MS_PER_DAY;
-    const night = createNight({ site: getRowSite(row), timeZone: "UTC" }, formatIsoDate(localNoonUtcMs));
+    const site = getRowSite(row);
+    const night = computeNight(site, "UTC", findNightEpochDay(site, "UTC", row.set_utc.getTime()));
     expect(getErrorSeconds(getPhaseBoundaries(night, phase).duskUtcMs, row.set_utc)).toBeLessThan(10);
   }
 });
