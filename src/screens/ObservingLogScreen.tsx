@@ -1,7 +1,84 @@
-import type { ReactNode } from "react";
+import { useMemo, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
 import { Page } from "@/components/page/Page";
+import { Spinner } from "@/components/Spinner";
+import { buildChecklist, CHECKLIST_NAMES, type ChecklistName } from "@/core/log/checklists";
+import { formatLogCsv } from "@/core/log/formatLogCsv";
+import { ChecklistPage } from "@/features/log/ChecklistPage";
+import { EntryListPage } from "@/features/log/EntryListPage";
+import { LogTabs } from "@/features/log/LogTabs";
+import { useAsyncValue } from "@/hooks/useAsyncValue";
+import { useFileExport } from "@/state/backup/useFileExport";
+import { useCatalog } from "@/state/catalog";
+import { useLogEntries } from "@/state/log/useLogEntries";
+import { MIN_TARGET_SIZE } from "@/theme/metrics";
 
-export function ObservingLogScreen(): ReactNode {
-  return <Page kicker="Alidade" title="ObservingLog" />;
+const HEADING = { kicker: "What you have seen", title: "Observing log" };
+
+export function ObservingLogScreen(): ReactElement {
+  const { entries, hasFailed, retry } = useLogEntries();
+  const objects = useAsyncValue(useCatalog().loadNotableDeepSkyObjects);
+  const { isExporting, exportFile } = useFileExport("log");
+  const [tabName, setTabName] = useState<"Entries" | ChecklistName>("Entries");
+  const checklists = useMemo(
+    () => CHECKLIST_NAMES.map((name) => ({ name, items: buildChecklist(name, objects.value ?? [], entries ?? []) })),
+    [objects.value, entries],
+  );
+
+  if (!entries || !objects.value) {
+    return (
+      <Page {...HEADING}>
+        {hasFailed || objects.status === "failed" ? (
+          <EmptyState
+            icon="alert-circle-outline"
+            title="The log could not be opened"
+            message="Your entries are untouched."
+            action={{ label: "Retry", onPress: hasFailed ? retry : objects.retry }}
+          />
+        ) : (
+          <Spinner label="Opening your log" />
+        )}
+      </Page>
+    );
+  }
+
+  const progressTabs = checklists.map(({ name, items }) => ({
+    name,
+    count: items.filter(({ isSeen }) => isSeen).length,
+    totalCount: items.length,
+  }));
+  const pageProps = {
+    ...HEADING,
+    actions:
+      entries.length > 0 ? (
+        <Button
+          variant="text"
+          icon="share-outline"
+          label="Export CSV"
+          disabled={isExporting}
+          onPress={() => exportFile(() => formatLogCsv(entries))}
+          style={styles.exportButton}
+        />
+      ) : undefined,
+    children: (
+      <LogTabs
+        tabs={[{ name: "Entries", count: entries.length }, ...progressTabs]}
+        selectedName={tabName}
+        onSelect={setTabName}
+      />
+    ),
+  };
+  const checklist = checklists.find(({ name }) => name === tabName);
+  return checklist ? (
+    <ChecklistPage {...pageProps} {...checklist} />
+  ) : (
+    <EntryListPage {...pageProps} entries={entries} />
+  );
 }
+
+const styles = StyleSheet.create({
+  exportButton: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 0 },
+});

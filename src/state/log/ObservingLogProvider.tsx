@@ -1,5 +1,14 @@
-import type { ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 
-export function ObservingLogProvider({ children }: { children: ReactNode }): ReactNode {
-  return children;
+import { createRequiredContext } from "../createRequiredContext";
+import { useRecordRegistry } from "../records/RecordsProvider";
+import { createObservingLog, type ObservingLog } from "./observingLog";
+
+const [ObservingLogContext, useObservingLog] = createRequiredContext<ObservingLog>("observing log");
+export { useObservingLog };
+
+export function ObservingLogProvider({ children }: { children: ReactNode }): ReactElement {
+  const registry = useRecordRegistry();
+  const [log] = useState(() => createObservingLog(registry));
+  return <ObservingLogContext value={log}>{children}</ObservingLogContext>;
 }

@@ -1,45 +1,35 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 
-import type { RecordDefinition } from "@/core/records/recordDefinition";
-import type { KeyValueStorage } from "@/services/keyValueStorage";
+import { parseLogPageIndex } from "@/core/records/log";
+import { useOnAppDeactivate } from "@/hooks/useOnAppDeactivate";
 
 import { createRequiredContext } from "../createRequiredContext";
 import { useNotices } from "../NoticeProvider";
 import { useServices } from "../services";
-import { createRecordStore, type RecordStore, type StorageProblem } from "./recordStore";
-
-interface RecordRegistry {
-  /** Returns the one store of `definition`. The first call for a key starts reading it. */
-  getStore<T>(definition: RecordDefinition<T>): RecordStore<T>;
-}
+import { createRecordRegistry, type RecordRegistry } from "./recordRegistry";
+import type { StorageProblem } from "./recordStore";
 
 const PROBLEM_MESSAGES: Record<StorageProblem, string> = {
   corrupt: "Settings were reset",
   readFailed: "Your saved data could not be read. It is untouched, but changes are not being saved.",
   writeFailed: "Your change could not be saved. Check that this device has free space.",
 };
+const CORRUPT_LOG_MESSAGE = "Some log entries were damaged and have been set aside. A backup can bring them back.";
 
 const [RecordsContext, useRecordRegistry] = createRequiredContext<RecordRegistry>("records");
 export { useRecordRegistry };
 
-function createRecordRegistry(
-  storage: KeyValueStorage,
-  reportProblem: (problem: StorageProblem) => void,
-): RecordRegistry {
-  const storesByKey = new Map<string, unknown>();
-  return {
-    getStore<T>(definition: RecordDefinition<T>) {
-      if (!storesByKey.has(definition.key)) {
-        storesByKey.set(definition.key, createRecordStore(definition, storage, reportProblem));
-      }
-      return storesByKey.get(definition.key) as RecordStore<T>;
-    },
-  };
+function describeProblem(problem: StorageProblem, key: string): string {
+  const isLogPage = parseLogPageIndex(key) !== undefined;
+  return problem === "corrupt" && isLogPage ? CORRUPT_LOG_MESSAGE : PROBLEM_MESSAGES[problem];
 }
 
 export function RecordsProvider({ children }: { children: ReactNode }): ReactElement {
   const { storage } = useServices();
   const { showNotice } = useNotices();
-  const [registry] = useState(() => createRecordRegistry(storage, (problem) => showNotice(PROBLEM_MESSAGES[problem])));
+  const [registry] = useState(() =>
+    createRecordRegistry(storage, (problem, key) => showNotice(describeProblem(problem, key))),
+  );
+  useOnAppDeactivate(registry.retryFailedWrites);
   return <RecordsContext value={registry}>{children}</RecordsContext>;
 }

@@ -1,4 +1,4 @@
-import { decodeRecord, encodeRecord, type RecordDefinition } from "@/core/records/recordDefinition";
+import { decodeRecord, encodeRecord, type DecodedRecord, type RecordDefinition } from "@/core/records/recordDefinition";
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 
 import { createStore, type ReadableStore } from "../store";
@@ -11,48 +11,67 @@ export type RecordStatus = "loading" | "loaded" | "unreadable";
 /** The in-memory copy of one stored record. */
 export interface RecordStore<T> extends ReadableStore<T> {
   status: ReadableStore<RecordStatus>;
+  /** Resolves once the record has been read, repeating a read that failed. Rejects if it is unreadable. */
+  loadValue(): Promise<T>;
   /**
    * Applies `update` in memory at once and writes the result. Resolves to whether it was stored. `update` must be
-   * pure: when the record has not been read yet, it is applied again to the stored value after a successful read.
+   * pure: when a read or a transaction is outstanding, it is applied again to the value that results from that.
    */
   updateValue(update: (value: T) => T): Promise<boolean>;
+}
+
+/** The operations that only the registry uses. */
+export interface ManagedRecordStore<T> extends RecordStore<T> {
+  retryFailedWrite(): void;
+  /** False while the key may hold data that exists nowhere else. */
+  canOverwrite(): boolean;
+  /** Defers writes until `commit` resolves, and takes `value` if it resolves to true. */
+  joinTransaction(value: T, commit: Promise<boolean>): Promise<void>;
 }
 
 /** Starts reading the record. Nothing is written to its key before a read succeeds. */
 export function createRecordStore<T>(
   definition: RecordDefinition<T>,
-  storage: KeyValueStorage,
+  storage: Pick<KeyValueStorage, "getItem" | "setItem">,
   reportProblem: (problem: StorageProblem) => void,
-): RecordStore<T> {
+): ManagedRecordStore<T> {
   const store = createStore(definition.defaultValue);
   const status = createStore<RecordStatus>("loading");
   let pendingUpdates: ((value: T) => T)[] = [];
-  /** Corrupt stored text that has not been copied to a quarantine key yet. */
-  let corruptText: string | null = null;
+  /** Stored text that was not decoded whole and has not been copied to a quarantine key yet. */
+  let textToQuarantine: string | null = null;
+  let hasFailedWrite = false;
   let activeRead: Promise<void> | null = null;
+  let activeTransaction: Promise<void> | null = null;
 
   async function writeValue(): Promise<boolean> {
     try {
-      if (corruptText !== null) await storage.setItem(`corrupt.${definition.key}.${Date.now()}`, corruptText);
-      corruptText = null;
+      if (textToQuarantine !== null) await storage.setItem(`corrupt.${definition.key}.${Date.now()}`, textToQuarantine);
+      textToQuarantine = null;
       await storage.setItem(definition.key, encodeRecord(store.getValue()));
-      return true;
+      hasFailedWrite = false;
     } catch {
+      hasFailedWrite = true;
       reportProblem("writeFailed");
-      return false;
     }
+    return !hasFailedWrite;
   }
 
-  function acceptStoredText(text: string | null): void {
-    const { value, isIntact } =
-      text === null ? { value: definition.defaultValue, isIntact: true } : decodeRecord(definition, text);
-    if (!isIntact) corruptText = text;
-    store.setValue(pendingUpdates.reduce((current, update) => update(current), value));
+  function replayPendingUpdates(storedValue: T): void {
+    const value = pendingUpdates.reduce((current, update) => update(current), storedValue);
     pendingUpdates = [];
+    store.setValue(value);
+  }
+
+  async function acceptStoredText(text: string | null): Promise<void> {
+    const { value, isIntact, isFromNewerVersion }: DecodedRecord<T> =
+      text === null ? { value: definition.defaultValue, isIntact: true } : decodeRecord(definition, text);
+    if (!isIntact || isFromNewerVersion) textToQuarantine = text;
+    replayPendingUpdates(value);
     status.setValue("loaded");
     if (isIntact) return;
     reportProblem("corrupt");
-    void writeValue();
+    await writeValue();
   }
 
   function markUnreadable(): void {
@@ -76,13 +95,30 @@ export function createRecordStore<T>(
     getValue: store.getValue,
     subscribe: store.subscribe,
     status,
+    async loadValue() {
+      if (!isLoaded()) await readValue();
+      if (!isLoaded()) throw new Error(`The record with key "${definition.key}" could not be read.`);
+      return store.getValue();
+    },
     async updateValue(update) {
       store.setValue(update(store.getValue()));
-      if (!isLoaded()) {
+      if (activeTransaction || !isLoaded()) {
         pendingUpdates.push(update);
-        await readValue();
+        await (activeTransaction ?? readValue());
       }
       return isLoaded() && writeValue();
+    },
+    retryFailedWrite() {
+      if (hasFailedWrite && !activeTransaction) void writeValue();
+    },
+    canOverwrite: () => isLoaded() && textToQuarantine === null && !activeTransaction,
+    joinTransaction(value, commit) {
+      pendingUpdates = [];
+      activeTransaction = commit.then((isCommitted) => {
+        activeTransaction = null;
+        if (isCommitted) replayPendingUpdates(value);
+      });
+      return activeTransaction;
     },
   };
 }

@@ -120,3 +120,23 @@ test("a failed write is reported and the change stays in memory", async () => {
   await store.updateValue(addVega);
   expect([problems, store.getValue()]).toEqual([["writeFailed"], [VEGA]]);
 });
+
+test("a retry stores a change whose write failed", async () => {
+  const { storage, store } = openFavourites(undefined, ({ setItem }) =>
+    setItem.mockRejectedValueOnce(new Error("disk full")),
+  );
+  await store.updateValue(addVega);
+  store.retryFailedWrite();
+  expect(readFavourites(storage)).toEqual([VEGA]);
+});
+
+test("text from a newer release is copied aside before it is overwritten", async () => {
+  const newerText = JSON.stringify({ schemaVersion: 2, data: [{ ...SATURN, tags: ["rings"] }] });
+  const { storage, store } = openFavourites(newerText);
+  await store.updateValue(addVega);
+  expect([...storage.entries.values()]).toContain(newerText);
+});
+
+test("an emptied record stays above the 1,024 characters at which iOS would delete its file before writing", () => {
+  expect(encodeRecord([]).length).toBeGreaterThan(1024);
+});
