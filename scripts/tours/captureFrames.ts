@@ -19,6 +19,7 @@ const STILL_STEP_MS = 2000;
 const MIN_STILL_FRAME_COUNT = 4;
 const POLL_INTERVAL_MS = 20;
 
+/** Must be called before `page` loads, because a frame waits only for the requests that this has seen start. */
 export function createFrameCapture(page: Page): FrameCapture {
   const pendingRequests = new Set<Request>();
   page.on("request", (request) => pendingRequests.add(request));

@@ -5,6 +5,8 @@ import type { Viewport } from "@/core/scene/camera";
 import { MS_PER_DAY, MS_PER_MINUTE } from "@/core/time/units";
 import type { LoadedWalk } from "@/core/walks/loadWalk";
 
+import { createFrameCapture, type FrameCapture } from "./captureFrames";
+
 export interface RenderContext {
   browser: Browser;
   /** The origin that serves the production web build. */
@@ -39,9 +41,10 @@ export async function openWalk(
   { browser, appUrl }: RenderContext,
   walk: LoadedWalk,
   viewport: Viewport,
-): Promise<Page> {
+): Promise<FrameCapture & { page: Page }> {
   const page = await browser.newPage({ viewport, deviceScaleFactor: 2 });
   page.setDefaultTimeout(120_000);
+  const capture = createFrameCapture(page);
   await page.clock.install();
   await page.goto(`${appUrl}/tours?${getSkyQuery(walk)}`);
   await page.getByRole("button", { name: "Show all" }).dispatchEvent("click");
@@ -49,7 +52,7 @@ export async function openWalk(
   await page.getByTestId("walk").getByRole("button", { name: walk.title }).dispatchEvent("click");
   await page.getByTestId("walk-panel").waitFor({ state: "attached" });
   await page.clock.pauseAt(Date.now() + MS_PER_MINUTE);
-  return page;
+  return { page, ...capture };
 }
 
 export async function goToNextStop(page: Page): Promise<void> {

@@ -9,7 +9,6 @@ import type { Tour } from "@/core/tours/tour";
 import type { LoadedWalk } from "@/core/walks/loadWalk";
 import { getStopDurationMs } from "@/core/walks/stopView";
 
-import { createFrameCapture } from "./captureFrames";
 import { countFrames, encodeVideo, FRAME_RATE, type HeldImage } from "./encodeVideo";
 import { goToNextStop, openWalk, type RenderContext } from "./openWalk";
 
@@ -34,8 +33,7 @@ export async function renderTour(
   outputDirectory: string,
 ): Promise<Omit<Tour, "downloaded">> {
   const fileNames = { videoUrl: `${walk.id}.mp4`, thumbUrl: `${walk.id}.jpg`, captionsUrl: `${walk.id}.vtt` };
-  const page = await openWalk(context, walk, VIDEO_VIEWPORT);
-  const { captureFlight, captureStill } = createFrameCapture(page);
+  const { page, captureFlight, captureStill } = await openWalk(context, walk, VIDEO_VIEWPORT);
   const images: HeldImage[] = [];
   const captions: Caption[] = [];
 

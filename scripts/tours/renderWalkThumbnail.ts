@@ -5,7 +5,6 @@ import sharp from "sharp";
 import { MIN_FOV_DEG } from "@/core/scene/camera";
 import type { LoadedWalk } from "@/core/walks/loadWalk";
 
-import { createFrameCapture } from "./captureFrames";
 import { goToNextStop, openWalk, type RenderContext } from "./openWalk";
 
 const VIEWPORT_SIZE = 200;
@@ -23,8 +22,10 @@ export async function renderWalkThumbnail(
 ): Promise<void> {
   // The camera's minimum field spans the long side, so a narrower field is cropped from a wide viewport.
   const aspectRatio = Math.ceil(MIN_FOV_DEG / walk.stops[walk.coverStopIndex].fieldDeg);
-  const page = await openWalk(context, walk, { width: VIEWPORT_SIZE * aspectRatio, height: VIEWPORT_SIZE });
-  const { captureStill } = createFrameCapture(page);
+  const { page, captureStill } = await openWalk(context, walk, {
+    width: VIEWPORT_SIZE * aspectRatio,
+    height: VIEWPORT_SIZE,
+  });
   await page.addStyleTag({ content: NO_LABELS_STYLE });
   for (let stopIndex = 0; stopIndex < walk.coverStopIndex; stopIndex++) await goToNextStop(page);
   await sharp(await captureStill())

@@ -43,7 +43,7 @@ export function ToursScreen(): ReactElement {
       {status === "failed" && tours.length > 0 && (
         <Hint
           icon="cloud-offline-outline"
-          message="Showing saved tours"
+          message="This list may be out of date"
           action={{ label: "Retry", onPress: refreshManifest }}
         />
       )}

@@ -44,7 +44,7 @@ export function PictureRow({
           <Thumbnail source={picture} style={StyleSheet.absoluteFill} />
           <LinearGradient
             colors={["transparent", colors.surfaceRaised]}
-            locations={[0.65, 1]}
+            locations={[0.62, 0.97]}
             start={FADE_START}
             end={FADE_END}
             style={StyleSheet.absoluteFill}
