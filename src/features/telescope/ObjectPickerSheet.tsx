@@ -16,6 +16,8 @@ import { SPACING } from "@/theme/metrics";
 
 interface ObjectPickerSheetProps {
   title: string;
+  /** Omits the objects for which this is false. */
+  isSelectable?(object: SkyObject): boolean;
   onSelect(object: SkyObject): void;
   onClose(): void;
 }
@@ -28,12 +30,18 @@ function QueryField({ queryStore }: { queryStore: Store<string> }): ReactElement
 }
 
 /** A search that returns an object to a tool without leaving Sky View. */
-export function ObjectPickerSheet({ title, onSelect, onClose }: ObjectPickerSheetProps): ReactElement {
+export function ObjectPickerSheet({
+  title,
+  isSelectable = () => true,
+  onSelect,
+  onClose,
+}: ObjectPickerSheetProps): ReactElement {
   const sky = useSky(MS_PER_MINUTE);
   const [queryStore] = useState(() => createStore(""));
   const query = useStoreValue(queryStore);
   const request = useSearchListing({ tab: "all", query, filter: "all" }, MAX_ROW_COUNT);
   const listing = useLatestLoadedValue(request);
+  const entries = listing?.entries.filter(({ object }) => object && isSelectable(object));
 
   function selectObject(object: SkyObject): void {
     onClose();
@@ -47,11 +55,9 @@ export function ObjectPickerSheet({ title, onSelect, onClose }: ObjectPickerShee
         {request.status === "failed" && (
           <Hint message="The search could not be run" action={{ label: "Retry", onPress: request.retry }} />
         )}
-        {listing?.entries.length === 0 && (
-          <AppText color="textSecondary">{listing.notice ?? "No objects match"}</AppText>
-        )}
-        {listing?.entries
-          .slice(0, MAX_ROW_COUNT)
+        {entries?.length === 0 && <AppText color="textSecondary">{listing.notice ?? "No objects match"}</AppText>}
+        {entries
+          ?.slice(0, MAX_ROW_COUNT)
           .map(
             ({ object, alias }) =>
               object && (

@@ -48,6 +48,7 @@ export function StarHopPanel(): ReactElement {
       {isSearching && (
         <ObjectPickerSheet
           title="Hop to"
+          isSelectable={isHopTarget}
           onSelect={stores.selectedObject.setValue}
           onClose={() => setIsSearching(false)}
         />
