@@ -54,7 +54,7 @@ test("offline, cached tours are listed with Needs connection and a downloaded on
 test("a download stays listed after the manifest drops it, until it is removed", async ({ page }) => {
   await downloadOrionTour(page);
   await openDevApp(page, "/tours?tours=empty");
-  await expect(page.getByTestId("tour")).toHaveText([/Orion Nebula · \d:\d\d/]);
+  await expect(page.getByTestId("tour")).toHaveText([/Orion Nebula\s+\d:\d\d/]);
   await getButton(page, `Remove download: ${ORION_TITLE}`).click();
   await getButton(page, "Remove").click();
   await expect(page.getByText("No video tours yet")).toBeVisible();

@@ -21,6 +21,7 @@ export const TourRow = memo(function TourRow({ tour, isConnected }: TourRowProps
   const object = useTourObject(tour);
   const { isSupported, progress } = useTourDownload(tour);
   const size = isSupported && tour.sizeBytes && formatMegabytes(tour.sizeBytes);
+  const details = [formatPlaybackTime(tour.durationSec), size].filter(Boolean).join(" · ");
 
   function renderStatus(): ReactElement | null {
     if (progress) return <DownloadProgressBar {...progress} />;
@@ -33,7 +34,7 @@ export const TourRow = memo(function TourRow({ tour, isConnected }: TourRowProps
       testID="tour"
       picture={tour.thumbUrl}
       title={tour.title}
-      caption={[object?.name, formatPlaybackTime(tour.durationSec), size].filter(Boolean).join(" · ")}
+      caption={object ? `${object.name}\n${details}` : details}
       status={renderStatus()}
       action={isSupported && <DownloadButton isCompact tour={tour} isConnected={isConnected} />}
       onPress={() => navigation.navigate("TourPlayer", { tourId: tour.id })}
