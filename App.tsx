@@ -5,9 +5,9 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 
 import { KeyboardFrame } from "@/components/keyboard/KeyboardFrame";
 import { NoticeStack } from "@/components/NoticeStack";
-import { LaunchGate } from "@/features/launch/LaunchGate";
 import { NightModeEffects } from "@/features/nightMode/NightModeEffects";
 import { AppNavigator } from "@/navigation/AppNavigator";
+import { LaunchGate } from "@/navigation/LaunchGate";
 import type { Services } from "@/services/services";
 import { CameraProvider } from "@/state/camera/CameraProvider";
 import { SkyClockProvider } from "@/state/clock/SkyClockProvider";

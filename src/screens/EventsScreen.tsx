@@ -10,7 +10,7 @@ import { EventFilters, type EventFilter } from "@/features/events/EventFilters";
 import { FeedFooter } from "@/features/events/FeedFooter";
 import { useEventFeed } from "@/features/events/useEventFeed";
 import { useEventNavigation } from "@/features/events/useEventNavigation";
-import { LocationLink } from "@/features/tonight/LocationLink";
+import { LocationLink } from "@/features/locations/LocationLink";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 
 export function EventsScreen(): ReactElement {

@@ -3,7 +3,7 @@ import { useCallback, type ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { PageFrame } from "@/components/page/PageFrame";
 import { Spinner } from "@/components/Spinner";
-import { ObjectPage } from "@/features/objects/detail/ObjectPage";
+import { ObjectPage } from "@/features/objectDetail/ObjectPage";
 import { useAsyncValue } from "@/hooks/useAsyncValue";
 import type { ScreenProps } from "@/navigation/routes";
 import { useCatalog } from "@/state/catalog";

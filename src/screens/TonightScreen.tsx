@@ -5,7 +5,7 @@ import { Page } from "@/components/page/Page";
 import { getNightName } from "@/core/planning/night/nightWording";
 import { getZoneAbbreviation } from "@/core/time/timeZone";
 import { LIGHT_POLLUTION_LABELS } from "@/features/locations/lightPollutionLabels";
-import { LocationLink } from "@/features/tonight/LocationLink";
+import { LocationLink } from "@/features/locations/LocationLink";
 import { NightCard } from "@/features/tonight/NightCard";
 import { PageLink } from "@/features/tonight/PageLink";
 import { TargetTabs } from "@/features/tonight/targets/TargetTabs";

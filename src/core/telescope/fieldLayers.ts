@@ -1,13 +1,13 @@
 import { applyRotation } from "@/core/math/rotation";
 import { RAD_PER_DEG } from "@/core/math/scalar";
 import { normalizeVector } from "@/core/math/vector";
+import { formatArrow, offsetPoint } from "@/core/overlays/overlayShapes";
 import { formatCircle, formatPolygon, formatSegment } from "@/core/scene/pathData";
 import type { LabelCandidate, LayerContent, SceneContext, SceneLayer } from "@/core/scene/types";
 import type { ScreenPoint, ViewProjection } from "@/core/scene/viewProjection";
 
 import { formatField } from "./equipmentWording";
 import type { OpticalField } from "./opticalSetup";
-import { formatArrow, offsetPoint } from "./overlayShapes";
 
 interface FieldOutline {
   /** Runs clockwise. */

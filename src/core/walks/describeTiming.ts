@@ -1,8 +1,8 @@
+import type { ViewingTime } from "@/core/planning/viewingTimes";
 import { formatClockTime, formatRelativeDay, type TimeFormat } from "@/core/time/formatTime";
 
 import type { LoadedStop } from "./loadWalk";
 import type { WalkAvailability } from "./rankWalks";
-import type { ViewingTime } from "./viewingTimes";
 
 const NEVER_RISES_MESSAGE = "Never rises from here";
 

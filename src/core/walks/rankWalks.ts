@@ -1,8 +1,8 @@
 import { createTrack } from "@/core/astro/track";
 import type { Site } from "@/core/astro/types";
+import { canRise, createViewingTimeSearch, type ViewingTime } from "@/core/planning/viewingTimes";
 
 import type { LoadedWalk } from "./loadWalk";
-import { canRise, createViewingTimeSearch, type ViewingTime } from "./viewingTimes";
 
 export interface WalkAvailability {
   walk: LoadedWalk;

@@ -1,8 +1,8 @@
 import { createTrack, type Track } from "@/core/astro/track";
 import type { Site } from "@/core/astro/types";
+import { canRise, createViewingTimeSearch, type ViewingTime } from "@/core/planning/viewingTimes";
 
 import type { LoadedWalk } from "./loadWalk";
-import { canRise, createViewingTimeSearch, type ViewingTime } from "./viewingTimes";
 
 /** Returns the time at which to show each stop: a shared one if possible, and undefined for a stop that never rises. */
 export function scheduleWalk(walk: LoadedWalk, site: Site, utcMs: number): (ViewingTime | undefined)[] {

@@ -1,13 +1,13 @@
 import { useId, type ReactElement } from "react";
 import Svg, { Circle, ClipPath, Defs, Ellipse, G, Path, RadialGradient, Rect, Stop } from "react-native-svg";
 
+import { MoonDisc } from "@/components/MoonDisc";
 import { getSolarSystemObject } from "@/core/catalog/solarSystem";
 import { RAD_PER_DEG } from "@/core/math/scalar";
 import { getMoonPhaseDeg } from "@/core/planning/events/moonPhases";
 import type { EventObject, LunarEclipseEvent, SkyEvent, SolarEclipseEvent } from "@/core/planning/events/types";
 import { ObjectThumbnail } from "@/features/objects/ObjectThumbnail";
-import { getBodyColor } from "@/features/tonight/bodyColor";
-import { MoonDisc } from "@/features/tonight/MoonDisc";
+import { getBodyColor } from "@/theme/bodyColor";
 import { useTheme, type Theme } from "@/theme/theme";
 
 interface EventEmblemProps {

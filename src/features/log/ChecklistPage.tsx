@@ -8,7 +8,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import type { ChecklistItem, ChecklistName } from "@/core/log/checklists";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { ObjectRow } from "@/features/objects/ObjectRow";
-import { useOpenObjectDetail } from "@/features/objects/useOpenObjectDetail";
+import { useOpenObjectDetail } from "@/navigation/useOpenObjectDetail";
 import { useSky } from "@/state/clock/useSkyTime";
 
 interface ChecklistPageProps extends PageProps {

@@ -4,12 +4,12 @@ import { useCallback, useState, type ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { ListPage } from "@/components/page/ListPage";
 import type { PageProps } from "@/components/page/Page";
+import { SearchField } from "@/components/SearchField";
 import { Spinner } from "@/components/Spinner";
 import { searchLog } from "@/core/log/searchLog";
 import type { LogEntry } from "@/core/records/log";
-import { useOpenObjectDetail } from "@/features/objects/useOpenObjectDetail";
-import { SearchField } from "@/features/search/SearchField";
 import { useTimeSlicedTask } from "@/hooks/useTimeSlicedTask";
+import { useOpenObjectDetail } from "@/navigation/useOpenObjectDetail";
 
 import { LogEntryRow } from "./LogEntryRow";
 import { LogEntrySheet } from "./LogEntrySheet";

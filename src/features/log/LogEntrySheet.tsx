@@ -3,11 +3,11 @@ import { Keyboard } from "react-native";
 
 import { Button } from "@/components/Button";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { DateTimeEditorSheet } from "@/components/dateTime/DateTimeEditorSheet";
 import { RoundButton } from "@/components/RoundButton";
 import { Sheet } from "@/components/Sheet";
 import { editLogEntry, hasEdits, validateLogDraft, type LogEntryEdits, type LogEntryErrors } from "@/core/log/logEntry";
 import type { LogEntry } from "@/core/records/log";
-import { DateTimeEditorSheet } from "@/features/time/editor/DateTimeEditorSheet";
 import { useObservingLog } from "@/state/log/ObservingLogProvider";
 import { createStore, useStoreValue } from "@/state/store";
 

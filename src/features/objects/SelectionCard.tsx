@@ -13,13 +13,13 @@ import { formatObjectSummary } from "@/core/facts/objectSummary";
 import { describeSkyPosition } from "@/core/facts/passWording";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useOpenObjectDetail } from "@/navigation/useOpenObjectDetail";
 import { useSky, useTimeFormat } from "@/state/clock/useSkyTime";
+import { useTrack } from "@/state/location/useTrack";
 import { useSkyViewStores } from "@/state/SkyViewProvider";
 
 import { CloseUpButton } from "./CloseUpButton";
 import { ObjectThumbnail } from "./ObjectThumbnail";
-import { useOpenObjectDetail } from "./useOpenObjectDetail";
-import { useTrack } from "./useTrack";
 
 interface SelectionCardProps {
   object: SkyObject;

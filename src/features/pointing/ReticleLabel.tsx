@@ -3,11 +3,11 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
+import { useDebouncedAnnouncement } from "@/hooks/useDebouncedAnnouncement";
 import { useSkyViewStores } from "@/state/SkyViewProvider";
 import { MIN_TARGET_SIZE, RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
-import { useDebouncedAnnouncement } from "./useDebouncedAnnouncement";
 import { useReticleSubject } from "./useReticleSubject";
 
 export function ReticleLabel(): ReactElement | null {

@@ -9,7 +9,7 @@ import { SlideIn } from "@/components/SlideIn";
 import { useScrollProps } from "@/components/useScrollProps";
 import { useDismissKey } from "@/hooks/useDismissKey";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
-import { useRealSky } from "@/state/pointing/useRealSky";
+import { useRealSky } from "@/state/location/useRealSky";
 import { SPACING } from "@/theme/metrics";
 
 interface SensorPanelProps {

@@ -5,10 +5,10 @@ import { useIsKeyboardVisible } from "@/components/keyboard/useIsKeyboardVisible
 import { PageFrame } from "@/components/page/PageFrame";
 import { PageHeading } from "@/components/page/PageHeading";
 import { usePageContentStyle } from "@/components/page/usePageContentStyle";
+import { SearchField } from "@/components/SearchField";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SPACING } from "@/theme/metrics";
 
-import { SearchField } from "./SearchField";
 import { SearchResults } from "./SearchResults";
 import type { SearchCriteria } from "./useSearchListing";
 

@@ -5,7 +5,7 @@ import { RoundButton } from "@/components/RoundButton";
 import type { Sky } from "@/core/astro/types";
 import type { SkyObject } from "@/core/catalog/types";
 import { ObjectRow } from "@/features/objects/ObjectRow";
-import { useOpenObjectDetail } from "@/features/objects/useOpenObjectDetail";
+import { useOpenObjectDetail } from "@/navigation/useOpenObjectDetail";
 import { useShowInSky } from "@/navigation/useShowInSky";
 
 interface SearchResultRowProps {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { equipmentChoiceRecord } from "@/core/records/equipment";
 import { sessionRecord } from "@/core/records/session";
 import { buildTelradRings } from "@/core/telescope/fieldLayers";
-import { PushToPanel } from "@/features/pushTo/PushToPanel";
+import { PushToPanel } from "@/features/pointing/pushTo/PushToPanel";
 import { useRecord, useRecordField } from "@/state/records/useRecord";
 import { useSkyOverlay, useSkyViewStores } from "@/state/SkyViewProvider";
 import { useStoreValue } from "@/state/store";

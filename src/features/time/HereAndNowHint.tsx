@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Hint } from "@/components/Hint";
 import { sessionRecord } from "@/core/records/session";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
-import { useRealSky } from "@/state/pointing/useRealSky";
+import { useRealSky } from "@/state/location/useRealSky";
 import { useRecordField } from "@/state/records/useRecord";
 
 import { BackToNowButton } from "./BackToNowButton";

@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { DateTimeEditorSheet } from "@/components/dateTime/DateTimeEditorSheet";
 import { ErrorText } from "@/components/ErrorText";
 import { Sheet } from "@/components/Sheet";
 import { OUT_OF_RANGE_MESSAGE } from "@/core/time/supportedRange";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { SPACING } from "@/theme/metrics";
 
-import { DateTimeEditorSheet } from "./editor/DateTimeEditorSheet";
 import { PlaybackControls } from "./PlaybackControls";
 import { TimeRail } from "./TimeRail";
 import { TimeReadout } from "./TimeReadout";

@@ -3,12 +3,12 @@ import { View } from "react-native";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
 import { AppText } from "@/components/AppText";
-import { DAYLIGHT_PHASE_COLORS } from "@/components/daylightPhaseColors";
 import { findTwilightBands } from "@/core/astro/twilight";
 import { formatClockTime } from "@/core/time/formatTime";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "@/core/time/units";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
+import { DAYLIGHT_PHASE_COLORS } from "@/theme/daylightPhaseColors";
 import { createThemedStyles, useTheme } from "@/theme/theme";
 
 interface TimeRailScaleProps {

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 import Svg from "react-native-svg";
 
+import { MoonDisc } from "@/components/MoonDisc";
 import type { MoonPhase } from "@/core/planning/night/moonPhase";
-
-import { MoonDisc } from "./MoonDisc";
 
 interface MoonIconProps {
   /** Undefined leaves the space blank. */

@@ -4,13 +4,13 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Page } from "@/components/page/Page";
+import { Thumbnail } from "@/components/Thumbnail";
 import type { Tour } from "@/core/tours/tour";
 import { useShowInSky } from "@/navigation/useShowInSky";
 import { useIsConnected } from "@/state/tours/useTours";
 
 import { DownloadButton } from "./DownloadButton";
 import { DownloadProgressBar } from "./DownloadProgressBar";
-import { Thumbnail } from "./Thumbnail";
 import { TourVideo } from "./TourVideo";
 import { useTourDownload } from "./useTourDownload";
 import { useTourObject } from "./useTourObject";

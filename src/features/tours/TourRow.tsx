@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 
+import { PictureRow } from "@/components/PictureRow";
 import { Tag } from "@/components/Tag";
 import { formatMegabytes, formatPlaybackTime } from "@/core/tours/formatMedia";
 import type { Tour } from "@/core/tours/tour";
 
 import { DownloadButton } from "./DownloadButton";
 import { DownloadProgressBar } from "./DownloadProgressBar";
-import { PictureRow } from "./PictureRow";
 import { useTourDownload } from "./useTourDownload";
 import { useTourObject } from "./useTourObject";
 

@@ -7,6 +7,7 @@ import { Icon } from "@/components/Icon";
 import { NightFilter } from "@/components/NightFilter";
 import { RoundButton } from "@/components/RoundButton";
 import { Spinner } from "@/components/Spinner";
+import { Thumbnail } from "@/components/Thumbnail";
 import { Touchable } from "@/components/Touchable";
 import { tourPreferencesRecord } from "@/core/records/tours";
 import type { Tour } from "@/core/tours/tour";
@@ -16,7 +17,6 @@ import { createThemedStyles } from "@/theme/theme";
 
 import { Captions } from "./Captions";
 import { PlayerControls } from "./PlayerControls";
-import { Thumbnail } from "./Thumbnail";
 import { usePlayback } from "./usePlayback";
 import { VideoFrame } from "./VideoFrame";
 import { VideoMessage } from "./VideoMessage";

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { PictureRow } from "@/components/PictureRow";
 import { Tag } from "@/components/Tag";
 import { describeAvailability } from "@/core/walks/describeTiming";
 import type { WalkAvailability } from "@/core/walks/rankWalks";
-import { PictureRow } from "@/features/tours/PictureRow";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useSkyViewStores } from "@/state/SkyViewProvider";
 

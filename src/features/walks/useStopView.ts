@@ -1,9 +1,9 @@
 import { useEffect, useMemo } from "react";
 import { Dimensions } from "react-native";
 
+import type { ViewingTime } from "@/core/planning/viewingTimes";
 import type { LoadedStop } from "@/core/walks/loadWalk";
 import { createGuideLayer, getStopFovDeg, getStopLayers } from "@/core/walks/stopView";
-import type { ViewingTime } from "@/core/walks/viewingTimes";
 import { useCameraController } from "@/state/camera/CameraProvider";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useSettingsOverride, useSkyOverlay, useSkyViewStores } from "@/state/SkyViewProvider";

@@ -2,7 +2,7 @@ import { DeviceMotion, Magnetometer, MagnetometerUncalibrated } from "expo-senso
 import { AppState, Platform, type NativeEventSubscription } from "react-native";
 
 import type { MotionSource } from "../motion";
-import { keepScreenAwake } from "./motionKeepAwake";
+import { keepScreenAwake } from "./keepAwake";
 import { startSensors } from "./motionSensors";
 
 let foregroundSubscription: NativeEventSubscription | undefined;

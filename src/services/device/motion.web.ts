@@ -2,7 +2,7 @@ import { RAD_PER_DEG } from "@/core/math/scalar";
 import { convertEulerAngles, type Attitude } from "@/core/pointing/attitude";
 
 import type { MotionSource } from "../motion";
-import { keepScreenAwake } from "./motionKeepAwake";
+import { keepScreenAwake } from "./keepAwake";
 
 /** Safari has only `deviceorientation`, whose north is arbitrary. */
 function hasAbsoluteOrientation(): boolean {

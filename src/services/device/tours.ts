@@ -1,6 +1,6 @@
 import type { TourServices } from "../tours";
 import { connectivity } from "./connectivity";
-import { keepScreenAwake } from "./motionKeepAwake";
+import { keepScreenAwake } from "./keepAwake";
 import { downloadMedia, tourFiles } from "./tourFiles";
 import { fetchText } from "./tourHttp";
 import { createTourSource } from "./tourSource";

@@ -2,12 +2,12 @@ import { getTargetDirection } from "@/core/astro/observation";
 import type { Sky, Target } from "@/core/astro/types";
 import { interpolateDirection } from "@/core/math/rotation";
 import { getSeparationDeg } from "@/core/math/vector";
+import { formatArrow } from "@/core/overlays/overlayShapes";
 import { DEFAULT_DISPLAY_SETTINGS, type DisplaySettings } from "@/core/records/displaySettings";
 import type { Viewport } from "@/core/scene/camera";
 import { formatCircle } from "@/core/scene/pathData";
 import type { SceneLayer } from "@/core/scene/types";
 import { getPanelFovDeg, INSTRUMENT_VIEW_SETTINGS } from "@/core/telescope/fieldView";
-import { formatArrow } from "@/core/telescope/overlayShapes";
 import { createWaypointLabel, WAYPOINT_RADIUS } from "@/core/telescope/waypoints";
 
 import type { HopRoute } from "./planStarHop";

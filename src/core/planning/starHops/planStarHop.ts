@@ -5,8 +5,8 @@ import type { Sky } from "@/core/astro/types";
 import type { Catalog, SkyObject } from "@/core/catalog/types";
 import { getObjectMagnitude } from "@/core/facts/objectSummary";
 import { isSunVisible } from "@/core/pointing/sunSafety";
-import { canRise, createViewingTimeSearch } from "@/core/walks/viewingTimes";
 
+import { canRise, createViewingTimeSearch } from "../viewingTimes";
 import { getVisibleSpanDeg } from "./finders";
 import { getStartLimitMag, loadGuideStars, type HopConditions } from "./guideStars";
 import { searchRoute } from "./searchRoute";

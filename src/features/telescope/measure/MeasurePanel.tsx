@@ -8,11 +8,11 @@ import { getCompassWord } from "@/core/format/formatDirection";
 import { createMeasureLayer, getMeasureView } from "@/core/telescope/measureLayer";
 import { formatSeparation, measureSeparation } from "@/core/telescope/separation";
 import { MS_PER_MINUTE } from "@/core/time/units";
+import { ObjectPickerSheet } from "@/features/search/ObjectPickerSheet";
 import { useShowInSky } from "@/navigation/useShowInSky";
 import { useSky } from "@/state/clock/useSkyTime";
 import { useSkyOverlay, useSkyViewStores } from "@/state/SkyViewProvider";
 
-import { ObjectPickerSheet } from "../ObjectPickerSheet";
 import { ToolPanel } from "../ToolPanel";
 import { EndpointButton } from "./EndpointButton";
 

@@ -6,9 +6,9 @@ import type { SkyObject } from "@/core/catalog/types";
 import { describeSkyPosition } from "@/core/facts/passWording";
 import { findHopObstacle, findNextHopUtcMs } from "@/core/planning/starHops/planStarHop";
 import { formatClockTime, formatRelativeDay } from "@/core/time/formatTime";
-import { useTrack } from "@/features/objects/useTrack";
 import { useShowInSky } from "@/navigation/useShowInSky";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
+import { useTrack } from "@/state/location/useTrack";
 
 import { HopText } from "./HopText";
 

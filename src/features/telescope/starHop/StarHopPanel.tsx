@@ -3,9 +3,9 @@ import { useEffect, useState, type ReactElement } from "react";
 import { RoundButton } from "@/components/RoundButton";
 import type { SkyObject } from "@/core/catalog/types";
 import { isHopTarget } from "@/core/planning/starHops/planStarHop";
+import { ObjectPickerSheet } from "@/features/search/ObjectPickerSheet";
 import { useSelectedObject, useSkyViewStores } from "@/state/SkyViewProvider";
 
-import { ObjectPickerSheet } from "../ObjectPickerSheet";
 import { ToolPanel } from "../ToolPanel";
 import { HopPlanner } from "./HopPlanner";
 import { HopText } from "./HopText";

@@ -1,16 +1,16 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DAYLIGHT_PHASE_COLORS } from "@/components/daylightPhaseColors";
 import { getSolarSystemObject } from "@/core/catalog/solarSystem";
 import { formatNumber } from "@/core/format/formatNumber";
 import type { Night } from "@/core/planning/night/night";
 import type { NightTimeline } from "@/core/planning/night/nightTimeline";
 import { describeUpIntervals } from "@/core/planning/night/nightWording";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
+import { getBodyColor } from "@/theme/bodyColor";
+import { DAYLIGHT_PHASE_COLORS } from "@/theme/daylightPhaseColors";
 import { useTheme } from "@/theme/theme";
 
-import { getBodyColor } from "../bodyColor";
 import { BodyLane } from "./BodyLane";
 import type { ChartScale } from "./chartScale";
 

@@ -1,12 +1,12 @@
 import { memo, useId, type ReactElement } from "react";
 import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, RadialGradient, Rect, Stop } from "react-native-svg";
 
-import { DAYLIGHT_PHASE_COLORS } from "@/components/daylightPhaseColors";
+import { MoonDisc } from "@/components/MoonDisc";
 import { getPhaseBoundaries, type Night } from "@/core/planning/night/night";
 import type { NightTimeline } from "@/core/planning/night/nightTimeline";
+import { DAYLIGHT_PHASE_COLORS } from "@/theme/daylightPhaseColors";
 import { useTheme } from "@/theme/theme";
 
-import { MoonDisc } from "../MoonDisc";
 import { getAltitudeY, PANORAMA_HEIGHT, type ChartScale } from "./chartScale";
 import { PanoramaStars } from "./PanoramaStars";
 

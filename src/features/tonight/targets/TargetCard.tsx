@@ -6,7 +6,7 @@ import { RoundButton } from "@/components/RoundButton";
 import { Touchable } from "@/components/Touchable";
 import type { SkyObject } from "@/core/catalog/types";
 import { ObjectThumbnail } from "@/features/objects/ObjectThumbnail";
-import { useOpenObjectDetail } from "@/features/objects/useOpenObjectDetail";
+import { useOpenObjectDetail } from "@/navigation/useOpenObjectDetail";
 import { useNotices } from "@/state/NoticeProvider";
 import { useFavourites } from "@/state/useFavourites";
 import { RADII, SPACING } from "@/theme/metrics";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
 import { listCalendarCells } from "@/core/time/calendarMonth";
 import type { WallClock } from "@/core/time/wallClock";
 import { MIN_TARGET_SIZE } from "@/theme/metrics";
 
+import { AppText } from "../AppText";
 import { NumberGrid } from "./NumberGrid";
 
 interface DayPickerProps {

@@ -2,13 +2,13 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
-import { Touchable } from "@/components/Touchable";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles, useTheme } from "@/theme/theme";
 
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
 import { Thumbnail } from "./Thumbnail";
+import { Touchable } from "./Touchable";
 
 interface PictureRowProps {
   picture: string | number;

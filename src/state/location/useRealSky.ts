@@ -2,11 +2,11 @@ import { isRemoteLocation } from "@/core/locations/activeLocation";
 import { sessionRecord } from "@/core/records/session";
 
 import { useSkyClock } from "../clock/SkyClockProvider";
-import { useActiveLocation } from "../location/ActiveLocationProvider";
-import { useAutoLocator } from "../location/AutoLocationProvider";
-import { useLocationActions } from "../location/useLocationActions";
 import { useRecordField } from "../records/useRecord";
 import { useStoreSelector } from "../store";
+import { useActiveLocation } from "./ActiveLocationProvider";
+import { useAutoLocator } from "./AutoLocationProvider";
+import { useLocationActions } from "./useLocationActions";
 
 interface RealSky {
   isLive: boolean;

@@ -1,27 +1,32 @@
 import { useState, type ReactElement } from "react";
 
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
-import { SegmentedControl } from "@/components/SegmentedControl";
-import { Sheet } from "@/components/Sheet";
 import { formatClockTime, formatDate } from "@/core/time/formatTime";
 import { getZoneAbbreviation } from "@/core/time/timeZone";
 import { getWallClock, resolveWallClock, type WallClock } from "@/core/time/wallClock";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { SegmentedControl } from "../SegmentedControl";
+import { Sheet } from "../Sheet";
 import { SystemWallClockPicker } from "./SystemWallClockPicker";
 import { WallClockPicker } from "./WallClockPicker";
 
 interface DateTimeEditorSheetProps {
   initialUtcMs: number;
+  /** Gives the zone of the wall clock. Defaults to the active location. */
+  place?: { name: string; timeZone: string };
+  submitLabel?: string;
   onSubmit(utcMs: number): void;
   onClose(): void;
 }
 
-export function DateTimeEditorSheet({ initialUtcMs, onSubmit, onClose }: DateTimeEditorSheetProps): ReactElement {
-  const { name, timeZone } = useActiveLocation();
-  const format = useTimeFormat();
+export function DateTimeEditorSheet(props: DateTimeEditorSheetProps): ReactElement {
+  const { initialUtcMs, place, submitLabel = "Show this sky", onSubmit, onClose } = props;
+  const activeLocation = useActiveLocation();
+  const { name, timeZone } = place ?? activeLocation;
+  const format = { ...useTimeFormat(), timeZone };
   const [wallClock, setWallClock] = useState<WallClock>(() => ({ ...getWallClock(initialUtcMs, timeZone), second: 0 }));
   const resolved = resolveWallClock(wallClock, timeZone);
   const [isSecondOccurrence, setIsSecondOccurrence] = useState(
@@ -33,7 +38,7 @@ export function DateTimeEditorSheet({ initialUtcMs, onSubmit, onClose }: DateTim
     <>
       {resolved.kind === "skipped" && (
         <AppText role="status" variant="caption" color="warning">
-          The clocks go forward and skip this time. The sky will show {formatClockTime(utcMs, format)} on{" "}
+          The clocks go forward and skip this time. It becomes {formatClockTime(utcMs, format)} on{" "}
           {formatDate(utcMs, timeZone)}.
         </AppText>
       )}
@@ -53,7 +58,7 @@ export function DateTimeEditorSheet({ initialUtcMs, onSubmit, onClose }: DateTim
           />
         </>
       )}
-      <Button variant="primary" label="Show this sky" onPress={() => onSubmit(utcMs)} />
+      <Button variant="primary" label={submitLabel} onPress={() => onSubmit(utcMs)} />
     </>
   );
 

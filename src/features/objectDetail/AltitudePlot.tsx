@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 
 import { AppText } from "@/components/AppText";
-import { DAYLIGHT_PHASE_COLORS } from "@/components/daylightPhaseColors";
 import { getDurationMs, isInInterval } from "@/core/astro/timeInterval";
 import type { AltitudeSample } from "@/core/astro/track";
 import type { AltitudeChart } from "@/core/facts/altitudeChart";
 import { listHourTicks } from "@/core/planning/night/nightTimeline";
 import { formatClockTime, type TimeFormat } from "@/core/time/formatTime";
 import { MS_PER_HOUR } from "@/core/time/units";
+import { DAYLIGHT_PHASE_COLORS } from "@/theme/daylightPhaseColors";
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/theme";
 

@@ -2,13 +2,13 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { RoundButton } from "@/components/RoundButton";
 import { getWallClock, resolveWallClock } from "@/core/time/wallClock";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/theme";
 
+import { AppText } from "../AppText";
+import { RoundButton } from "../RoundButton";
 import type { WallClockPickerProps } from "./WallClockPicker";
 
 /** Android's dialog can crash outside these years. */

@@ -7,12 +7,11 @@ import { useModalLayerProps } from "@/components/modal/modalStack";
 import { useDialogFocus } from "@/components/modal/useDialogFocus";
 import { RoundButton } from "@/components/RoundButton";
 import { formatCredit } from "@/core/format/formatCredit";
+import type { ObjectPicture } from "@/features/objects/objectPicture";
+import { PictureImage } from "@/features/objects/PictureImage";
 import { useDismissKey } from "@/hooks/useDismissKey";
 import { SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
-
-import type { ObjectPicture } from "../objectPicture";
-import { PictureImage } from "../PictureImage";
 
 interface PictureViewerProps {
   picture: ObjectPicture;

@@ -5,11 +5,11 @@ import { Icon } from "@/components/Icon";
 import { Overlay } from "@/components/Overlay";
 import { Touchable } from "@/components/Touchable";
 import { formatCredit } from "@/core/format/formatCredit";
+import type { ObjectPicture } from "@/features/objects/objectPicture";
+import { PictureImage } from "@/features/objects/PictureImage";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
-import type { ObjectPicture } from "../objectPicture";
-import { PictureImage } from "../PictureImage";
 import { MediaCard } from "./MediaCard";
 import { PictureViewer } from "./PictureViewer";
 

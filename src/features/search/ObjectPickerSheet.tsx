@@ -3,16 +3,17 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Hint } from "@/components/Hint";
+import { SearchField } from "@/components/SearchField";
 import { Sheet } from "@/components/Sheet";
 import type { SkyObject } from "@/core/catalog/types";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { ObjectRow } from "@/features/objects/ObjectRow";
-import { SearchField } from "@/features/search/SearchField";
-import { useSearchListing } from "@/features/search/useSearchListing";
 import { useLatestLoadedValue } from "@/hooks/useLatestLoadedValue";
 import { useSky } from "@/state/clock/useSkyTime";
 import { createStore, useStoreValue, type Store } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
+
+import { useSearchListing } from "./useSearchListing";
 
 interface ObjectPickerSheetProps {
   title: string;

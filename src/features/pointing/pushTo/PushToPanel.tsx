@@ -7,7 +7,7 @@ import { useHasPose, usePointingStores } from "@/state/pointing/PointingProvider
 import { useSkyViewStores } from "@/state/SkyViewProvider";
 import { useStoreValue } from "@/state/store";
 
-import { SensorPanel } from "../pointing/SensorPanel";
+import { SensorPanel } from "../SensorPanel";
 import { TelescopeGuide } from "./TelescopeGuide";
 import { TwoStarAlignment } from "./TwoStarAlignment";
 import { usePushToSensors } from "./usePushToSensors";

@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from "react";
 import type { TextInput } from "react-native";
 
-import { RoundButton } from "@/components/RoundButton";
-import { TextField } from "@/components/TextField";
+import { RoundButton } from "./RoundButton";
+import { TextField } from "./TextField";
 
 interface SearchFieldProps {
   query: string;

@@ -9,8 +9,8 @@ import { listFirstReferences, listSecondReferences } from "@/core/pointing/teles
 import { useSkyGetter } from "@/state/clock/useSkyTime";
 import { usePointingStores } from "@/state/pointing/PointingProvider";
 
-import { SightingForm } from "../pointing/SightingForm";
-import { useReferenceObjects } from "../pointing/useReferenceObjects";
+import { SightingForm } from "../SightingForm";
+import { useReferenceObjects } from "../useReferenceObjects";
 
 interface TwoStarAlignmentProps {
   firstSighting: Sighting | null;

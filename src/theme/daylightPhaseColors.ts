@@ -1,5 +1,6 @@
 import type { DaylightPhase } from "@/core/astro/twilight";
-import type { ColorName } from "@/theme/palettes";
+
+import type { ColorName } from "./palettes";
 
 export const DAYLIGHT_PHASE_COLORS: Record<DaylightPhase, ColorName> = {
   day: "daylight",

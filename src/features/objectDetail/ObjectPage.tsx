@@ -11,15 +11,15 @@ import type { SkyObject } from "@/core/catalog/types";
 import { findHostConstellation, formatTypeAndConstellation, listOtherNames } from "@/core/facts/objectSummary";
 import { MS_PER_HOUR } from "@/core/time/units";
 import { LogObservationButton } from "@/features/log/LogObservationButton";
+import { getObjectPicture } from "@/features/objects/objectPicture";
 import { StarHopButton } from "@/features/telescope/StarHopButton";
 import { PlayTourButton } from "@/features/tours/PlayTourButton";
 import { useShowInSky } from "@/navigation/useShowInSky";
 import { useCatalog } from "@/state/catalog";
 import { useSky } from "@/state/clock/useSkyTime";
+import { useTrack } from "@/state/location/useTrack";
 import { SPACING } from "@/theme/metrics";
 
-import { getObjectPicture } from "../objectPicture";
-import { useTrack } from "../useTrack";
 import { AltitudeSection } from "./AltitudeSection";
 import { FactGroups } from "./FactGroups";
 import { FavouriteButton } from "./FavouriteButton";

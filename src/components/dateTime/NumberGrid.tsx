@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Touchable } from "@/components/Touchable";
 import { MIN_TARGET_SIZE, RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
+
+import { AppText } from "../AppText";
+import { Touchable } from "../Touchable";
 
 interface NumberGridProps {
   /** The accessible name of the group. */

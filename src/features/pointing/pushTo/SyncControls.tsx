@@ -9,14 +9,14 @@ import { resyncTelescope } from "@/core/pointing/telescopeAlignment";
 import { findSyncReference } from "@/core/pointing/telescopeReferences";
 import type { Scene } from "@/core/scene/buildScene";
 import { MS_PER_MINUTE } from "@/core/time/units";
+import { useSceneSample } from "@/features/sky/useSceneSample";
 import { useSkyGetter, useSkyTime } from "@/state/clock/useSkyTime";
 import { useNotices } from "@/state/NoticeProvider";
 import { usePointingStores, type TelescopeSync } from "@/state/pointing/PointingProvider";
 import { useStoreSelector } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
 
-import { useReferenceObjects } from "../pointing/useReferenceObjects";
-import { useSceneSample } from "../sky/useSceneSample";
+import { useReferenceObjects } from "../useReferenceObjects";
 
 interface SyncControlsProps {
   sync: TelescopeSync;

@@ -2,8 +2,8 @@ import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
-import { Icon } from "@/components/Icon";
-import { NightFilter } from "@/components/NightFilter";
+import { Icon } from "./Icon";
+import { NightFilter } from "./NightFilter";
 
 interface ThumbnailProps {
   /** A URL or a bundled image. */

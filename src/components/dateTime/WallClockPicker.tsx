@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Touchable } from "@/components/Touchable";
 import { formatHour, formatShortMonth } from "@/core/time/formatTime";
 import { patchWallClock, type WallClock } from "@/core/time/wallClock";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { MIN_TARGET_SIZE } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
+import { AppText } from "../AppText";
+import { Touchable } from "../Touchable";
 import { DayPicker } from "./DayPicker";
 import { formatMinute, MinutePicker } from "./MinutePicker";
 import { listNumbers, NumberGrid } from "./NumberGrid";

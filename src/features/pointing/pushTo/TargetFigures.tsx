@@ -6,9 +6,9 @@ import type { SkyObject } from "@/core/catalog/types";
 import { TELESCOPE_ARRIVAL_RADIUS_DEG } from "@/core/pointing/guide";
 import { SPACING } from "@/theme/metrics";
 
-import { useArrival } from "../pointing/useArrival";
-import { useBelowHorizonMessage } from "../pointing/useBelowHorizonMessage";
-import { useGuidance } from "../pointing/useGuidance";
+import { useArrival } from "../useArrival";
+import { useBelowHorizonMessage } from "../useBelowHorizonMessage";
+import { useGuidance } from "../useGuidance";
 import { AxisFigure } from "./AxisFigure";
 
 interface TargetFiguresProps {

@@ -7,12 +7,11 @@ import type { Constellation, SkyObject } from "@/core/catalog/types";
 import { formatCompanionSummary } from "@/core/facts/objectFacts";
 import { loadRelatedObjects } from "@/core/facts/relatedObjects";
 import { MS_PER_MINUTE } from "@/core/time/units";
+import { ObjectRow } from "@/features/objects/ObjectRow";
 import { useAsyncValue } from "@/hooks/useAsyncValue";
+import { useOpenObjectDetail } from "@/navigation/useOpenObjectDetail";
 import { useCatalog } from "@/state/catalog";
 import { useSky } from "@/state/clock/useSkyTime";
-
-import { ObjectRow } from "../ObjectRow";
-import { useOpenObjectDetail } from "../useOpenObjectDetail";
 
 interface RelatedObjectsProps {
   object: SkyObject;

@@ -1,5 +1,6 @@
 import type { BodyId } from "@/core/astro/types";
-import type { Theme } from "@/theme/theme";
+
+import type { Theme } from "./theme";
 
 /** Returns the colour of the sky palette that is nearest to how the body looks. */
 export function getBodyColor(bodyId: BodyId, { sky, colors }: Theme): string {
