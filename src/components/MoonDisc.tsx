@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Circle, G, Path } from "react-native-svg";
 
-import type { MoonPhase } from "@/core/planning/night/moonPhase";
+import type { MoonPhase } from "@/core/astro/moonPhase";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { useTheme } from "@/theme/theme";
 

@@ -6,7 +6,7 @@ export interface MotionReading {
   attitude: Attitude | null;
   /** Null when the platform does not report the field, or has not done so recently. */
   fieldMicroTesla: Vector<"device"> | null;
-  /** See `DevicePose`. */
+  /** See `PhonePose`. */
   screenRotationDeg: number;
   hasGyroscope: boolean;
 }

@@ -8,14 +8,13 @@ import type { SceneLayer } from "@/core/scene/types";
 import { createRequiredContext } from "./createRequiredContext";
 import { createStore, useStoreValue, type Store } from "./store";
 
-export type SkySheetName = "layers" | "telescope" | "time";
+type SkySheetName = "layers" | "telescope" | "time";
 
 /** An activity whose panel replaces the label card. One runs at a time. */
-export type SkyPanel =
-  { name: "walk"; walkId: string } | { name: "eyepiece" | "starHop" | "pushTo" | "measure" | "align" };
+type SkyPanel = { name: "walk"; walkId: string } | { name: "eyepiece" | "starHop" | "pushTo" | "measure" | "align" };
 
 /** What Sky View shows besides the location, time and camera. None of it is saved. */
-export interface SkyViewStores {
+interface SkyViewStores {
   selectedObject: Store<SkyObject | null>;
   overlays: Store<readonly SceneLayer[]>;
   settingsOverride: Store<Partial<DisplaySettings> | null>;

@@ -1,5 +1,5 @@
 import { getTangentBasis } from "@/core/math/rotation";
-import { DEG_PER_RAD, RAD_PER_DEG, wrapDegrees } from "@/core/math/scalar";
+import { RAD_PER_DEG } from "@/core/math/scalar";
 import {
   addVectors,
   getDotProduct,
@@ -18,11 +18,6 @@ const CELL_SIZE = 1 / 250;
 
 export function getSeparationArcsec(a: Direction, b: Direction): number {
   return getSeparationDeg(a, b) * 3600;
-}
-
-export function getPositionAngleDeg(from: Direction, to: Direction): number {
-  const { east, north } = getTangentBasis(from);
-  return wrapDegrees(Math.atan2(getDotProduct(to, east), getDotProduct(to, north)) * DEG_PER_RAD);
 }
 
 /** Returns a vector in the tangent plane at `direction`, in radians. */

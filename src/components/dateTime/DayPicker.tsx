@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { listCalendarCells } from "@/core/time/calendarMonth";
+import { listCalendarCells, WEEKDAY_LABELS } from "@/core/time/calendarMonth";
 import type { WallClock } from "@/core/time/wallClock";
 import { MIN_TARGET_SIZE } from "@/theme/metrics";
 
@@ -13,13 +13,11 @@ interface DayPickerProps {
   onChange(day: number): void;
 }
 
-const WEEKDAY_NAMES = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
-
 export function DayPicker({ wallClock: { year, month, day }, onChange }: DayPickerProps): ReactElement {
   return (
     <View style={styles.calendar}>
       <View aria-hidden style={styles.weekdays}>
-        {WEEKDAY_NAMES.map((name) => (
+        {WEEKDAY_LABELS.map((name) => (
           <AppText key={name} variant="tag" color="accent" maxFontSizeMultiplier={1.3} style={styles.weekday}>
             {name}
           </AppText>
@@ -27,7 +25,7 @@ export function DayPicker({ wallClock: { year, month, day }, onChange }: DayPick
       </View>
       <NumberGrid
         label="Day"
-        columnCount={WEEKDAY_NAMES.length}
+        columnCount={WEEKDAY_LABELS.length}
         options={listCalendarCells(year, month)}
         value={day}
         onChange={onChange}
@@ -38,7 +36,7 @@ export function DayPicker({ wallClock: { year, month, day }, onChange }: DayPick
 
 const styles = StyleSheet.create({
   // On a narrow phone the calendar extends into the gutters, to keep full-size targets.
-  calendar: { alignSelf: "center", width: "100%", minWidth: WEEKDAY_NAMES.length * MIN_TARGET_SIZE },
+  calendar: { alignSelf: "center", width: "100%", minWidth: WEEKDAY_LABELS.length * MIN_TARGET_SIZE },
   weekdays: { flexDirection: "row", paddingBottom: 2 },
   weekday: { flex: 1, textAlign: "center" },
 });

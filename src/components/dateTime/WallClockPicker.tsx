@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { formatHour, formatShortMonth } from "@/core/time/formatTime";
+import { formatHourOfDay, formatShortMonth } from "@/core/time/formatTime";
 import { patchWallClock, type WallClock } from "@/core/time/wallClock";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { MIN_TARGET_SIZE } from "@/theme/metrics";
@@ -50,13 +50,13 @@ export function WallClockPicker({ wallClock, onChange }: WallClockPickerProps): 
     { label: "Year", text: String(year), picker: <YearPicker year={year} onChange={createSetter("year")} /> },
     {
       label: "Hour",
-      text: formatHour(hour, uses24HourClock),
+      text: formatHourOfDay(hour, uses24HourClock),
       picker: (
         <NumberGrid
           label="Hour"
           columnCount={4}
           options={listNumbers(0, 24)}
-          formatOption={(option) => formatHour(option, uses24HourClock)}
+          formatOption={(option) => formatHourOfDay(option, uses24HourClock)}
           value={hour}
           onChange={createSetter("hour")}
         />

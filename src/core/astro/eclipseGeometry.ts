@@ -13,13 +13,13 @@ import {
 import { BODY_CONSTANTS, EARTH_EQUATORIAL_RADIUS_KM, getAngularRadiusDeg } from "./bodies";
 import type { BodyId, Sky } from "./types";
 
-export interface ShadowRadii {
+interface ShadowRadii {
   umbraRadiusDeg: number;
   penumbraRadiusDeg: number;
 }
 
 /** The cross-section of Earth's shadow at the Moon's distance, as seen from the site. */
-export interface EarthShadow extends ShadowRadii {
+interface EarthShadow extends ShadowRadii {
   /** Topocentric astrometric unit vector, comparable with the Moon's `direction`. */
   center: Vector<"j2000">;
 }

@@ -6,7 +6,7 @@ import { ALTITUDE_SEARCH_STEP_MS, type Track } from "./track";
 import type { TimeInterval } from "./types";
 
 /** The first rise and the first set within an interval, such as a calendar day. */
-export interface RiseAndSet {
+interface RiseAndSet {
   state: "risesAndSets" | "doesNotRise" | "doesNotSet" | "alwaysUp" | "alwaysDown";
   riseUtcMs: number | null;
   setUtcMs: number | null;

@@ -42,3 +42,7 @@ export function splitInterval(interval: TimeInterval, maxDurationMs: number): Ti
   }
   return parts;
 }
+
+export function getTotalDurationMs(intervals: readonly TimeInterval[]): number {
+  return intervals.reduce((totalMs, interval) => totalMs + getDurationMs(interval), 0);
+}

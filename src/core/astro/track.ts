@@ -8,7 +8,7 @@ import { MS_PER_DAY, MS_PER_HOUR } from "@/core/time/units";
 import { getJ2000ToOfDate, getSiderealTimeDeg } from "./earthOrientation";
 import { getGeocentricPosition } from "./geocentric";
 import { createInterpolator, memoizeByNumber } from "./interpolation";
-import { findCrossings, findLocalMinima, findPositiveIntervals, type Crossing } from "./numericSearch";
+import { findLocalMinima, findPositiveIntervals } from "./numericSearch";
 import { getApparentAltDeg } from "./refraction";
 import { createAstroTime } from "./timeScales";
 import { JUPITER_MOON_IDS, type BodyId, type Site, type Target, type TimeInterval } from "./types";
@@ -100,12 +100,6 @@ export function sampleAltitudes(track: Track, interval: TimeInterval, stepCount:
   return Array.from({ length: stepCount + 1 }, (_, index) =>
     getAltitudeSample(track, interval.startUtcMs + index * stepMs),
   );
-}
-
-/** Returns the times at which the target's centre crosses `geometricAltDeg`, in order. */
-export function findAltitudeCrossings(track: Track, geometricAltDeg: number, interval: TimeInterval): Crossing[] {
-  const getHeightDeg = (utcMs: number) => track.getPoint(utcMs).geometricAltDeg - geometricAltDeg;
-  return findCrossings(getHeightDeg, interval, ALTITUDE_SEARCH_STEP_MS);
 }
 
 /** Returns the parts of `interval` in which the target's centre is above `geometricAltDeg`. */

@@ -1,4 +1,5 @@
 import { createBodyTarget } from "@/core/astro/bodies";
+import { getSolarDay } from "@/core/astro/solarDay";
 import { getDurationMs, intersectIntervals, padInterval } from "@/core/astro/timeInterval";
 import {
   createTrack,
@@ -11,7 +12,6 @@ import {
 import { findTwilightBands, type DaylightPhase, type TwilightBand } from "@/core/astro/twilight";
 import type { Site, TimeInterval } from "@/core/astro/types";
 import { formatNumber } from "@/core/format/formatNumber";
-import { getSolarDay } from "@/core/planning/events/visibility";
 import { findNightEpochDay, getNightInterval } from "@/core/planning/night/nightDate";
 import { formatRoundedClockTime, type TimeFormat } from "@/core/time/formatTime";
 import { MS_PER_HOUR } from "@/core/time/units";

@@ -3,11 +3,11 @@ import { C_AUDAY, KM_PER_AU } from "astronomy-engine";
 import { BODY_CONSTANTS } from "@/core/astro/bodies";
 import { getSubObserverPoint } from "@/core/astro/bodyOrientation";
 import { getJupiterMoonVisibility, type JupiterMoonVisibility } from "@/core/astro/jupiterMoons";
+import { getMoonPhase } from "@/core/astro/moonPhase";
 import { JUPITER_MOON_IDS, type BodyId, type BodyState, type Sky } from "@/core/astro/types";
 import { formatAngularSize } from "@/core/format/formatAngle";
-import { formatNumber, formatSignificant } from "@/core/format/formatNumber";
+import { formatNumber, formatPercent, formatSignificant } from "@/core/format/formatNumber";
 import { getSeparationDeg } from "@/core/math/vector";
-import { getMoonPhase } from "@/core/planning/night/moonPhase";
 import { formatDuration } from "@/core/time/formatTime";
 import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from "@/core/time/units";
 
@@ -32,7 +32,7 @@ function formatLightTime(distanceAu: number): string {
 
 /** The facts that depend on where the body stands relative to the Sun. */
 function listSunlightFacts({ bodyId, direction, illuminatedFraction }: BodyState, sky: Sky): Fact[] {
-  const illumination = `${formatNumber(100 * illuminatedFraction)}% lit`;
+  const illumination = `${formatPercent(illuminatedFraction)} lit`;
   const phase = bodyId === "moon" ? `${getMoonPhase(sky.site, sky.utcMs).name} · ${illumination}` : illumination;
   const elongationDeg = getSeparationDeg(direction, sky.getBody("sun").direction);
   return [

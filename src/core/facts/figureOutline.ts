@@ -1,24 +1,37 @@
-import type { Figure } from "@/core/catalog/types";
+import type { Asterism, Constellation, Figure, SkyObject } from "@/core/catalog/types";
 import { getTangentBasis } from "@/core/math/rotation";
 import { DEG_PER_RAD } from "@/core/math/scalar";
 import { addVectors, getDotProduct, normalizeVector, scaleVector, type Vector } from "@/core/math/vector";
 import type { ScreenPoint } from "@/core/scene/viewProjection";
 
 /** The smallest north-up rectangle that holds a figure. */
-export interface FigureFrame {
+interface FigureFrame {
   center: Vector<"j2000">;
   widthDeg: number;
   heightDeg: number;
 }
 
-function getExtent(values: readonly number[]): { middle: number; length: number } {
+interface Extent {
+  middle: number;
+  length: number;
+}
+
+export function hasFigure(object: SkyObject): object is Constellation | Asterism {
+  return object.type === "constellation" || object.type === "asterism";
+}
+
+function getExtent(values: readonly number[]): Extent {
   const min = Math.min(...values);
   const max = Math.max(...values);
   return { middle: (min + max) / 2, length: max - min };
 }
 
 /** Stereographic, with x to the east and y to the north. A vertex θ from the centre lies at the radius tan(θ/2). */
-function projectVertices({ vertices, bounds: { center } }: Figure) {
+function projectVertices({ vertices, bounds: { center } }: Figure): {
+  points: ScreenPoint[];
+  xExtent: Extent;
+  yExtent: Extent;
+} {
   const { east, north } = getTangentBasis(center);
   const points = vertices.map(({ direction }) => {
     const divisor = 1 + getDotProduct(direction, center);

@@ -2,7 +2,7 @@ import { ARTWORK_FIGURES } from "@assets/artwork/figures";
 
 import { getTargetDirection } from "@/core/astro/observation";
 import type { Sky } from "@/core/astro/types";
-import type { Asterism, Constellation, SkyObject } from "@/core/catalog/types";
+import type { Constellation, SkyObject } from "@/core/catalog/types";
 import { getTangentBasis } from "@/core/math/rotation";
 import { clampNumber } from "@/core/math/scalar";
 import { DEFAULT_DISPLAY_SETTINGS } from "@/core/records/displaySettings";
@@ -12,7 +12,7 @@ import { getFramingFovDeg } from "@/core/scene/framing";
 import { loadScene } from "@/core/scene/loadScene";
 import type { ArtworkStyle } from "@/core/scene/patches/artworkRecord";
 
-import { getFigureFrame } from "./figureOutline";
+import { getFigureFrame, hasFigure } from "./figureOutline";
 
 interface FinderChartOptions extends Pick<SceneInput, "sky" | "catalog" | "palette" | "viewport"> {
   artworkStyle: ArtworkStyle;
@@ -30,10 +30,6 @@ const MAX_POINT_FOV_DEG = 30;
 const FINDER_FOV_DEG = 6;
 /** A chart is smaller than the screen, so the default limit would crowd it. */
 const CHART_LIMITING_MAG = 4.4;
-
-function hasFigure(object: SkyObject): object is Constellation | Asterism {
-  return object.type === "constellation" || object.type === "asterism";
-}
 
 /** Returns the angle that the width of the chart spans. */
 export function getChartFovDeg(object: SkyObject, sky: Sky): number {

@@ -3,10 +3,19 @@ import { getTargetDirection } from "@/core/astro/observation";
 import type { Sky } from "@/core/astro/types";
 import type { Constellation, SkyObject } from "@/core/catalog/types";
 import { formatNumber } from "@/core/format/formatNumber";
+import type { Vector } from "@/core/math/vector";
 
 /** Returns null when the magnitude is unknown or, as for a constellation, does not apply. */
 export function getObjectMagnitude({ target, magnitude }: SkyObject, sky: Sky): number | null {
   return target.kind === "body" ? sky.getBody(target.bodyId).magnitude : magnitude;
+}
+
+export function findConstellationAt(
+  direction: Vector<"j2000">,
+  constellations: readonly Constellation[],
+): Constellation | undefined {
+  const abbreviation = findConstellationAbbreviation(direction);
+  return constellations.find((constellation) => constellation.abbreviation === abbreviation);
 }
 
 /** Returns the constellation that contains `object`, or undefined if it is one itself. */
@@ -16,8 +25,7 @@ export function findHostConstellation(
   constellations: readonly Constellation[],
 ): Constellation | undefined {
   if (object.type === "constellation") return undefined;
-  const abbreviation = findConstellationAbbreviation(getTargetDirection(object.target, sky));
-  return constellations.find((constellation) => constellation.abbreviation === abbreviation);
+  return findConstellationAt(getTargetDirection(object.target, sky), constellations);
 }
 
 /** Returns "Nebula in Orion" or, for an object that moves, "Planet · now in Cetus". */

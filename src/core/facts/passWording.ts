@@ -3,12 +3,11 @@ import { observeTarget } from "@/core/astro/observation";
 import { findRiseAndSet, getHorizonHeightDeg } from "@/core/astro/riseSet";
 import type { Track } from "@/core/astro/track";
 import type { Sky, TimeInterval } from "@/core/astro/types";
-import { getCompassWord } from "@/core/format/formatDirection";
-import { formatNumber } from "@/core/format/formatNumber";
+import { describeDirection, getCompassWord, MIN_OVERHEAD_ALT_DEG } from "@/core/format/formatDirection";
 import { formatClockTime, formatRelativeDay, roundToMinute, type TimeFormat } from "@/core/time/formatTime";
 import { getWallClock, resolveWallClock } from "@/core/time/wallClock";
 
-export interface PassEventText {
+interface PassEventText {
   /** A clock time, or the reason that there is none. */
   value: string;
   isTime: boolean;
@@ -16,7 +15,7 @@ export interface PassEventText {
   day?: string;
 }
 
-export interface PassDescription {
+interface PassDescription {
   rise: PassEventText;
   transit: PassEventText;
   set: PassEventText;
@@ -24,7 +23,6 @@ export interface PassDescription {
   note?: string;
 }
 
-const OVERHEAD_MIN_ALT_DEG = 85;
 const HORIZON_MAX_ALT_DEG = 0.5;
 
 const STATE_NOTES: Partial<Record<Pass["state"], string>> = {
@@ -91,14 +89,19 @@ export function describePass(track: Track, utcMs: number, format: TimeFormat): P
   };
 }
 
+/** Says when the target next rises. Returns null while it is up. */
+export function describeBelowHorizon(track: Track, utcMs: number, format: TimeFormat): string | null {
+  if (getHorizonHeightDeg(track, utcMs) > 0) return null;
+  const riseUtcMs = findNextRiseUtcMs(track, utcMs);
+  if (riseUtcMs !== null) return `Below horizon · rises ${formatEventPhrase(riseUtcMs, utcMs, format)}`;
+  return track.target.kind === "fixed" ? "Below horizon · never rises here" : "Below horizon all day";
+}
+
 /** Says where to look, such as "32° up in the south", or when a target below the horizon rises. */
 export function describeSkyPosition(track: Track, sky: Sky, format: TimeFormat): string {
   const { azDeg, altDeg } = observeTarget(track.target, sky);
-  if (altDeg >= OVERHEAD_MIN_ALT_DEG) return "Almost straight overhead";
-  if (altDeg >= HORIZON_MAX_ALT_DEG) return `${formatNumber(altDeg)}° up in the ${getCompassWord(azDeg)}`;
-  if (altDeg > 0 || getHorizonHeightDeg(track, sky.utcMs) > 0) return `On the horizon in the ${getCompassWord(azDeg)}`;
-
-  const riseUtcMs = findNextRiseUtcMs(track, sky.utcMs);
-  if (riseUtcMs !== null) return `Below horizon · rises ${formatEventPhrase(riseUtcMs, sky.utcMs, format)}`;
-  return track.target.kind === "fixed" ? "Below horizon · never rises here" : "Below horizon all day";
+  if (altDeg >= MIN_OVERHEAD_ALT_DEG) return "Almost straight overhead";
+  if (altDeg >= HORIZON_MAX_ALT_DEG) return describeDirection({ azDeg, altDeg });
+  const belowHorizonText = altDeg > 0 ? null : describeBelowHorizon(track, sky.utcMs, format);
+  return belowHorizonText ?? `On the horizon in the ${getCompassWord(azDeg)}`;
 }

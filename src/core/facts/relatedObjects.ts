@@ -2,7 +2,7 @@ import { JUPITER_MOON_IDS } from "@/core/astro/types";
 import { getSolarSystemObject } from "@/core/catalog/solarSystem";
 import type { Catalog, SkyObject } from "@/core/catalog/types";
 
-export interface ObjectGroup {
+interface ObjectGroup {
   title: string;
   objects: readonly SkyObject[];
 }

@@ -14,6 +14,11 @@ export function formatNumber(value: number, fractionDigits = 0): string {
   return sign + digits.replace(/^\d+/, (integerDigits) => integerDigits.replace(/\B(?=(\d{3})+$)/g, ","));
 }
 
+/** Returns "72%" for a `fraction` of 0.72. */
+export function formatPercent(fraction: number): string {
+  return `${formatNumber(100 * fraction)}%`;
+}
+
 /** Rounds `value` to `significantDigits`, without trailing decimal zeros: "0.043", "1,300", "2.5 million". */
 export function formatSignificant(value: number, significantDigits: number): string {
   const roundedValue = roundToSignificantDigits(value, significantDigits);

@@ -11,7 +11,7 @@ export type LinkParams = Readonly<Record<string, string | string[] | null | unde
 /** Receives the notice for each parameter that is ignored. */
 type ProblemReporter = (message: string) => void;
 
-export interface LinkView {
+interface LinkView {
   azDeg?: number;
   altDeg?: number;
   fovDeg?: number;

@@ -1,5 +1,5 @@
 import type { Site } from "@/core/astro/types";
-import { acceptInput, getErrorMessage, rejectInput, type InputResult } from "@/core/input/inputResult";
+import { acceptInput, getErrorMessage, rejectInput, type FormResult, type InputResult } from "@/core/input/inputResult";
 import { parseDecimal } from "@/core/input/parseDecimal";
 import { validateName } from "@/core/input/validateName";
 
@@ -13,8 +13,6 @@ export type LocationForm = Record<"name" | Axis | "elevation", string>;
 interface LocationFormValues extends Site {
   name: string;
 }
-
-export type LocationFormResult = { ok: true; value: LocationFormValues } | { ok: false; errors: Partial<LocationForm> };
 
 function formatDegreesField(angleDeg: number): string {
   return String(Number(angleDeg.toFixed(6)));
@@ -67,7 +65,10 @@ export function readFormPosition(form: LocationForm): Position | undefined {
 }
 
 /** `otherNames` lists the saved locations, except the one being edited. A blank elevation is sea level. */
-export function validateLocationForm(form: LocationForm, otherNames: readonly string[]): LocationFormResult {
+export function validateLocationForm(
+  form: LocationForm,
+  otherNames: readonly string[],
+): FormResult<LocationFormValues, keyof LocationForm> {
   const name = validateName(form.name, MAX_LOCATION_NAME_LENGTH, otherNames);
   const latitude = readAxis(form, "latitude");
   const longitude = readAxis(form, "longitude");

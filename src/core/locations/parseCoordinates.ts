@@ -6,7 +6,7 @@ import { SITE_RULES } from "./siteRules";
 
 export type Axis = "latitude" | "longitude";
 
-export interface ParsedCoordinates {
+interface ParsedCoordinates {
   /** The value for the field's own axis. */
   angleDeg: number;
   /** Present if the text is a pair. */

@@ -1,5 +1,5 @@
 import type { Frame } from "./frames";
-import { RAD_PER_DEG } from "./scalar";
+import { DEG_PER_RAD, RAD_PER_DEG, wrapDegrees } from "./scalar";
 import {
   addVectors,
   getCrossProduct,
@@ -73,4 +73,10 @@ export function interpolateDirection<F extends Frame>(
   const normal = getCrossProduct(from, to);
   const axis = getLength(normal) < 1e-12 ? getTangentBasis(from).east : normalizeVector(normal);
   return rotateAboutAxis(from, axis, getSeparationDeg(from, to) * fraction);
+}
+
+/** Returns the bearing of `to` at the unit vector `from`, from the frame's pole toward increasing longitude. */
+export function getPositionAngleDeg<F extends Frame>(from: Vector<F>, to: Vector<NoInfer<F>>): number {
+  const { east, north } = getTangentBasis(from);
+  return wrapDegrees(Math.atan2(getDotProduct(east, to), getDotProduct(north, to)) * DEG_PER_RAD);
 }

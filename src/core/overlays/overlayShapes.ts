@@ -1,8 +1,12 @@
 import { formatPolyline, formatSegment } from "@/core/scene/pathData";
-import { getScreenDistance, type ScreenPoint } from "@/core/scene/viewProjection";
+import { getScreenDistance, type ScreenPoint, type ViewProjection } from "@/core/scene/viewProjection";
 
 const ARROWHEAD_LENGTH = 7;
 const ARROWHEAD_HALF_ANGLE_RAD = 0.5;
+
+export function getViewCenter({ viewport }: ViewProjection): ScreenPoint {
+  return { x: viewport.width / 2, y: viewport.height / 2 };
+}
 
 /** `angleRad` runs clockwise from the x axis. */
 export function offsetPoint({ x, y }: ScreenPoint, angleRad: number, distance: number): ScreenPoint {

@@ -20,7 +20,7 @@ export interface ViewingTime {
 }
 
 /** Each method returns a time after dusk at which all of `tracks` are up together. */
-export interface ViewingTimeSearch {
+interface ViewingTimeSearch {
   /** Prefers the start of the search, and then the best time left in the same night or, by day, in the coming one. */
   findTonight(tracks: readonly Track[]): ViewingTime | undefined;
   /** Searches the following year, or the previous one at the end of the supported range. Prefers an evening. */

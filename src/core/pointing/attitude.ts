@@ -13,14 +13,14 @@ import {
 export type Attitude = Rotation<"magnetic", "device">;
 
 /** Right-handed turns about z, the new x and the new y. All zero is flat, with the top edge to magnetic north. */
-export interface EulerAngles {
+interface EulerAngles {
   alphaRad: number;
   betaRad: number;
   gammaRad: number;
 }
 
 /** A right-handed rotation of 0° to 180° about a unit vector. */
-export interface AxisAngle {
+interface AxisAngle {
   axis: Vector<"magnetic">;
   angleDeg: number;
 }

@@ -5,7 +5,7 @@ import { convertDeviceToHorizon } from "./heading";
 import type { GeomagneticField } from "./magneticModel";
 
 /** Takes whether each reading is disturbed, and returns whether the compass needs calibration. */
-export type CalibrationMonitor = (isDisturbed: boolean, timeMs: number) => boolean;
+type CalibrationMonitor = (isDisturbed: boolean, timeMs: number) => boolean;
 
 const MIN_EARTH_FIELD_MICROTESLA = 20;
 const MAX_EARTH_FIELD_MICROTESLA = 70;

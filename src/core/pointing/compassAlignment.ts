@@ -3,7 +3,7 @@ import type { HorizontalAngles } from "@/core/math/vector";
 
 import type { ReferenceObject } from "./referenceObjects";
 
-export type CompassAlignmentResult = { status: "aligned"; correctionDeg: number } | { status: "tooHigh" | "tooLow" };
+type CompassAlignmentResult = { status: "aligned"; correctionDeg: number } | { status: "tooHigh" | "tooLow" };
 
 /** Above this, each degree of aiming error becomes more than 2.4° of heading error. */
 const MAX_REFERENCE_ALT_DEG = 65;

@@ -1,6 +1,7 @@
 import { observeTarget } from "@/core/astro/observation";
 import type { Sky } from "@/core/astro/types";
 import type { SkyObject } from "@/core/catalog/types";
+import { hasFigure } from "@/core/facts/figureOutline";
 import { applyRotation } from "@/core/math/rotation";
 import { clampNumber, DEG_PER_RAD, wrapDegrees, wrapSignedDegrees } from "@/core/math/scalar";
 import { createHorizonDirection, getSeparationDeg } from "@/core/math/vector";
@@ -27,17 +28,6 @@ const MIN_ARRIVAL_RADIUS_DEG = 1;
 const MAX_ARRIVAL_RADIUS_DEG = 2;
 const ARRIVAL_FOV_FRACTION = 1 / 40;
 
-const SCREEN_DIRECTION_WORDS = [
-  "up",
-  "up and right",
-  "right",
-  "down and right",
-  "down",
-  "down and left",
-  "left",
-  "up and left",
-];
-
 export function getGuidance(object: SkyObject, sky: Sky, camera: Camera): Guidance {
   const { direction, azDeg, altDeg } = observeTarget(object.target, sky);
   const separationDeg = getSeparationDeg(direction, createHorizonDirection(camera.azDeg, camera.altDeg));
@@ -56,10 +46,6 @@ export function getGuidance(object: SkyObject, sky: Sky, camera: Camera): Guidan
 
 /** Returns how close a hand-held phone must come to count as having found `object`. */
 export function getArrivalRadiusDeg(object: SkyObject, fovDeg: number): number {
-  if (object.type === "constellation" || object.type === "asterism") return FIGURE_ARRIVAL_RADIUS_DEG;
+  if (hasFigure(object)) return FIGURE_ARRIVAL_RADIUS_DEG;
   return clampNumber(fovDeg * ARRIVAL_FOV_FRACTION, MIN_ARRIVAL_RADIUS_DEG, MAX_ARRIVAL_RADIUS_DEG);
-}
-
-export function formatScreenDirection(screenAngleDeg: number): string {
-  return SCREEN_DIRECTION_WORDS[Math.round(screenAngleDeg / 45) % SCREEN_DIRECTION_WORDS.length];
 }

@@ -5,7 +5,7 @@ import { getCameraOrientation, type CameraOrientation } from "@/core/scene/camer
 
 import { ZENITH, type Attitude } from "./attitude";
 
-export interface DevicePose {
+export interface PhonePose {
   attitude: Attitude;
   /** How far the interface is rotated: +90 when it is upright with the top edge of the device to the user's left. */
   screenRotationDeg: number;
@@ -36,7 +36,7 @@ export function convertHorizonToDevice(
 }
 
 /** Returns the view out of the back of the phone. */
-export function getViewOrientation(pose: DevicePose, headingOffsetDeg: number): CameraOrientation {
+export function getViewOrientation(pose: PhonePose, headingOffsetDeg: number): CameraOrientation {
   const orientation = getCameraOrientation(
     convertDeviceToHorizon(DEVICE_BACK, pose.attitude, headingOffsetDeg),
     convertDeviceToHorizon(DEVICE_TOP, pose.attitude, headingOffsetDeg),

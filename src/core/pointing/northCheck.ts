@@ -6,7 +6,7 @@ import { hasEarthStrength } from "./calibration";
 import { convertDeviceToHorizon } from "./heading";
 
 /** Returns `attitude` with its heading corrected by a multiple of 90°. */
-export type NorthCorrector = (attitude: Attitude, fieldMicroTesla: Vector<"device"> | null, timeMs: number) => Attitude;
+type NorthCorrector = (attitude: Attitude, fieldMicroTesla: Vector<"device"> | null, timeMs: number) => Attitude;
 
 const MAX_DEVIATION_DEG = 20;
 const MAX_DIP_DEG = 82;

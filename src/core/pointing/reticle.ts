@@ -1,7 +1,8 @@
-import { findConstellationAbbreviation } from "@/core/astro/constellationLookup";
 import { convertApparentToJ2000 } from "@/core/astro/observation";
 import type { Constellation } from "@/core/catalog/types";
+import { findConstellationAt } from "@/core/facts/objectSummary";
 import { clampNumber } from "@/core/math/scalar";
+import { getViewCenter } from "@/core/overlays/overlayShapes";
 import type { Scene } from "@/core/scene/buildScene";
 import { formatCircle, formatCrosshair } from "@/core/scene/pathData";
 import { findNearbyTargets } from "@/core/scene/picking";
@@ -44,18 +45,14 @@ function findReticleTarget(scene: Scene, center: ScreenPoint): PickTarget | unde
 /** Names the nearest object within 2° that stands out at this zoom, or else the nearest one that is drawn. */
 export function getReticleContent(scene: Scene): ReticleContent {
   const { projection, sky, catalog } = scene.context;
-  const center = { x: projection.viewport.width / 2, y: projection.viewport.height / 2 };
+  const center = getViewCenter(projection);
   const target = findReticleTarget(scene, center);
   const direction = convertApparentToJ2000(projection.unprojectPoint(target ?? center), sky);
-  const abbreviation = findConstellationAbbreviation(direction);
-  return {
-    objectId: target?.objectId,
-    constellation: catalog.constellations.find((constellation) => constellation.abbreviation === abbreviation),
-  };
+  return { objectId: target?.objectId, constellation: findConstellationAt(direction, catalog.constellations) };
 }
 
 export function buildReticleRing({ projection, palette }: SceneContext): LayerContent {
-  const center = { x: projection.viewport.width / 2, y: projection.viewport.height / 2 };
+  const center = getViewCenter(projection);
   const pathData =
     formatCircle(center, RETICLE_RADIUS) + formatCrosshair(center, RETICLE_RADIUS - TICK_LENGTH, RETICLE_RADIUS);
   return { paths: [{ key: RING_PATH_KEY, pathData, stroke: palette.annotation, strokeWidth: 1.5 }] };

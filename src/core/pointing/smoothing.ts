@@ -2,7 +2,7 @@ import { clampNumber, getRampFraction, interpolateNumber } from "@/core/math/sca
 
 import { getRotationBetween, rotateAttitude, type Attitude } from "./attitude";
 
-export interface SmoothingConditions {
+interface SmoothingConditions {
   fovDeg: number;
   hasGyroscope: boolean;
 }

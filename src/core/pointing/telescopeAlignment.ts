@@ -19,8 +19,7 @@ export interface TelescopeAlignment {
 /** "ambiguous" means that many headings fit, as they do after an alt-azimuth mount has turned in azimuth alone. */
 export type AlignmentFailure = "tooClose" | "mismatch" | "ambiguous";
 
-export type TelescopeAlignmentResult =
-  { status: "aligned"; alignment: TelescopeAlignment } | { status: AlignmentFailure };
+type TelescopeAlignmentResult = { status: "aligned"; alignment: TelescopeAlignment } | { status: AlignmentFailure };
 
 export const MIN_PAIR_SEPARATION_DEG = 20;
 

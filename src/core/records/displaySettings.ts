@@ -15,7 +15,7 @@ export interface ToggleOption extends OptionText {
   defaultValue: boolean;
 }
 
-export interface SliderOption extends OptionText {
+interface SliderOption extends OptionText {
   control: "slider";
   defaultValue: number;
   min: number;
@@ -24,14 +24,14 @@ export interface SliderOption extends OptionText {
   unit?: string;
 }
 
-export interface ChoiceOption<Value extends string = string> extends OptionText {
+interface ChoiceOption<Value extends string = string> extends OptionText {
   control: "choice";
   defaultValue: Value;
   /** The label of each value. */
   choices: Record<Value, string>;
 }
 
-export type DisplayOption = ToggleOption | SliderOption | ChoiceOption;
+type DisplayOption = ToggleOption | SliderOption | ChoiceOption;
 
 function defineToggle(section: DisplaySection, defaultValue: boolean, label: string, caption: string): ToggleOption {
   return { control: "toggle", section, defaultValue, label, caption };

@@ -1,4 +1,4 @@
-import { getErrorMessage, type InputResult } from "@/core/input/inputResult";
+import { getErrorMessage, type FormResult, type InputResult } from "@/core/input/inputResult";
 import { validateName } from "@/core/input/validateName";
 import {
   MAX_EQUIPMENT_NAME_LENGTH,
@@ -36,8 +36,6 @@ export type EquipmentFieldName = (typeof EQUIPMENT_FIELD_NAMES)[number];
 export type EquipmentErrors = Partial<Record<EquipmentFieldName, string>>;
 export type EquipmentDetails = EquipmentSpecification & { name: string };
 
-type FormResult<Value> = { ok: true; value: Value } | { ok: false; errors: EquipmentErrors };
-
 export function createEmptyDraft(kind: EquipmentKind): EquipmentDraft {
   return { kind, primary: "", secondary: "", name: "", imageType: "inverted" };
 }
@@ -65,7 +63,7 @@ function combineMeasurements<Primary, Secondary>(
   primary: InputResult<Primary>,
   secondary: InputResult<Secondary>,
   createSpecification: (primary: Primary, secondary: Secondary) => EquipmentSpecification,
-): FormResult<EquipmentSpecification> {
+): FormResult<EquipmentSpecification, EquipmentFieldName> {
   if (primary.ok && secondary.ok) return { ok: true, value: createSpecification(primary.value, secondary.value) };
   return { ok: false, errors: { primary: getErrorMessage(primary), secondary: getErrorMessage(secondary) } };
 }
@@ -75,7 +73,7 @@ function parseSpecification({
   primary,
   secondary,
   imageType,
-}: EquipmentDraft): FormResult<EquipmentSpecification> {
+}: EquipmentDraft): FormResult<EquipmentSpecification, EquipmentFieldName> {
   switch (kind) {
     case "telescope": {
       const aperture = parseAperture(primary);
@@ -117,7 +115,7 @@ function parseSpecification({
 export function validateEquipmentDraft(
   draft: EquipmentDraft,
   otherNames: readonly string[],
-): FormResult<EquipmentDetails> {
+): FormResult<EquipmentDetails, EquipmentFieldName> {
   const specification = parseSpecification(draft);
   if (!specification.ok) return specification;
   const nameText = draft.name.trim() || getDefaultName(specification.value);

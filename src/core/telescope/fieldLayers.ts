@@ -1,7 +1,7 @@
 import { applyRotation } from "@/core/math/rotation";
 import { RAD_PER_DEG } from "@/core/math/scalar";
 import { normalizeVector } from "@/core/math/vector";
-import { formatArrow, offsetPoint } from "@/core/overlays/overlayShapes";
+import { formatArrow, getViewCenter, offsetPoint } from "@/core/overlays/overlayShapes";
 import { formatCircle, formatPolygon, formatSegment } from "@/core/scene/pathData";
 import type { LabelCandidate, LayerContent, SceneContext, SceneLayer } from "@/core/scene/types";
 import type { ScreenPoint, ViewProjection } from "@/core/scene/viewProjection";
@@ -21,10 +21,6 @@ const MASK_OPACITY = 0.82;
 /** The sides of a wide camera frame are curved on the map. These positions along a side sample the curve. */
 const FRAME_SIDE_POSITIONS = [-1, -0.75, -0.5, -0.25, 0, 0.25, 0.5, 0.75];
 
-function getViewCenter({ viewport }: ViewProjection): ScreenPoint {
-  return { x: viewport.width / 2, y: viewport.height / 2 };
-}
-
 /** Returns half the length on screen of a span of `spanDeg` centred in the view. */
 function getHalfSpan(spanDeg: number, { focalLength }: ViewProjection): number {
   return focalLength * Math.tan((spanDeg * RAD_PER_DEG) / 4);
@@ -38,8 +34,9 @@ function getFrameOutline(widthDeg: number, heightDeg: number, projection: ViewPr
     ...FRAME_SIDE_POSITIONS.map((position) => [-position * right, -top]),
     ...FRAME_SIDE_POSITIONS.map((position) => [-right, position * top]),
   ];
+  const directions = sensorPoints.map(([x, y]) => normalizeVector([x, y, -1]));
   return {
-    pathData: formatPolygon(sensorPoints.map(([x, y]) => projection.projectView(...normalizeVector([x, y, -1])))),
+    pathData: formatPolygon(directions.map(([x, y, z]) => projection.projectView(x, y, z))),
     getRadius: (angleRad) =>
       Math.min(
         getHalfSpan(widthDeg, projection) / Math.abs(Math.cos(angleRad)),

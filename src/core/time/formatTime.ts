@@ -1,5 +1,7 @@
 import moment from "moment-timezone";
 
+import type { TimeInterval } from "@/core/astro/types";
+
 import { getUtcOffsetMs } from "./timeZone";
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from "./units";
 import { roundToWallInterval } from "./wallClock";
@@ -49,6 +51,16 @@ export function formatDate(utcMs: number, timeZone: string): string {
   return createWallMoment(utcMs, timeZone).format("ddd D MMM YYYY");
 }
 
+/** Returns "Saturday". */
+export function formatWeekday(utcMs: number, timeZone: string): string {
+  return createWallMoment(utcMs, timeZone).format("dddd");
+}
+
+/** Returns "Sat". */
+export function formatShortWeekday(utcMs: number, timeZone: string): string {
+  return createWallMoment(utcMs, timeZone).format("ddd");
+}
+
 /** Returns "January 2027". */
 export function formatMonth(utcMs: number, timeZone: string): string {
   return createWallMoment(utcMs, timeZone).format("MMMM YYYY");
@@ -83,11 +95,16 @@ export function formatDuration(durationMs: number): string {
 }
 
 /** Returns "21" or "9 pm" for an `hour` from 0 to 23. */
-export function formatHour(hour: number, uses24HourClock: boolean): string {
+export function formatHourOfDay(hour: number, uses24HourClock: boolean): string {
   return moment.utc(hour * MS_PER_HOUR).format(uses24HourClock ? "HH" : "h a");
 }
 
 /** Returns "Jan" for a `month` of 1. */
 export function formatShortMonth(month: number): string {
   return moment.monthsShort(month - 1);
+}
+
+/** Returns "21:05 to 23:40". */
+export function formatTimeRange({ startUtcMs, endUtcMs }: TimeInterval, format: TimeFormat): string {
+  return `${formatRoundedClockTime(startUtcMs, format)} to ${formatRoundedClockTime(endUtcMs, format)}`;
 }

@@ -18,7 +18,7 @@ export interface WallClock {
  * The instant of a wall time. For a time that a zone transition skips, `utcMs` is later by the length of the gap. For
  * a repeated time, `utcMs` is the first occurrence and `laterUtcMs` is the second.
  */
-export type ResolvedWallClock =
+type ResolvedWallClock =
   | { kind: "unique"; utcMs: number }
   | { kind: "skipped"; utcMs: number }
   | { kind: "repeated"; utcMs: number; laterUtcMs: number };

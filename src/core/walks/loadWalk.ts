@@ -1,4 +1,5 @@
 import type { Catalog, SkyObject } from "@/core/catalog/types";
+import { loadRequiredObject } from "@/core/planning/loadRequiredObject";
 
 import type { Walk, WalkStop } from "./types";
 
@@ -9,12 +10,6 @@ export interface LoadedStop extends WalkStop {
 
 export interface LoadedWalk extends Walk {
   stops: readonly LoadedStop[];
-}
-
-async function loadRequiredObject(catalog: Catalog, objectId: string): Promise<SkyObject> {
-  const object = await catalog.loadObject(objectId);
-  if (!object) throw new Error(`Walk object id "${objectId}" is not in the catalogue.`);
-  return object;
 }
 
 async function loadStop(catalog: Catalog, stop: WalkStop): Promise<LoadedStop> {

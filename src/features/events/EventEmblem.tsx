@@ -2,9 +2,9 @@ import { useId, type ReactElement } from "react";
 import Svg, { Circle, ClipPath, Defs, Ellipse, G, Path, RadialGradient, Rect, Stop } from "react-native-svg";
 
 import { MoonDisc } from "@/components/MoonDisc";
+import { getMoonPhaseDeg } from "@/core/astro/moonPhase";
 import { getSolarSystemObject } from "@/core/catalog/solarSystem";
 import { RAD_PER_DEG } from "@/core/math/scalar";
-import { getMoonPhaseDeg } from "@/core/planning/events/moonPhases";
 import type { EventObject, LunarEclipseEvent, SkyEvent, SolarEclipseEvent } from "@/core/planning/events/types";
 import { ObjectThumbnail } from "@/features/objects/ObjectThumbnail";
 import { getBodyColor } from "@/theme/bodyColor";

@@ -6,9 +6,8 @@ import { AppText } from "@/components/AppText";
 import { getDurationMs, isInInterval } from "@/core/astro/timeInterval";
 import type { AltitudeSample } from "@/core/astro/track";
 import type { AltitudeChart } from "@/core/facts/altitudeChart";
-import { listHourTicks } from "@/core/planning/night/nightTimeline";
 import { formatClockTime, type TimeFormat } from "@/core/time/formatTime";
-import { MS_PER_HOUR } from "@/core/time/units";
+import { getLabelStepHours, listHourTicks } from "@/core/time/hourTicks";
 import { DAYLIGHT_PHASE_COLORS } from "@/theme/daylightPhaseColors";
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/theme";
@@ -34,7 +33,6 @@ export const PLOT_HEIGHT = MARGIN.top + AREA_HEIGHT + MARGIN.bottom;
 
 const LABEL_WIDTH = 56;
 const LABEL_HEIGHT = 15;
-const TICK_STEPS_HOURS = [1, 2, 3, 4, 6];
 const GRID_ALTITUDES_DEG = [0, 30, 60, 90];
 
 function getY(altDeg: number): number {
@@ -57,8 +55,7 @@ export function AltitudePlot({ chart, now, timeFormat, width }: AltitudePlotProp
   const areaWidth = width - MARGIN.left;
   const getX = (utcMs: number): number => (areaWidth * (utcMs - interval.startUtcMs)) / getDurationMs(interval);
   const curve = samples.map(({ utcMs, altDeg }) => `${getX(utcMs).toFixed(1)} ${getY(altDeg).toFixed(1)}`).join("L");
-  const minTickStepHours = (LABEL_WIDTH * getDurationMs(interval)) / MS_PER_HOUR / areaWidth;
-  const tickStepHours = TICK_STEPS_HOURS.find((stepHours) => stepHours >= minTickStepHours) ?? 12;
+  const tickStepHours = getLabelStepHours(interval, areaWidth, LABEL_WIDTH);
   const ticks = listHourTicks(interval, timeFormat.timeZone).filter(
     ({ utcMs, hour }) => hour % tickStepHours === 0 && getX(utcMs) < areaWidth - LABEL_WIDTH / 4,
   );

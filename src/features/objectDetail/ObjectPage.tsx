@@ -8,6 +8,7 @@ import { SectionHeading } from "@/components/SectionHeading";
 import { Tag } from "@/components/Tag";
 import { describeObject } from "@/core/catalog/descriptions/describeObject";
 import type { SkyObject } from "@/core/catalog/types";
+import { hasFigure } from "@/core/facts/figureOutline";
 import { findHostConstellation, formatTypeAndConstellation, listOtherNames } from "@/core/facts/objectSummary";
 import { MS_PER_HOUR } from "@/core/time/units";
 import { LogObservationButton } from "@/features/log/LogObservationButton";
@@ -66,7 +67,7 @@ export function ObjectPage({ object }: ObjectPageProps): ReactElement {
       {object.type === "sun" && <SunWarning />}
       {picture ? <PictureCard picture={picture} name={object.name} /> : <FinderChart object={object} />}
       <Button variant="primary" icon="locate-outline" label="Centre in sky" onPress={() => showInSky({ object })} />
-      <PositionPane track={track} isFigure={"figure" in object} />
+      <PositionPane track={track} isFigure={hasFigure(object)} />
 
       <SectionHeading title="About" />
       <AppText variant="prose" style={styles.description}>

@@ -4,7 +4,7 @@ import { Button } from "@/components/Button";
 import { observeTarget } from "@/core/astro/observation";
 import type { SkyObject } from "@/core/catalog/types";
 import { alignCompass, listCompassReferences } from "@/core/pointing/compassAlignment";
-import { getViewOrientation, type DevicePose } from "@/core/pointing/heading";
+import { getViewOrientation, type PhonePose } from "@/core/pointing/heading";
 import { formatReferenceName } from "@/core/pointing/referenceObjects";
 import { useSkyGetter } from "@/state/clock/useSkyTime";
 import { usePointingStores } from "@/state/pointing/PointingProvider";
@@ -31,7 +31,7 @@ export function AlignForm({ onDone }: AlignFormProps): ReactElement | null {
   const references = useReferenceObjects();
   if (!references) return null;
 
-  function confirmSighting(object: SkyObject, pose: DevicePose): string | null {
+  function confirmSighting(object: SkyObject, pose: PhonePose): string | null {
     const result = alignCompass(getViewOrientation(pose, declinationDeg), observeTarget(object.target, getSky()));
     if (result.status !== "aligned") return FAILURE_MESSAGES[result.status];
     compassAlignment.setValue({ objectName: formatReferenceName(object), correctionDeg: result.correctionDeg });

@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 
 import { Hint } from "@/components/Hint";
 import type { SkyObject } from "@/core/catalog/types";
+import { formatScreenDirection } from "@/core/format/formatDirection";
 import { formatNumber } from "@/core/format/formatNumber";
-import { formatScreenDirection, getArrivalRadiusDeg } from "@/core/pointing/guide";
+import { getArrivalRadiusDeg } from "@/core/pointing/guide";
 import { useCameraController } from "@/state/camera/CameraProvider";
 import { useStoreSelector } from "@/state/store";
 

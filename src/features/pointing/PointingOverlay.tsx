@@ -2,7 +2,7 @@ import { useCallback, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { buildGuideArrow } from "@/core/pointing/guideArrow";
-import { getViewOrientation, type DevicePose } from "@/core/pointing/heading";
+import { getViewOrientation, type PhonePose } from "@/core/pointing/heading";
 import { buildReticleRing, RETICLE_RADIUS } from "@/core/pointing/reticle";
 import { sessionRecord } from "@/core/records/session";
 import { useIsScreenActive } from "@/hooks/useIsScreenActive";
@@ -27,7 +27,7 @@ export function PointingOverlay(): ReactNode {
   const isAligning = useStoreValue(useSkyViewStores().activePanel)?.name === "align";
 
   useMotionTracking(useIsScreenActive(), () => patchSession({ pointMode: false }));
-  useSensorCamera(useCallback((pose: DevicePose) => getViewOrientation(pose, headingOffsetDeg), [headingOffsetDeg]));
+  useSensorCamera(useCallback((pose: PhonePose) => getViewOrientation(pose, headingOffsetDeg), [headingOffsetDeg]));
   useSkyOverlay(hasPose ? buildReticleRing : null);
   // During Align the arrow and the name would lead to where the faulty compass puts the object.
   const isGuiding = hasPose && !isAligning;

@@ -8,7 +8,7 @@ import { ErrorText } from "@/components/ErrorText";
 import type { SkyObject } from "@/core/catalog/types";
 import { getCompassWord } from "@/core/format/formatDirection";
 import { formatNumber } from "@/core/format/formatNumber";
-import type { DevicePose } from "@/core/pointing/heading";
+import type { PhonePose } from "@/core/pointing/heading";
 import { formatReferenceName, type ReferenceObject } from "@/core/pointing/referenceObjects";
 import { usePointingStores } from "@/state/pointing/PointingProvider";
 import { useSelectedObject } from "@/state/SkyViewProvider";
@@ -20,7 +20,7 @@ interface SightingFormProps {
   formatInstruction(subject: string): string;
   confirmLabel: string;
   /** Returns the message to show if the sighting is refused, or null. */
-  onConfirm(object: SkyObject, pose: DevicePose): string | null;
+  onConfirm(object: SkyObject, pose: PhonePose): string | null;
   secondaryAction?: ReactNode;
 }
 

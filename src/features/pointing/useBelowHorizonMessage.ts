@@ -1,15 +1,15 @@
 import { useMemo } from "react";
 
 import type { SkyObject } from "@/core/catalog/types";
-import { describeBelowHorizon } from "@/core/pointing/describeBelowHorizon";
+import { describeBelowHorizon } from "@/core/facts/passWording";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { useSkyTime, useTimeFormat } from "@/state/clock/useSkyTime";
-import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
+import { useTrack } from "@/state/location/useTrack";
 
 /** Returns null while `object` is up. */
 export function useBelowHorizonMessage(object: SkyObject): string | null {
-  const { site } = useActiveLocation();
+  const track = useTrack(object.target);
   const utcMs = useSkyTime(MS_PER_MINUTE);
   const format = useTimeFormat();
-  return useMemo(() => describeBelowHorizon(object, site, utcMs, format), [object, site, utcMs, format]);
+  return useMemo(() => describeBelowHorizon(track, utcMs, format), [track, utcMs, format]);
 }

@@ -6,6 +6,7 @@ import { RoundButton } from "@/components/RoundButton";
 import { Sheet } from "@/components/Sheet";
 import { MAX_EPOCH_DAY, MIN_EPOCH_DAY } from "@/core/planning/night/nightDate";
 import { computeMonthNights, getMonthStartEpochDay, listMonthWeeks } from "@/core/planning/night/nightMonth";
+import { WEEKDAY_LABELS } from "@/core/time/calendarMonth";
 import { formatMonth } from "@/core/time/formatTime";
 import { MS_PER_DAY } from "@/core/time/units";
 import { useTimeSlicedTask } from "@/hooks/useTimeSlicedTask";
@@ -18,8 +19,6 @@ interface MonthSheetProps {
   onSelect(epochDay: number): void;
   onClose(): void;
 }
-
-const WEEKDAY_LABELS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 
 export function MonthSheet({ epochDay, onSelect, onClose }: MonthSheetProps): ReactElement {
   const { site, timeZone } = useActiveLocation();

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import Svg from "react-native-svg";
 
 import { MoonDisc } from "@/components/MoonDisc";
-import type { MoonPhase } from "@/core/planning/night/moonPhase";
+import type { MoonPhase } from "@/core/astro/moonPhase";
 
 interface MoonIconProps {
   /** Undefined leaves the space blank. */

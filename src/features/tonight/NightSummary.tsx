@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
-import { getPhaseBoundaries, getTotalDurationMs, type Night } from "@/core/planning/night/night";
+import { getTotalDurationMs } from "@/core/astro/timeInterval";
+import { getPhaseBoundaries, type Night } from "@/core/planning/night/night";
 import { formatDuration, formatRoundedClockTime, roundToMinute } from "@/core/time/formatTime";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 
-import type { DevicePose } from "@/core/pointing/heading";
+import type { PhonePose } from "@/core/pointing/heading";
 import type { TelescopeAlignment } from "@/core/pointing/telescopeAlignment";
 
 import { createRequiredContext } from "../createRequiredContext";
@@ -21,7 +21,7 @@ export interface TelescopeSync {
 /** None of it is saved, because a compass's error changes with its surroundings. */
 interface PointingStores {
   /** Null while the sensors are off. It changes on every frame, so subscribe to it rather than render from it. */
-  pose: Store<DevicePose | null>;
+  pose: Store<PhonePose | null>;
   needsCalibration: Store<boolean>;
   compassAlignment: Store<CompassAlignment | null>;
   telescopeSync: Store<TelescopeSync | null>;
@@ -36,7 +36,7 @@ export function useHasPose(): boolean {
 
 export function PointingProvider({ children }: { children: ReactNode }): ReactElement {
   const [stores] = useState<PointingStores>(() => ({
-    pose: createStore<DevicePose | null>(null),
+    pose: createStore<PhonePose | null>(null),
     needsCalibration: createStore(false),
     compassAlignment: createStore<CompassAlignment | null>(null),
     telescopeSync: createStore<TelescopeSync | null>(null),

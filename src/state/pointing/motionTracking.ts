@@ -1,5 +1,5 @@
 import { createCalibrationMonitor, isFieldDisturbed } from "@/core/pointing/calibration";
-import type { DevicePose } from "@/core/pointing/heading";
+import type { PhonePose } from "@/core/pointing/heading";
 import type { GeomagneticField } from "@/core/pointing/magneticModel";
 import type { MotionReading, MotionSource } from "@/services/motion";
 
@@ -9,7 +9,7 @@ interface MotionTrackingOptions {
   getFovDeg(): number;
   /** Returns null when the phone's position is unknown. */
   getExpectedField(): GeomagneticField | null;
-  onPose(pose: DevicePose): void;
+  onPose(pose: PhonePose): void;
   onCalibrationState(needsCalibration: boolean): void;
   /** The sensors are missing, or gave no reading for `READING_TIMEOUT_MS`. */
   onUnavailable(): void;

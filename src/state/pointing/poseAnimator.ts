@@ -1,9 +1,9 @@
 import type { Attitude } from "@/core/pointing/attitude";
-import type { DevicePose } from "@/core/pointing/heading";
+import type { PhonePose } from "@/core/pointing/heading";
 import { isAttitudeSettled, smoothAttitude } from "@/core/pointing/smoothing";
 
 export interface PoseAnimator {
-  setTarget(pose: DevicePose): void;
+  setTarget(pose: PhonePose): void;
   stopAnimation(): void;
 }
 
@@ -14,9 +14,9 @@ const DISPLAY_FRAME_MS = 1000 / 60;
  * publishes the pose of the coming frame, and a new target revises that pose at once, so that no reading waits a frame.
  */
 export function createPoseAnimator(
-  initialPose: DevicePose,
+  initialPose: PhonePose,
   getFovDeg: () => number,
-  onPose: (pose: DevicePose) => void,
+  onPose: (pose: PhonePose) => void,
 ): PoseAnimator {
   let target = initialPose;
   let drawnAttitude: Attitude = initialPose.attitude;

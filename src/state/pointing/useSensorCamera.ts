@@ -1,13 +1,13 @@
 import { useEffect } from "react";
 
-import type { DevicePose } from "@/core/pointing/heading";
+import type { PhonePose } from "@/core/pointing/heading";
 import type { CameraOrientation } from "@/core/scene/camera";
 
 import { useCameraController } from "../camera/CameraProvider";
 import { usePointingStores } from "./PointingProvider";
 
 /** Drives the view from the tracked pose while the caller is mounted. `getOrientation` must be memoised. */
-export function useSensorCamera(getOrientation: (pose: DevicePose) => CameraOrientation): void {
+export function useSensorCamera(getOrientation: (pose: PhonePose) => CameraOrientation): void {
   const camera = useCameraController();
   const { pose } = usePointingStores();
 

@@ -1,6 +1,6 @@
 import { getGeometricAltDeg } from "@/core/astro/refraction";
 import { findHorizonCrossings, findRiseAndSet, findTransits } from "@/core/astro/riseSet";
-import { createTrack, findAltitudeCrossings, findHighestAltitude } from "@/core/astro/track";
+import { createTrack, findHighestAltitude, findIntervalsAbove } from "@/core/astro/track";
 import { TWILIGHT_SUN_ALT_DEG } from "@/core/astro/twilight";
 
 import {
@@ -19,9 +19,13 @@ const createRowTrack = (row) => createTrack(getReferenceObject(row.body).target,
 
 function findRowCrossings(row) {
   const interval = createDayInterval(row.utc, row.window_days);
-  return row.kind === "riseset"
-    ? findHorizonCrossings(createRowTrack(row), interval)
-    : findAltitudeCrossings(createRowTrack(row), TWILIGHT_SUN_ALT_DEG[row.kind], interval);
+  if (row.kind === "riseset") return findHorizonCrossings(createRowTrack(row), interval);
+  return findIntervalsAbove(createRowTrack(row), TWILIGHT_SUN_ALT_DEG[row.kind], interval)
+    .flatMap(({ startUtcMs, endUtcMs }) => [
+      { utcMs: startUtcMs, isAscending: true },
+      { utcMs: endUtcMs, isAscending: false },
+    ])
+    .filter(({ utcMs }) => utcMs > interval.startUtcMs && utcMs < interval.endUtcMs);
 }
 
 describe("rises, sets, dawns and dusks", () => {

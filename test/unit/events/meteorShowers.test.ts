@@ -1,12 +1,12 @@
 import { findConstellationAbbreviation } from "@/core/astro/constellationLookup";
 import { getShowersNearPeak } from "@/core/planning/events/meteorRadiants";
 import { findMeteorShowerPeaks } from "@/core/planning/events/meteorShowerPeaks";
-import { METEOR_SHOWERS } from "@/core/planning/events/meteorShowers";
+import { ANNUAL_SHOWERS } from "@/core/planning/events/meteorShowers";
 
 import { createDayInterval, SITES } from "../../support/astronomy";
 
 function findPeak(showerId, site, year) {
-  const shower = METEOR_SHOWERS.find(({ id }) => id === showerId);
+  const shower = ANNUAL_SHOWERS.find(({ id }) => id === showerId);
   return findMeteorShowerPeaks(shower, site, createDayInterval(`${year}-01-01`, 365))[0];
 }
 

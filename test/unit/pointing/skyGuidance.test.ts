@@ -1,10 +1,12 @@
 import { observeTarget } from "@/core/astro/observation";
 import { createSky } from "@/core/astro/sky";
+import { createTrack } from "@/core/astro/track";
 import { loadCatalog } from "@/core/catalog/loadCatalog";
 import { getSolarSystemObject } from "@/core/catalog/solarSystem";
+import { describeBelowHorizon } from "@/core/facts/passWording";
+import { formatScreenDirection } from "@/core/format/formatDirection";
 import { alignCompass, listCompassReferences } from "@/core/pointing/compassAlignment";
-import { describeBelowHorizon } from "@/core/pointing/describeBelowHorizon";
-import { formatScreenDirection, getGuidance } from "@/core/pointing/guide";
+import { getGuidance } from "@/core/pointing/guide";
 import { buildGuideArrow } from "@/core/pointing/guideArrow";
 import { getViewOrientation } from "@/core/pointing/heading";
 import { listReferenceObjects } from "@/core/pointing/referenceObjects";
@@ -103,11 +105,12 @@ describe("guide", () => {
 
   test.each([
     ["Jupiter", null],
-    ["Sun", expect.stringMatching(/^Below the horizon · rises at 07:5\d$/)],
-    ["Canopus", "Below the horizon · never rises here"],
+    ["Sun", expect.stringMatching(/^Below horizon · rises 07:5\d tomorrow$/)],
+    ["Canopus", "Below horizon · never rises here"],
   ])("the horizon message for %s on a January night in London", async (name, expected) => {
     const format = { timeZone: "Europe/London", uses24HourClock: true };
-    expect(describeBelowHorizon(await catalog.loadObject(name), LONDON, sky.utcMs, format)).toEqual(expected);
+    const { target } = await catalog.loadObject(name);
+    expect(describeBelowHorizon(createTrack(target, LONDON), sky.utcMs, format)).toEqual(expected);
   });
 });
 

@@ -1,6 +1,7 @@
 import { loadCatalog } from "@/core/catalog/loadCatalog";
+import { getPositionAngleDeg } from "@/core/math/rotation";
 import { createDirection } from "@/core/math/vector";
-import { formatSeparation, getPositionAngleDeg, measureSeparation } from "@/core/telescope/separation";
+import { formatSeparation, measureSeparation } from "@/core/telescope/separation";
 
 import { fileAssetReader } from "../../../scripts/support/fileAssetReader";
 import { LONDON_EVENING_SKY } from "../../support/scenes";

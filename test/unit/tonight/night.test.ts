@@ -6,10 +6,11 @@ import { loadCatalog } from "@/core/catalog/loadCatalog";
 import { computeNight, getPhaseBoundaries } from "@/core/planning/night/night";
 import { findNightEpochDay } from "@/core/planning/night/nightDate";
 import { computeMonthNights, listMonthWeeks } from "@/core/planning/night/nightMonth";
-import { computeNightTimeline, listHourTicks } from "@/core/planning/night/nightTimeline";
+import { computeNightTimeline } from "@/core/planning/night/nightTimeline";
 import { describeNightTimeline, describeNightVerdict } from "@/core/planning/night/nightWording";
 import { listStarTransits } from "@/core/planning/night/starTransits";
 import { formatRoundedClockTime } from "@/core/time/formatTime";
+import { listHourTicks } from "@/core/time/hourTicks";
 import { MS_PER_DAY } from "@/core/time/units";
 
 import { fileAssetReader } from "../../../scripts/support/fileAssetReader";

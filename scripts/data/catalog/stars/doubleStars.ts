@@ -1,11 +1,12 @@
 import { createStarKey, formatStarId } from "@/core/catalog/stars/starKeys";
 import type { Companion } from "@/core/catalog/types";
+import { getPositionAngleDeg } from "@/core/math/rotation";
 import { RAD_PER_DEG } from "@/core/math/scalar";
 import { addVectors, normalizeVector, scaleVector, subtractVectors, type Vector } from "@/core/math/vector";
 
 import type { BuildContext } from "../../buildContext";
 import { COMPANION_CORRECTIONS } from "../corrections";
-import { createNeighborIndex, createTangentVector, getPositionAngleDeg, getSeparationArcsec } from "../geometry";
+import { createNeighborIndex, createTangentVector, getSeparationArcsec } from "../geometry";
 import type { StellariumStar } from "../sources/stellariumStars";
 import { readHipTable } from "../sources/textSources";
 import type { HipparcosStar } from "./mainStars";

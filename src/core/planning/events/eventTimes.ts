@@ -1,17 +1,18 @@
 import { getDurationMs } from "@/core/astro/timeInterval";
 import type { AltitudeSample } from "@/core/astro/track";
+import { describeDirection } from "@/core/format/formatDirection";
 import { formatNumber } from "@/core/format/formatNumber";
 import {
   formatClockTimeWithSeconds,
-  formatDate,
   formatRoundedClockTime,
+  formatShortWeekday,
+  formatTimeRange,
   roundToMinute,
   type TimeFormat,
 } from "@/core/time/formatTime";
 import { MS_PER_DAY } from "@/core/time/units";
 import { getWallClock } from "@/core/time/wallClock";
 
-import { describeDirection, formatTimeRange } from "../night/nightWording";
 import type { Contacts, SkyEvent } from "./types";
 
 export interface ContactRow {
@@ -38,11 +39,6 @@ const INVISIBILITY_REASONS = {
   outsidePath: "The Moon’s shadow misses this place.",
 };
 
-/** Returns "Sat", for `utcMs` rounded to the minute like the time shown beside it. */
-function formatWeekday(utcMs: number, timeZone: string): string {
-  return formatDate(roundToMinute(utcMs, timeZone), timeZone).split(" ")[0];
-}
-
 /** Says whether the event can be seen from the site, and when and where to look. */
 export function describeEventVisibility(event: SkyEvent, format: TimeFormat): VisibilityText {
   const { kind, visibility, view } = event;
@@ -60,7 +56,7 @@ export function describeEventVisibility(event: SkyEvent, format: TimeFormat): Vi
   }
 
   const { startUtcMs, endUtcMs } = visibility.interval;
-  const getWeekday = (utcMs: number) => formatWeekday(utcMs, format.timeZone);
+  const getWeekday = (utcMs: number) => formatShortWeekday(roundToMinute(utcMs, format.timeZone), format.timeZone);
   const passesMidnight = getWeekday(startUtcMs) !== getWeekday(endUtcMs);
   const needsStartDay = passesMidnight || getWeekday(startUtcMs) !== getWeekday(event.utcMs);
   const formatTime = (utcMs: number, hasDay: boolean) =>

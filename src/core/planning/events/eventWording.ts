@@ -1,5 +1,5 @@
 import type { Site } from "@/core/astro/types";
-import { formatNumber, formatSignificant } from "@/core/format/formatNumber";
+import { formatNumber, formatPercent, formatSignificant } from "@/core/format/formatNumber";
 
 import { MOON } from "./eventObjects";
 import type { LunarEclipseEvent, MeteorShowerEvent, SeasonEvent, SkyEvent, SolarEclipseEvent } from "./types";
@@ -40,7 +40,7 @@ const MAX_BINOCULAR_PLANET_MAG = 8.5;
 /** Never rounds a partial eclipse to none or to a total one. */
 function formatCover(fraction: number): string {
   if (fraction < 0.01) return "under 1%";
-  return fraction > 0.99 ? "over 99%" : `${formatNumber(100 * fraction)}%`;
+  return fraction > 0.99 ? "over 99%" : `${formatPercent(fraction)}`;
 }
 
 function describeSolarEclipse({ globalType, local }: SolarEclipseEvent): EventText {
@@ -68,7 +68,7 @@ function describeLunarEclipse({ type, visibleType, obscuration }: LunarEclipseEv
 
 function describeMeteorShower(event: MeteorShowerEvent): EventText {
   const { name, zenithalHourlyRate, parentName } = event.shower;
-  const moon = `The Moon, ${formatNumber(100 * event.moonIlluminatedFraction)}% lit,`;
+  const moon = `The Moon, ${formatPercent(event.moonIlluminatedFraction)} lit,`;
   const interference = {
     none: " The Moon does not interfere.",
     moderate: ` ${moon} hides the fainter ones while it is up.`,
@@ -107,7 +107,7 @@ export function describeEvent(event: SkyEvent, site: Site): EventText {
     case "occultation":
       return {
         title: `Occultation of ${event.object.name}`,
-        summary: `The Moon, ${formatNumber(100 * event.moonIlluminatedFraction)}% lit, passes in front of ${event.object.name}.`,
+        summary: `The Moon, ${formatPercent(event.moonIlluminatedFraction)} lit, passes in front of ${event.object.name}.`,
       };
     case "opposition": {
       const instrument = event.magnitude > MAX_BINOCULAR_PLANET_MAG ? "a large telescope" : "binoculars or a telescope";

@@ -1,15 +1,10 @@
-import { Ecliptic, Vector as AstroVector } from "astronomy-engine";
-
-import { getGeocentricPosition } from "@/core/astro/geocentric";
+import { getGeocentricPosition, getLongitudeFromSunDeg } from "@/core/astro/geocentric";
 import { findCrossings, findLocalMinima, type TimeFunction } from "@/core/astro/numericSearch";
 import { getTargetDirection } from "@/core/astro/observation";
-import { createAstroTime } from "@/core/astro/timeScales";
 import type { Sky, Target, TimeInterval } from "@/core/astro/types";
 import { RAD_PER_DEG, wrapDegrees } from "@/core/math/scalar";
 import { getSeparationDeg } from "@/core/math/vector";
 import { MS_PER_DAY } from "@/core/time/units";
-
-import { SUN } from "./eventObjects";
 
 /** A minimum of the geocentric separation of two targets. */
 export interface Approach {
@@ -19,17 +14,6 @@ export interface Approach {
 
 /** Resolves the Moon's quarters and Mercury's retrograde loops, which are the fastest geocentric cycles. */
 export const ORBIT_SEARCH_STEP_MS = 2 * MS_PER_DAY;
-
-/** Returns the apparent geocentric longitude on the true ecliptic of date. */
-export function getEclipticLongitudeDeg(target: Target, utcMs: number): number {
-  const [x, y, z] = getGeocentricPosition(target, utcMs);
-  return Ecliptic(new AstroVector(x, y, z, createAstroTime(utcMs))).elon;
-}
-
-/** Returns how far east of the Sun the target is in ecliptic longitude, in [0, 360). */
-export function getLongitudeFromSunDeg(target: Target, utcMs: number): number {
-  return wrapDegrees(getEclipticLongitudeDeg(target, utcMs) - getEclipticLongitudeDeg(SUN.target, utcMs));
-}
 
 export function getGeocentricSeparationDeg(first: Target, second: Target, utcMs: number): number {
   return getSeparationDeg(getGeocentricPosition(first, utcMs), getGeocentricPosition(second, utcMs));

@@ -4,9 +4,9 @@ import type { FixedTarget } from "@/core/astro/types";
 import { applyRotation, invertRotation } from "@/core/math/rotation";
 import { createDirection, getSphericalAngles, scaleVector } from "@/core/math/vector";
 
-import { METEOR_SHOWERS, type MeteorShower } from "./meteorShowers";
+import { ANNUAL_SHOWERS, type MeteorShower } from "./meteorShowers";
 
-export interface ActiveShower {
+export interface ShowerRadiant {
   shower: MeteorShower;
   radiant: FixedTarget;
 }
@@ -36,9 +36,9 @@ function isNearPeak({ solarLongitudeDeg: { start, peak, end } }: MeteorShower, l
   return Math.abs(longitudeDeg - peak) <= Math.max(MIN_PEAK_RADIUS_DEG, PEAK_ACTIVITY_FRACTION * activityLimitDeg);
 }
 
-export function getShowersNearPeak(utcMs: number): ActiveShower[] {
+export function getShowersNearPeak(utcMs: number): ShowerRadiant[] {
   const longitudeDeg = getSolarLongitudeDeg(utcMs);
-  return METEOR_SHOWERS.filter((shower) => isNearPeak(shower, longitudeDeg)).map((shower) => ({
+  return ANNUAL_SHOWERS.filter((shower) => isNearPeak(shower, longitudeDeg)).map((shower) => ({
     shower,
     radiant: getRadiant(shower, longitudeDeg),
   }));

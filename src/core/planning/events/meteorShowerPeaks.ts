@@ -2,17 +2,16 @@ import { observeTarget } from "@/core/astro/observation";
 import { findIntervalsAboveHorizon } from "@/core/astro/riseSet";
 import { createSky } from "@/core/astro/sky";
 import { getNakedEyeLimitMag } from "@/core/astro/skyBrightness";
-import { getDurationMs, splitInterval } from "@/core/astro/timeInterval";
+import { getDurationMs, getTotalDurationMs, splitInterval } from "@/core/astro/timeInterval";
 import { createTrack } from "@/core/astro/track";
 import { TWILIGHT_SUN_ALT_DEG } from "@/core/astro/twilight";
 import type { Site, Sky, TimeInterval } from "@/core/astro/types";
 import { MS_PER_MINUTE } from "@/core/time/units";
 
-import { getTotalDurationMs } from "../night/night";
 import { createEventId, MOON } from "./eventObjects";
 import { createEventView, WIDE_FOV_DEG } from "./eventView";
 import { findAngleCrossings } from "./geometry";
-import { getRadiant, getSolarLongitudeDeg, type ActiveShower } from "./meteorRadiants";
+import { getRadiant, getSolarLongitudeDeg, type ShowerRadiant } from "./meteorRadiants";
 import type { MeteorShower } from "./meteorShowers";
 import type { MeteorShowerEvent } from "./types";
 import { findNightVisibility } from "./visibility";
@@ -20,15 +19,15 @@ import { findNightVisibility } from "./visibility";
 const RATE_SAMPLE_STEP_MS = 30 * MS_PER_MINUTE;
 
 /** Returns the fraction of the zenithal hourly rate that is seen, given the radiant's altitude, twilight and the Moon. */
-function getRateFraction({ shower, radiant }: ActiveShower, sky: Sky): number {
+function getRateFraction({ shower, radiant }: ShowerRadiant, sky: Sky): number {
   const [, , sinAlt] = observeTarget(radiant, sky).direction;
   return sinAlt * shower.populationIndex ** (getNakedEyeLimitMag(sky, "darkSite") - 6.5);
 }
 
-function findBestRateUtcMs(activeShower: ActiveShower, site: Site, interval: TimeInterval): number {
+function findBestRateUtcMs(showerRadiant: ShowerRadiant, site: Site, interval: TimeInterval): number {
   return splitInterval(interval, RATE_SAMPLE_STEP_MS)
     .map(({ startUtcMs, endUtcMs }) => Math.round((startUtcMs + endUtcMs) / 2))
-    .map((utcMs) => ({ utcMs, rateFraction: getRateFraction(activeShower, createSky(site, utcMs)) }))
+    .map((utcMs) => ({ utcMs, rateFraction: getRateFraction(showerRadiant, createSky(site, utcMs)) }))
     .reduce((best, sample) => (sample.rateFraction > best.rateFraction ? sample : best)).utcMs;
 }
 

@@ -17,7 +17,7 @@ export interface MeteorShower {
  * The major showers of the International Meteor Organization's working list for 2026. Drifts are rounded means. The
  * rates are those of the present day, without outbursts.
  */
-export const METEOR_SHOWERS: readonly MeteorShower[] = [
+export const ANNUAL_SHOWERS: readonly MeteorShower[] = [
   {
     id: "lyrids",
     name: "Lyrids",

@@ -1,10 +1,11 @@
+import { getLongitudeFromSunDeg } from "@/core/astro/geocentric";
 import { findLocalMinima } from "@/core/astro/numericSearch";
 import { createSky } from "@/core/astro/sky";
 import type { BodyId, Site, TimeInterval } from "@/core/astro/types";
 
 import { createBodyObject, createEventId, SUN } from "./eventObjects";
 import { planNightViewing, WIDE_FOV_DEG } from "./eventView";
-import { findSyzygies, getGeocentricSeparationDeg, getLongitudeFromSunDeg, ORBIT_SEARCH_STEP_MS } from "./geometry";
+import { findSyzygies, getGeocentricSeparationDeg, ORBIT_SEARCH_STEP_MS } from "./geometry";
 import type { ElongationEvent, OppositionEvent } from "./types";
 
 export const INNER_BODY_IDS = ["mercury", "venus"] as const;

@@ -1,5 +1,6 @@
 import { memoizeByNumber } from "@/core/astro/interpolation";
 import { getDotProduct } from "@/core/math/vector";
+import { offsetPoint } from "@/core/overlays/overlayShapes";
 import { formatSegment } from "@/core/scene/pathData";
 import type { LayerContent, SceneContext } from "@/core/scene/types";
 import type { ScreenPoint } from "@/core/scene/viewProjection";
@@ -15,13 +16,15 @@ const RAY_RADII = { inner: 5, shortOuter: 11, longOuter: 16 };
 
 const getShowersAtStep = memoizeByNumber((stepIndex) => getShowersNearPeak(stepIndex * UPDATE_STEP_MS));
 
-function formatRays({ x, y }: ScreenPoint): string {
+function formatRays(center: ScreenPoint): string {
   let pathData = "";
   for (let index = 0; index < RAY_COUNT; index++) {
     const angleRad = (2 * Math.PI * index) / RAY_COUNT;
-    const getPoint = (radius: number) => ({ x: x + radius * Math.cos(angleRad), y: y + radius * Math.sin(angleRad) });
     const outerRadius = index % 2 === 0 ? RAY_RADII.shortOuter : RAY_RADII.longOuter;
-    pathData += formatSegment(getPoint(RAY_RADII.inner), getPoint(outerRadius));
+    pathData += formatSegment(
+      offsetPoint(center, angleRad, RAY_RADII.inner),
+      offsetPoint(center, angleRad, outerRadius),
+    );
   }
   return pathData;
 }

@@ -6,7 +6,7 @@ import { findConjunctions, listConjunctionPairs } from "./conjunctions";
 import { BRIGHT_PLANETS, FAINT_PLANETS } from "./eventObjects";
 import { findLunarEclipses } from "./lunarEclipses";
 import { findMeteorShowerPeaks } from "./meteorShowerPeaks";
-import { METEOR_SHOWERS } from "./meteorShowers";
+import { ANNUAL_SHOWERS } from "./meteorShowers";
 import { findMoonPhases } from "./moonPhases";
 import { findOccultations } from "./occultations";
 import { findGreatestElongations, findOppositions, INNER_BODY_IDS, OUTER_BODY_IDS } from "./planetEvents";
@@ -39,7 +39,7 @@ function listSearchTasks(
       (object) => () => findOccultations(object, site, interval),
     ),
     conjunction: listConjunctionPairs(stars).map((pair) => () => findConjunctions(pair, site, interval)),
-    meteorShower: METEOR_SHOWERS.map((shower) => () => findMeteorShowerPeaks(shower, site, interval)),
+    meteorShower: ANNUAL_SHOWERS.map((shower) => () => findMeteorShowerPeaks(shower, site, interval)),
   };
   return kinds ? kinds.flatMap((kind) => tasksByKind[kind]) : Object.values(tasksByKind).flat();
 }

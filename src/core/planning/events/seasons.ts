@@ -1,11 +1,13 @@
+import { getEclipticLongitudeDeg } from "@/core/astro/geocentric";
+import { getSolarDay } from "@/core/astro/solarDay";
 import { createTrack } from "@/core/astro/track";
 import type { Site, TimeInterval } from "@/core/astro/types";
 
 import { createEventId, SUN } from "./eventObjects";
 import { createEventView, findHighestViewUtcMs, WIDE_FOV_DEG } from "./eventView";
-import { findQuarterCrossings, getEclipticLongitudeDeg } from "./geometry";
+import { findQuarterCrossings } from "./geometry";
 import type { SeasonEvent } from "./types";
-import { findHorizonVisibility, getSolarDay } from "./visibility";
+import { findHorizonVisibility } from "./visibility";
 
 const SEASONS = ["marchEquinox", "juneSolstice", "septemberEquinox", "decemberSolstice"] as const;
 

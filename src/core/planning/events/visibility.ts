@@ -1,5 +1,6 @@
 import { findIntervalsAboveHorizon } from "@/core/astro/riseSet";
 import { createSky } from "@/core/astro/sky";
+import { getSolarDay } from "@/core/astro/solarDay";
 import { clampToInterval, createIntervalAround, intersectIntervals } from "@/core/astro/timeInterval";
 import { createTrack, findIntervalsAbove, findIntervalsBelow, type Track } from "@/core/astro/track";
 import { TWILIGHT_SUN_ALT_DEG } from "@/core/astro/twilight";
@@ -28,13 +29,6 @@ export function getMaxSunAltDeg(target: Target, site: Site, utcMs: number): numb
   const { magnitude } = createSky(site, utcMs).getBody(target.bodyId);
   const requirement = DARKNESS_REQUIREMENTS.find(({ maxMagnitude }) => magnitude <= maxMagnitude);
   return requirement?.maxSunAltDeg ?? TWILIGHT_SUN_ALT_DEG.nautical;
-}
-
-/** Returns the day that holds `utcMs`, from midnight to midnight in local mean solar time. */
-export function getSolarDay(site: Site, utcMs: number): TimeInterval {
-  const offsetMs = (site.lonDeg / 360) * MS_PER_DAY;
-  const startUtcMs = Math.round(Math.floor((utcMs + offsetMs) / MS_PER_DAY) * MS_PER_DAY - offsetMs);
-  return { startUtcMs, endUtcMs: startUtcMs + MS_PER_DAY };
 }
 
 /** Returns the nights before and after the day of `utcMs`, each from noon to noon. */

@@ -1,13 +1,12 @@
 import { createBodyTarget } from "@/core/astro/bodies";
+import { getMoonPhase, type NamedMoonPhase } from "@/core/astro/moonPhase";
 import { findPositiveIntervals } from "@/core/astro/numericSearch";
 import { getHorizonHeightDeg } from "@/core/astro/riseSet";
-import { getDurationMs } from "@/core/astro/timeInterval";
 import { ALTITUDE_SEARCH_STEP_MS, createTrack } from "@/core/astro/track";
 import { findTwilightBands, type DaylightPhase, type TwilightBand } from "@/core/astro/twilight";
 import type { Site, TimeInterval } from "@/core/astro/types";
 import { MS_PER_HOUR } from "@/core/time/units";
 
-import { getMoonPhase, type NamedMoonPhase } from "./moonPhase";
 import { getNightInterval } from "./nightDate";
 
 export interface Night {
@@ -24,7 +23,7 @@ export interface Night {
 }
 
 /** Null where the night has no such boundary. */
-export interface PhaseBoundaries {
+interface PhaseBoundaries {
   /** When the phase gives way to a darker one. For "day" it is sunset. */
   duskUtcMs: number | null;
   /** When the phase returns. For "day" it is sunrise. */
@@ -32,10 +31,6 @@ export interface PhaseBoundaries {
 }
 
 const PHASES_BY_DARKNESS: readonly DaylightPhase[] = ["day", "civil", "nautical", "astronomical", "night"];
-
-export function getTotalDurationMs(intervals: readonly TimeInterval[]): number {
-  return intervals.reduce((totalMs, interval) => totalMs + getDurationMs(interval), 0);
-}
 
 export function computeNight(site: Site, timeZone: string, epochDay: number): Night {
   const interval = getNightInterval(site, timeZone, epochDay);

@@ -1,5 +1,6 @@
 import { createBodyTarget } from "@/core/astro/bodies";
 import { getHorizonHeightDeg } from "@/core/astro/riseSet";
+import { getSolarDay } from "@/core/astro/solarDay";
 import { createIntervalAround } from "@/core/astro/timeInterval";
 import { createTrack } from "@/core/astro/track";
 import type { Site, TimeInterval } from "@/core/astro/types";
@@ -8,8 +9,6 @@ import { MAX_YEAR, MIN_YEAR } from "@/core/time/supportedRange";
 import { getUtcOffsetMs } from "@/core/time/timeZone";
 import { MS_PER_DAY, MS_PER_HOUR } from "@/core/time/units";
 import { resolveWallClock } from "@/core/time/wallClock";
-
-import { getSolarDay } from "../events/visibility";
 
 // A night is identified by the epoch day of its evening: the local calendar date, counted in days from 1970-01-01.
 

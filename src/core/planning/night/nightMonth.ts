@@ -1,5 +1,7 @@
 import type { Site } from "@/core/astro/types";
+import { listCalendarCells } from "@/core/time/calendarMonth";
 import { MS_PER_DAY } from "@/core/time/units";
+import { getWallClock } from "@/core/time/wallClock";
 
 import { computeNight, type Night } from "./night";
 
@@ -13,12 +15,11 @@ export function getMonthStartEpochDay(epochDay: number, monthOffset = 0): number
 
 /** Returns the month's epoch days as weeks that start on Monday, with null for the days of other months. */
 export function listMonthWeeks(monthStartEpochDay: number): (number | null)[][] {
-  const endEpochDay = getMonthStartEpochDay(monthStartEpochDay, 1);
-  const daysSinceMonday = (new Date(monthStartEpochDay * MS_PER_DAY).getUTCDay() + 6) % DAYS_PER_WEEK;
+  const { year, month } = getWallClock(monthStartEpochDay * MS_PER_DAY, "UTC");
+  const cells = listCalendarCells(year, month).map((day) => (day === null ? null : monthStartEpochDay + day - 1));
   const weeks = [];
-  for (let monday = monthStartEpochDay - daysSinceMonday; monday < endEpochDay; monday += DAYS_PER_WEEK) {
-    const epochDays = Array.from({ length: DAYS_PER_WEEK }, (_, index) => monday + index);
-    weeks.push(epochDays.map((day) => (day >= monthStartEpochDay && day < endEpochDay ? day : null)));
+  for (let mondayIndex = 0; mondayIndex < cells.length; mondayIndex += DAYS_PER_WEEK) {
+    weeks.push(Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => cells[mondayIndex + dayIndex] ?? null));
   }
   return weeks;
 }

@@ -3,9 +3,7 @@ import { findIntervalsAboveHorizon } from "@/core/astro/riseSet";
 import { intersectIntervals, padInterval } from "@/core/astro/timeInterval";
 import { createTrack, sampleAltitudes, type AltitudeSample } from "@/core/astro/track";
 import { PLANET_IDS, type BodyId, type TimeInterval } from "@/core/astro/types";
-import { getUtcOffsetMs } from "@/core/time/timeZone";
-import { MS_PER_HOUR, MS_PER_MINUTE } from "@/core/time/units";
-import { getWallClock } from "@/core/time/wallClock";
+import { MS_PER_MINUTE } from "@/core/time/units";
 
 import { getPhaseBoundaries, type Night } from "./night";
 
@@ -40,17 +38,4 @@ export function computeNightTimeline(night: Night): NightTimeline {
       upIntervals: findIntervalsAboveHorizon(createBodyTrack(bodyId), nighttime),
     })),
   };
-}
-
-/** Returns the instants in `axis` at which the wall clock shows a whole hour. A clock change repeats or omits one. */
-export function listHourTicks(axis: TimeInterval, timeZone: string): { utcMs: number; hour: number }[] {
-  const getNextHourUtcMs = (utcMs: number) => {
-    const offsetMs = getUtcOffsetMs(utcMs + MS_PER_HOUR, timeZone);
-    return (Math.floor((utcMs + offsetMs) / MS_PER_HOUR) + 1) * MS_PER_HOUR - offsetMs;
-  };
-  const ticks = [];
-  for (let utcMs = getNextHourUtcMs(axis.startUtcMs); utcMs < axis.endUtcMs; utcMs = getNextHourUtcMs(utcMs)) {
-    ticks.push({ utcMs, hour: getWallClock(utcMs, timeZone).hour });
-  }
-  return ticks;
 }

@@ -1,21 +1,21 @@
-import { getDurationMs } from "@/core/astro/timeInterval";
+import { getDurationMs, getTotalDurationMs } from "@/core/astro/timeInterval";
 import type { TimeInterval } from "@/core/astro/types";
 import { getSolarSystemObject } from "@/core/catalog/solarSystem";
-import { getCompassWord } from "@/core/format/formatDirection";
-import { formatNumber } from "@/core/format/formatNumber";
-import type { HorizontalAngles } from "@/core/math/vector";
-import { formatDate, formatRoundedClockTime, type TimeFormat } from "@/core/time/formatTime";
+import { formatPercent } from "@/core/format/formatNumber";
+import {
+  formatDate,
+  formatRoundedClockTime,
+  formatTimeRange,
+  formatWeekday,
+  type TimeFormat,
+} from "@/core/time/formatTime";
 import { MS_PER_DAY, MS_PER_HOUR } from "@/core/time/units";
 
-import { getDarkestPhase, getPhaseBoundaries, getTotalDurationMs, type Night } from "./night";
+import { getDarkestPhase, getPhaseBoundaries, type Night } from "./night";
 import type { NightTimeline } from "./nightTimeline";
-
-const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
 
 /** A thinner Moon brightens a dark sky by less than about a fifth of a magnitude. */
 const MAX_HARMLESS_MOON_FRACTION = 0.15;
-
-const MIN_OVERHEAD_ALT_DEG = 85;
 
 export function formatEpochDay(epochDay: number): string {
   return formatDate(epochDay * MS_PER_DAY, "UTC");
@@ -23,24 +23,12 @@ export function formatEpochDay(epochDay: number): string {
 
 /** Returns "Saturday night". */
 export function getNightName(epochDay: number): string {
-  return `${WEEKDAY_NAMES[new Date(epochDay * MS_PER_DAY).getUTCDay()]} night`;
-}
-
-/** Returns "21:05 to 23:40". */
-export function formatTimeRange({ startUtcMs, endUtcMs }: TimeInterval, format: TimeFormat): string {
-  return `${formatRoundedClockTime(startUtcMs, format)} to ${formatRoundedClockTime(endUtcMs, format)}`;
-}
-
-/** Returns "33° up in the south", for a position above the horizon. */
-export function describeDirection({ azDeg, altDeg }: HorizontalAngles): string {
-  return altDeg >= MIN_OVERHEAD_ALT_DEG
-    ? "overhead"
-    : `${formatNumber(Math.max(0, altDeg))}° up in the ${getCompassWord(azDeg)}`;
+  return `${formatWeekday(epochDay * MS_PER_DAY, "UTC")} night`;
 }
 
 /** Returns "Waxing gibbous, 72% lit". */
 export function describeMoonPhase({ moonPhase }: Night): string {
-  return `${moonPhase.name}, ${formatNumber(100 * moonPhase.illuminatedFraction)}% lit`;
+  return `${moonPhase.name}, ${formatPercent(moonPhase.illuminatedFraction)} lit`;
 }
 
 function describeTrueNight({ bands, moonlessIntervals, moonPhase }: Night, format: TimeFormat): string {

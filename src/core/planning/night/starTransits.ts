@@ -10,7 +10,7 @@ import { getSphericalAngles, type Vector } from "@/core/math/vector";
 import type { Night } from "./night";
 
 /** A star at the top of its daily arc. */
-export interface StarTransit {
+interface StarTransit {
   utcMs: number;
   altDeg: number;
   magnitude: number;

@@ -2,10 +2,10 @@ import { observeTarget } from "@/core/astro/observation";
 import type { Sky } from "@/core/astro/types";
 import type { Constellation, SkyObject } from "@/core/catalog/types";
 import { findHostConstellation, formatMagnitudeTag } from "@/core/facts/objectSummary";
-import { getCompassWord } from "@/core/format/formatDirection";
+import { describeDirection, formatScreenDirection, getOctantIndex } from "@/core/format/formatDirection";
 import { formatNumber } from "@/core/format/formatNumber";
+import { getPositionAngleDeg } from "@/core/math/rotation";
 import { getSeparationDeg } from "@/core/math/vector";
-import { getPositionAngleDeg } from "@/core/telescope/separation";
 
 import type { Finder } from "./finders";
 import type { HopRoute } from "./planStarHop";
@@ -16,17 +16,8 @@ interface WordingContext {
   constellations: readonly Constellation[];
 }
 
-/** By position angle in the horizon frame, which runs anticlockwise from the zenith as the user sees it. */
-const OCTANTS = [
-  { motion: "up", side: "top" },
-  { motion: "up and left", side: "upper left" },
-  { motion: "left", side: "left" },
-  { motion: "down and left", side: "lower left" },
-  { motion: "down", side: "bottom" },
-  { motion: "down and right", side: "lower right" },
-  { motion: "right", side: "right" },
-  { motion: "up and right", side: "upper right" },
-];
+/** By octant, clockwise from the top. */
+const FIELD_SIDES = ["top", "upper right", "right", "lower right", "bottom", "lower left", "left", "upper left"];
 
 const HOP_LENGTHS = [
   { maxFields: 0.18, phrase: "just a nudge" },
@@ -41,8 +32,7 @@ const HOP_LENGTHS = [
 const MIN_HOP_DEG = 0.15;
 
 function describeStart(start: SkyObject, isTarget: boolean, { sky, constellations }: WordingContext): string {
-  const { azDeg, altDeg } = observeTarget(start.target, sky);
-  const position = `${formatNumber(altDeg)}° up in the ${getCompassWord(azDeg)}`;
+  const position = describeDirection(observeTarget(start.target, sky));
   if (isTarget) return `No hop is needed: you can see it by eye, ${position}. Aim straight at it.`;
   const constellation = findHostConstellation(start, sky, constellations);
   const region = constellation && !start.name.endsWith(constellation.genitive) ? ` in ${constellation.name}` : "";
@@ -61,14 +51,15 @@ function describeHop(from: SkyObject, to: SkyObject, isTarget: boolean, { sky, f
   const hopDeg = getSeparationDeg(fromDirection, toDirection);
   if (isTarget && hopDeg < MIN_HOP_DEG) return "Stay where you are: your target is already in the middle of the field.";
 
-  const octantIndex = Math.round(getPositionAngleDeg(fromDirection, toDirection) / 45);
-  const { motion } = OCTANTS[octantIndex % OCTANTS.length];
+  // In the horizon frame the position angle runs anticlockwise from the zenith, as the user sees it.
+  const screenAngleDeg = -getPositionAngleDeg(fromDirection, toDirection);
+  const motion = formatScreenDirection(screenAngleDeg);
   const length =
     HOP_LENGTHS.find(({ maxFields }) => hopDeg / finder.fieldDeg <= maxFields)?.phrase ?? "a field and a half";
   const destination = isTarget ? "your target" : describeGuideStar(to);
   const instruction = `Move ${formatNumber(hopDeg, 1)}° ${motion}, ${length}, to ${destination}.`;
   if (finder.imageType === "upright") return instruction;
-  return `${instruction} Your finder shows it at the ${OCTANTS[(octantIndex + 4) % OCTANTS.length].side}.`;
+  return `${instruction} Your finder shows it at the ${FIELD_SIDES[getOctantIndex(screenAngleDeg + 180)]}.`;
 }
 
 /** Says how to reach `route[stepIndex]`. Up, down, left and right are as the user faces the sky at `context.sky`. */

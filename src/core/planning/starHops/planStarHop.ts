@@ -3,9 +3,11 @@ import { getExtinctionMag } from "@/core/astro/skyBrightness";
 import type { Track } from "@/core/astro/track";
 import type { Sky } from "@/core/astro/types";
 import type { Catalog, SkyObject } from "@/core/catalog/types";
+import { hasFigure } from "@/core/facts/figureOutline";
 import { getObjectMagnitude } from "@/core/facts/objectSummary";
 import { isSunVisible } from "@/core/pointing/sunSafety";
 
+import { loadRequiredObject } from "../loadRequiredObject";
 import { canRise, createViewingTimeSearch } from "../viewingTimes";
 import { getVisibleSpanDeg } from "./finders";
 import { getStartLimitMag, loadGuideStars, type HopConditions } from "./guideStars";
@@ -20,8 +22,8 @@ type HopObstacle = "belowHorizon" | "daylight";
 const SEARCH_RADII_DEG = [20, 50];
 
 /** A figure is larger than any finder's field, and a finder must never be aimed at the Sun. */
-export function isHopTarget({ type }: SkyObject): boolean {
-  return type !== "sun" && type !== "constellation" && type !== "asterism";
+export function isHopTarget(object: SkyObject): boolean {
+  return object.type !== "sun" && !hasFigure(object);
 }
 
 export function findHopObstacle(target: SkyObject, sky: Sky): HopObstacle | null {
@@ -45,12 +47,6 @@ function isNakedEyeTarget(target: SkyObject, conditions: HopConditions): boolean
   return magnitude + getExtinctionMag(sinAlt) <= getStartLimitMag(conditions);
 }
 
-async function loadRouteStar(catalog: Catalog, starId: string): Promise<SkyObject> {
-  const star = await catalog.loadObject(starId);
-  if (!star) throw new Error(`Star tile entry "${starId}" is missing from the catalog.`);
-  return star;
-}
-
 /** Resolves to an empty route when there is an obstacle or the visible stars form no route. */
 export async function planStarHop(catalog: Catalog, target: SkyObject, conditions: HopConditions): Promise<HopRoute> {
   if (findHopObstacle(target, conditions.sky)) return [];
@@ -61,7 +57,7 @@ export async function planStarHop(catalog: Catalog, target: SkyObject, condition
     const otherStars = guideStars.filter(({ id }) => id !== target.id);
     const routeStars = searchRoute(otherStars, center, getVisibleSpanDeg(conditions.finder));
     if (routeStars.length === 0) continue;
-    return [...(await Promise.all(routeStars.map(({ id }) => loadRouteStar(catalog, id)))), target];
+    return [...(await Promise.all(routeStars.map(({ id }) => loadRequiredObject(catalog, id)))), target];
   }
   return [];
 }

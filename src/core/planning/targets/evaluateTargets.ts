@@ -16,7 +16,7 @@ export interface ObservingSession {
   startUtcMs: number;
 }
 
-export interface TargetEvaluation {
+interface TargetEvaluation {
   profile: TargetProfile;
   bestSample: SkyConditions;
   bestScore: number;

@@ -6,14 +6,14 @@ import { evaluateTargets, getBestView, type ObservingSession } from "./evaluateT
 import { getChosenObjectProfile } from "./targetProfile";
 import type { BestView } from "./types";
 
-export interface PlanStep {
+interface PlanStep {
   object: SkyObject;
   view: BestView;
   /** From the first moment at which the object can be observed to the last. */
   window: TimeInterval;
 }
 
-export interface ObservingPlan {
+interface ObservingPlan {
   steps: PlanStep[];
   /** The objects that do not clear the lowest clear altitude in a dark enough sky. */
   unobservableObjects: SkyObject[];

@@ -8,7 +8,7 @@ import { getTargetProfile } from "./targetProfile";
 import { describeTargetReason } from "./targetReason";
 import type { BestView, Instrument } from "./types";
 
-export interface RankedTarget {
+interface RankedTarget {
   object: SkyObject;
   view: BestView;
   reason: string;

@@ -1,6 +1,6 @@
 import type { AppealByInstrument } from "./types";
 
-export interface Showpiece extends AppealByInstrument {
+interface Showpiece extends AppealByInstrument {
   /** Why to look, in words that hold for each of its instruments. */
   note: string;
   /** The naked-eye limiting magnitude that it needs: without an instrument, and with one. */

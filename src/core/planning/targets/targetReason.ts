@@ -1,6 +1,6 @@
 import type { BodyState, Sky } from "@/core/astro/types";
 import type { DeepSkyKind, SkyObject, Star } from "@/core/catalog/types";
-import { formatLightYears, formatNumber } from "@/core/format/formatNumber";
+import { formatLightYears, formatPercent } from "@/core/format/formatNumber";
 
 import { SHOWPIECES } from "./showpieces";
 import type { Instrument } from "./types";
@@ -37,7 +37,7 @@ function describeBody(body: BodyState, instrument: Instrument): string {
       return "A brief chance to catch the innermost planet";
     case "venus":
       if (!isMagnified) return "Far brighter than any star";
-      return `Shows a phase like the Moon’s, ${formatNumber(100 * body.illuminatedFraction)}% lit`;
+      return `Shows a phase like the Moon’s, ${formatPercent(body.illuminatedFraction)} lit`;
     case "mars":
       if (!isMagnified) return "A steady orange light";
       return body.diameterDeg * 3600 >= MIN_MARS_DETAIL_ARCSEC

@@ -3,7 +3,7 @@ import { useCallback, type ReactElement } from "react";
 import { AppText } from "@/components/AppText";
 import { ErrorText } from "@/components/ErrorText";
 import { getHorizontalAngles } from "@/core/math/vector";
-import type { DevicePose } from "@/core/pointing/heading";
+import type { PhonePose } from "@/core/pointing/heading";
 import { buildReticleRing } from "@/core/pointing/reticle";
 import { isSunVisible } from "@/core/pointing/sunSafety";
 import { getTubeDirection } from "@/core/pointing/telescopeAlignment";
@@ -27,7 +27,7 @@ export function TelescopeGuide({ sync }: TelescopeGuideProps): ReactElement {
   useSkyOverlay(buildReticleRing);
   useSensorCamera(
     useCallback(
-      ({ attitude }: DevicePose) => ({
+      ({ attitude }: PhonePose) => ({
         ...getHorizontalAngles(getTubeDirection(sync.alignment, attitude)),
         rollDeg: 0,
       }),

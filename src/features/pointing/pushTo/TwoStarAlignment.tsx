@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { observeTarget } from "@/core/astro/observation";
 import type { SkyObject } from "@/core/catalog/types";
-import type { DevicePose } from "@/core/pointing/heading";
+import type { PhonePose } from "@/core/pointing/heading";
 import { alignTelescope, type AlignmentFailure, type Sighting } from "@/core/pointing/telescopeAlignment";
 import { listFirstReferences, listSecondReferences } from "@/core/pointing/telescopeReferences";
 import { useSkyGetter } from "@/state/clock/useSkyTime";
@@ -29,7 +29,7 @@ export function TwoStarAlignment({ firstSighting, onFirstSighting }: TwoStarAlig
   const references = useReferenceObjects();
   if (!references) return null;
 
-  function confirmSighting(object: SkyObject, { attitude }: DevicePose): string | null {
+  function confirmSighting(object: SkyObject, { attitude }: PhonePose): string | null {
     const sky = getSky();
     const sighting = { attitude, direction: observeTarget(object.target, sky).direction };
     if (!firstSighting) {

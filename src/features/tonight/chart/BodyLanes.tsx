@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { getSolarSystemObject } from "@/core/catalog/solarSystem";
-import { formatNumber } from "@/core/format/formatNumber";
+import { formatPercent } from "@/core/format/formatNumber";
 import type { Night } from "@/core/planning/night/night";
 import type { NightTimeline } from "@/core/planning/night/nightTimeline";
 import { describeUpIntervals } from "@/core/planning/night/nightWording";
@@ -24,7 +24,7 @@ interface BodyLanesProps {
 export const BodyLanes = memo(function BodyLanes({ night, timeline, scale }: BodyLanesProps): ReactElement {
   const theme = useTheme();
   const timeFormat = useTimeFormat();
-  const moonPercent = formatNumber(100 * night.moonPhase.illuminatedFraction);
+  const moonPercent = formatPercent(night.moonPhase.illuminatedFraction);
   return (
     <View style={styles.lanes}>
       {night.bands.map((band) => (
@@ -40,7 +40,7 @@ export const BodyLanes = memo(function BodyLanes({ night, timeline, scale }: Bod
       {timeline.bodies.map(({ bodyId, upIntervals }) => (
         <BodyLane
           key={bodyId}
-          name={bodyId === "moon" ? `Moon ${moonPercent}%` : getSolarSystemObject(bodyId).name}
+          name={bodyId === "moon" ? `Moon ${moonPercent}` : getSolarSystemObject(bodyId).name}
           times={describeUpIntervals(upIntervals, timeline.nighttime, timeFormat)}
           color={getBodyColor(bodyId, theme)}
           spans={upIntervals.map(scale.getSpan)}

@@ -2,11 +2,9 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { getDurationMs } from "@/core/astro/timeInterval";
 import type { Night } from "@/core/planning/night/night";
-import { listHourTicks } from "@/core/planning/night/nightTimeline";
 import { formatClockTime } from "@/core/time/formatTime";
-import { MS_PER_HOUR } from "@/core/time/units";
+import { getLabelStepHours, listHourTicks } from "@/core/time/hourTicks";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { createThemedStyles } from "@/theme/theme";
 
@@ -18,16 +16,14 @@ interface HourScaleProps {
 }
 
 const LABEL_WIDTH = 44;
-const LABEL_STEPS_HOURS = [1, 2, 3, 4, 6];
 
 /** The horizon, graduated in hours, with the moonless darkness marked in gold. */
 export const HourScale = memo(function HourScale({ night, scale }: HourScaleProps): ReactElement {
   const styles = useStyles();
   const timeFormat = useTimeFormat();
-  const pointsPerHour = (scale.width * MS_PER_HOUR) / getDurationMs(scale.axis);
-  const labelStepHours = LABEL_STEPS_HOURS.find((hours) => hours * pointsPerHour >= LABEL_WIDTH) ?? 12;
+  const labelStepHours = getLabelStepHours(scale.axis, scale.width, LABEL_WIDTH);
 
-  function formatHour(utcMs: number): string {
+  function formatTickLabel(utcMs: number): string {
     const time = formatClockTime(utcMs, timeFormat);
     return timeFormat.uses24HourClock ? time : time.replace(":00", "");
   }
@@ -45,7 +41,7 @@ export const HourScale = memo(function HourScale({ night, scale }: HourScaleProp
             <View style={[styles.tick, hasLabel && styles.majorTick]} />
             {hasLabel && (
               <AppText variant="tag" color="textBody" maxFontSizeMultiplier={1.2} numberOfLines={1}>
-                {formatHour(utcMs)}
+                {formatTickLabel(utcMs)}
               </AppText>
             )}
           </View>

@@ -16,7 +16,7 @@ interface SkyPanoramaProps {
   scale: ChartScale;
 }
 
-const MOON_RADIUS = 13;
+const MOON_DISC_RADIUS = 13;
 const MOON_HALO_RADIUS = 28;
 
 /** The colours of two twilight bands blend over at most this distance on each side of their boundary. */
@@ -105,7 +105,7 @@ export const SkyPanorama = memo(function SkyPanorama({ night, timeline, scale }:
             fill={`url(#${id}moonHalo)`}
             opacity={glowOpacity}
           />
-          <MoonDisc phase={night.moonPhase} {...moonPoint} radius={MOON_RADIUS} />
+          <MoonDisc phase={night.moonPhase} {...moonPoint} radius={MOON_DISC_RADIUS} />
         </>
       )}
     </Svg>

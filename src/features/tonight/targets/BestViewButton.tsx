@@ -4,7 +4,7 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import type { SkyObject } from "@/core/catalog/types";
-import { describeDirection } from "@/core/planning/night/nightWording";
+import { describeDirection } from "@/core/format/formatDirection";
 import type { BestView } from "@/core/planning/targets/types";
 import { formatClockTime } from "@/core/time/formatTime";
 import { useShowInSky } from "@/navigation/useShowInSky";
