@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
@@ -11,11 +11,18 @@ import { Touchable } from "./Touchable";
 interface ActionTilesProps {
   actions: readonly { label: string; icon: IconName; onPress(): void }[];
   columnCount: number;
+  /** Makes each tile low and muted, with its icon beside its label. */
+  isCompact?: boolean;
 }
 
-/** A grid of buttons, each an icon over a label. */
-export function ActionTiles({ actions, columnCount }: ActionTilesProps): ReactElement {
+/** At the default text size. Larger text puts each compact tile on a row of its own. */
+const MIN_COMPACT_TILE_WIDTH = 130;
+
+/** A grid of buttons, each with an icon and a label. */
+export function ActionTiles({ actions, columnCount, isCompact }: ActionTilesProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const variantStyle = isCompact ? [styles.compact, { minWidth: MIN_COMPACT_TILE_WIDTH * fontScale }] : styles.regular;
   return (
     <View style={styles.grid}>
       {actions.map(({ label, icon, onPress }) => (
@@ -24,10 +31,10 @@ export function ActionTiles({ actions, columnCount }: ActionTilesProps): ReactEl
           key={label}
           aria-label={label}
           onPress={onPress}
-          style={[styles.tile, { flexBasis: `${100 / (columnCount + 1)}%` }]}
+          style={[styles.tile, variantStyle, { flexBasis: `${100 / (columnCount + 1)}%` }]}
         >
-          <Icon name={icon} size={24} />
-          <AppText variant="label" style={styles.label}>
+          <Icon name={icon} size={isCompact ? 18 : 24} />
+          <AppText variant="label" style={isCompact ? styles.compactLabel : styles.regularLabel}>
             {label}
           </AppText>
         </Touchable>
@@ -38,16 +45,21 @@ export function ActionTiles({ actions, columnCount }: ActionTilesProps): ReactEl
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  tile: {
-    flexGrow: 1,
-    alignItems: "center",
+  tile: { flexGrow: 1, alignItems: "center", paddingHorizontal: SPACING.xs, borderRadius: RADII.row, borderWidth: 1 },
+  regular: {
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
     paddingVertical: 12,
-    borderRadius: RADII.row,
-    borderWidth: 1,
     borderColor: colors.borderStrong,
     backgroundColor: colors.accentFill,
   },
-  label: { textAlign: "center" },
+  compact: {
+    minHeight: 48,
+    flexDirection: "row",
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderColor: colors.border,
+    backgroundColor: colors.fill,
+  },
+  regularLabel: { textAlign: "center" },
+  compactLabel: { flex: 1 },
 }));

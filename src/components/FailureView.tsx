@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { createThemedStyles } from "@/theme/theme";
 
-import { EmptyState } from "./EmptyState";
+import { ErrorState } from "./ErrorState";
 
 interface FailureViewProps {
   title: string;
@@ -14,12 +14,7 @@ interface FailureViewProps {
 export function FailureView({ title, onRetry }: FailureViewProps): ReactElement {
   return (
     <View role="alert" style={useStyles().container}>
-      <EmptyState
-        icon="alert-circle-outline"
-        title={title}
-        message="Your places, favourites and settings are safe."
-        action={{ label: "Retry", onPress: onRetry }}
-      />
+      <ErrorState title={title} message="Your places, favourites and settings are safe." onRetry={onRetry} />
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { useRef, type ReactElement } from "react";
-import type { TextInput } from "react-native";
+import type { TextInput, TextInputProps } from "react-native";
 
 import { RoundButton } from "./RoundButton";
 import { TextField } from "./TextField";
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<TextInputProps, "maxLength" | "onFocus"> {
   query: string;
   onChange(query: string): void;
   /** The accessible name. */
@@ -17,6 +17,7 @@ export function SearchField({
   onChange,
   label = "Search the sky",
   placeholder = "Saturn, Orion, M31…",
+  ...inputProps
 }: SearchFieldProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
 
@@ -27,6 +28,7 @@ export function SearchField({
 
   return (
     <TextField
+      {...inputProps}
       ref={inputRef}
       label={label}
       isLabelHidden

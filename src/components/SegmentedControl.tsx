@@ -5,7 +5,7 @@ import { SPACING } from "@/theme/metrics";
 
 import { Chip } from "./Chip";
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: Value; label: string }[];

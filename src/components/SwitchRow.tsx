@@ -5,31 +5,18 @@ import { RADII } from "@/theme/metrics";
 import { createThemedStyles, useTheme } from "@/theme/theme";
 
 import { AppText } from "./AppText";
-import { Icon, type IconName } from "./Icon";
+import { Icon } from "./Icon";
+import { getSwitchProps, type SwitchProps } from "./switchProps";
 import { Touchable } from "./Touchable";
 
-interface SwitchRowProps {
-  label: string;
-  caption?: string;
-  icon?: IconName;
-  value: boolean;
-  onChange(value: boolean): void;
-}
-
 /** The switch is drawn here because the system one keeps grey or white parts in night mode. */
-export function SwitchRow({ label, caption, icon, value, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow(props: SwitchProps): ReactElement {
+  const { label, caption, icon, value } = props;
   const styles = useStyles();
   // A column of solid red tracks would be the brightest thing on the screen.
   const isFilled = !useTheme().isNight && value;
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      accessibilityHint={caption}
-      onPress={() => onChange(!value)}
-      style={styles.row}
-    >
+    <Touchable {...getSwitchProps(props)} style={styles.row}>
       {icon && <Icon name={icon} color={value ? "accent" : "textSecondary"} />}
       <View style={styles.text}>
         <AppText variant="rowTitle">{label}</AppText>

@@ -15,7 +15,9 @@ interface TextFieldProps extends EditableProps {
   isLabelHidden?: boolean;
   error?: string;
   icon?: IconName;
-  /** A unit or a control inside the end of the field. */
+  /** Shown after the text. */
+  unit?: string;
+  /** A control inside the end of the field. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -25,6 +27,7 @@ export function TextField({
   isLabelHidden,
   error,
   icon,
+  unit,
   trailing,
   ref,
   ...inputProps
@@ -70,6 +73,11 @@ export function TextField({
           }}
           style={[styles.input, inputProps.multiline && styles.multiline]}
         />
+        {unit !== undefined && (
+          <AppText color="textSecondary" style={styles.unit}>
+            {unit}
+          </AppText>
+        )}
         {trailing}
       </View>
       {error !== undefined && <ErrorText message={error} />}
@@ -102,4 +110,5 @@ const useStyles = createThemedStyles((colors) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 96, paddingVertical: 12, paddingRight: 12, textAlignVertical: "top" },
+  unit: { paddingRight: 12 },
 }));

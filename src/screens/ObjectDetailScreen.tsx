@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
 import { PageFrame } from "@/components/page/PageFrame";
 import { Spinner } from "@/components/Spinner";
 import { ObjectPage } from "@/features/objectDetail/ObjectPage";
@@ -18,11 +19,10 @@ export function ObjectDetailScreen({ route, navigation }: ScreenProps<"ObjectDet
     <PageFrame>
       {status === "loading" && <Spinner label="Loading" />}
       {status === "failed" && (
-        <EmptyState
-          icon="alert-circle-outline"
+        <ErrorState
           title="This object could not be loaded"
           message="Part of the catalogue could not be read."
-          action={{ label: "Retry", onPress: retry }}
+          onRetry={retry}
         />
       )}
       {status === "loaded" && (

@@ -33,7 +33,7 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     return styles;
   }
 
-  return function useStyles() {
+  return function useStyles(): Styles {
     return getStyleSheet(useTheme());
   };
 }

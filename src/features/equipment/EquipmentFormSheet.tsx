@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 
 import { Button } from "@/components/Button";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { DiscardSheet } from "@/components/DiscardSheet";
 import { Sheet } from "@/components/Sheet";
 import {
   EQUIPMENT_FIELD_NAMES,
@@ -68,12 +68,9 @@ export function EquipmentFormSheet(props: EquipmentFormSheetProps): ReactElement
         )}
       </Sheet>
       {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard your changes?"
+        <DiscardSheet
           message="What you entered has not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
+          onDiscard={onClose}
           onCancel={() => setIsConfirmingDiscard(false)}
         />
       )}

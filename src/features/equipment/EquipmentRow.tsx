@@ -2,8 +2,8 @@ import { useState, type ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { EditDeleteButtons } from "@/components/EditDeleteButtons";
 import { LinkRow } from "@/components/LinkRow";
-import { RoundButton } from "@/components/RoundButton";
 import type { Equipment } from "@/core/records/equipment";
 import { createEquipmentDraft, type EquipmentDetails } from "@/core/telescope/equipmentForm";
 import { EQUIPMENT_FORM_TEXTS } from "@/core/telescope/equipmentFormTexts";
@@ -42,20 +42,11 @@ export function EquipmentRow({ item, savedNames }: EquipmentRowProps): ReactElem
         onPress={() => selectItem(item)}
         testID="equipment"
         actions={
-          <>
-            <RoundButton
-              label={`Edit ${name}`}
-              icon="create-outline"
-              variant="plain"
-              onPress={() => setOpenSheet("edit")}
-            />
-            <RoundButton
-              label={`Delete ${name}`}
-              icon="trash-outline"
-              variant="plain"
-              onPress={() => setOpenSheet("delete")}
-            />
-          </>
+          <EditDeleteButtons
+            itemName={name}
+            onEdit={() => setOpenSheet("edit")}
+            onDelete={() => setOpenSheet("delete")}
+          />
         }
       >
         {item.kind === "eyepiece" && instrument?.kind === "telescope" && (

@@ -1,7 +1,6 @@
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
-import { StyleSheet, type TextInput } from "react-native";
+import type { TextInput } from "react-native";
 
-import { AppText } from "@/components/AppText";
 import { NUMBER_INPUT_PROPS } from "@/components/numberInputProps";
 import { TextField } from "@/components/TextField";
 import type { EquipmentDraft, EquipmentErrors, EquipmentFieldName } from "@/core/telescope/equipmentForm";
@@ -42,12 +41,8 @@ export function EquipmentTextFields({ draftStore, errors, ref }: EquipmentTextFi
 
   const getMeasurementProps = (name: "primary" | "secondary") => {
     const { unit, ...texts } = EQUIPMENT_FORM_TEXTS[draft.kind][name];
-    const trailing = unit !== undefined && !TYPED_UNIT_PATTERN.test(draft[name]) && (
-      <AppText color="textSecondary" style={styles.unit}>
-        {unit}
-      </AppText>
-    );
-    return { ...getFieldProps(name), ...NUMBER_INPUT_PROPS, ...texts, trailing };
+    const hasTypedUnit = TYPED_UNIT_PATTERN.test(draft[name]);
+    return { ...getFieldProps(name), ...NUMBER_INPUT_PROPS, ...texts, unit: hasTypedUnit ? undefined : unit };
   };
 
   return (
@@ -70,7 +65,3 @@ export function EquipmentTextFields({ draftStore, errors, ref }: EquipmentTextFi
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  unit: { paddingRight: 12 },
-});

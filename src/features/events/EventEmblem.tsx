@@ -2,11 +2,12 @@ import { useId, type ReactElement } from "react";
 import Svg, { Circle, ClipPath, Defs, Ellipse, G, Path, RadialGradient, Rect, Stop } from "react-native-svg";
 
 import { MoonDisc } from "@/components/MoonDisc";
-import { getMoonPhaseDeg } from "@/core/astro/moonPhase";
+import { getMoonPhase } from "@/core/astro/moonPhase";
+import type { Site } from "@/core/astro/types";
 import { getSolarSystemObject } from "@/core/catalog/solarSystem";
-import { RAD_PER_DEG } from "@/core/math/scalar";
 import type { EventObject, LunarEclipseEvent, SkyEvent, SolarEclipseEvent } from "@/core/planning/events/types";
 import { ObjectThumbnail } from "@/features/objects/ObjectThumbnail";
+import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { getBodyColor } from "@/theme/bodyColor";
 import { useTheme, type Theme } from "@/theme/theme";
 
@@ -25,12 +26,6 @@ const DISC_RADIUS = 16;
 
 const METEOR_PATH = "M4 -6L-18 16M2 -12L-19 -5M10 -3L3 19M16 -5L19 8M5 -17L-6 -19";
 const SUN_RAY_PATH = "M0 -7V-13M-11 -2.5L-15.5 -7M11 -2.5L15.5 -7M-21 8H21M-13 13H13M-6 18H6";
-
-function renderMoon(utcMs: number, x: number, y: number, radius: number): ReactElement {
-  const phaseDeg = getMoonPhaseDeg(utcMs);
-  const phase = { illuminatedFraction: (1 - Math.cos(phaseDeg * RAD_PER_DEG)) / 2, isWaxing: phaseDeg < 180 };
-  return <MoonDisc phase={phase} x={x} y={y} radius={radius} />;
-}
 
 function renderPlanetOrStar(
   { target }: EventObject,
@@ -82,12 +77,13 @@ function renderLunarEclipse({ type, magnitude }: LunarEclipseEvent, style: Emble
 
 function renderEvent(
   event: Exclude<SkyEvent, { kind: "opposition" | "elongation" }>,
+  site: Site,
   style: EmblemStyle,
 ): ReactElement {
   const lineProps = { stroke: style.colors.accent, strokeWidth: 1.5, strokeLinecap: "round" } as const;
   switch (event.kind) {
     case "moonPhase":
-      return renderMoon(event.utcMs, 0, 0, DISC_RADIUS);
+      return <MoonDisc phase={getMoonPhase(site, event.utcMs)} x={0} y={0} radius={DISC_RADIUS} />;
     case "solarEclipse":
       return renderSolarEclipse(event, style);
     case "lunarEclipse":
@@ -96,14 +92,18 @@ function renderEvent(
       return (
         <>
           {renderPlanetOrStar(event.object, -13, -6, 4, style)}
-          {renderMoon(event.utcMs, 2, 1, 15)}
+          <MoonDisc phase={getMoonPhase(site, event.utcMs)} x={2} y={1} radius={15} />
         </>
       );
     case "conjunction": {
       const [first, second] = event.objects;
       return (
         <>
-          {first.id === "moon" ? renderMoon(event.utcMs, -7, 6, 13) : renderPlanetOrStar(first, -9, 8, 5, style)}
+          {first.id === "moon" ? (
+            <MoonDisc phase={getMoonPhase(site, event.utcMs)} x={-7} y={6} radius={13} />
+          ) : (
+            renderPlanetOrStar(first, -9, 8, 5, style)
+          )}
           {renderPlanetOrStar(second, 13, -12, 3.5, style)}
         </>
       );
@@ -123,6 +123,7 @@ function renderEvent(
 /** A small decorative drawing of the event. */
 export function EventEmblem({ event }: EventEmblemProps): ReactElement {
   const theme = useTheme();
+  const { site } = useActiveLocation();
   const id = useId();
   if (event.kind === "opposition" || event.kind === "elongation") {
     return <ObjectThumbnail object={getSolarSystemObject(event.object.target.bodyId)} size={SIZE} />;
@@ -141,7 +142,7 @@ export function EventEmblem({ event }: EventEmblemProps): ReactElement {
       </Defs>
       <Rect width={SIZE} height={SIZE} rx={SIZE / 4} fill={theme.colors.darkness} />
       <G transform={`translate(${SIZE / 2} ${SIZE / 2})`} opacity={theme.isNight ? 0.75 : 1}>
-        {renderEvent(event, { ...theme, glowFill: `url(#${id}glow)`, discClipPath: `url(#${id}disc)` })}
+        {renderEvent(event, site, { ...theme, glowFill: `url(#${id}glow)`, discClipPath: `url(#${id}disc)` })}
       </G>
     </Svg>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
 import { Spinner } from "@/components/Spinner";
 import { formatMonth } from "@/core/time/formatTime";
 import { MAX_YEAR } from "@/core/time/supportedRange";
@@ -14,11 +15,10 @@ import type { EventFeedState } from "./useEventFeed";
 export function FeedFooter({ feed, status, loadMore, retry }: EventFeedState): ReactElement {
   if (status === "failed") {
     return (
-      <EmptyState
-        icon="alert-circle-outline"
+      <ErrorState
         title="Events could not be worked out"
         message="The catalogue could not be read. Try again."
-        action={{ label: "Retry", onPress: retry }}
+        onRetry={retry}
       />
     );
   }

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 
 import { Button } from "@/components/Button";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { DiscardSheet } from "@/components/DiscardSheet";
 import { Sheet } from "@/components/Sheet";
 import { fillDraftFromTown, resolveTimeZone, type LocationDraft } from "@/core/locations/locationDraft";
 import { readFormPosition, validateLocationForm } from "@/core/locations/locationForm";
@@ -92,12 +92,9 @@ export function LocationFormSheet(props: LocationFormSheetProps): ReactElement {
       </Sheet>
       {openDialog === "timeZone" && <TimeZoneSheet onSelect={selectTimeZone} onClose={() => showDialog(null)} />}
       {openDialog === "discard" && (
-        <ConfirmSheet
-          title="Discard your changes?"
+        <DiscardSheet
           message="What you entered for this place has not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
+          onDiscard={onClose}
           onCancel={() => showDialog(null)}
         />
       )}

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
-import { Platform, StyleSheet, type TextInput, type TextInputProps } from "react-native";
+import type { TextInput } from "react-native";
 
-import { AppText } from "@/components/AppText";
+import { NUMBER_INPUT_PROPS } from "@/components/numberInputProps";
 import { TextField } from "@/components/TextField";
 import type { LocationDraft } from "@/core/locations/locationDraft";
 import { distributeCoordinatePair, type LocationForm } from "@/core/locations/locationForm";
@@ -20,13 +20,6 @@ interface LocationTextFieldsProps {
   onChange(form: LocationForm): void;
   ref: Ref<LocationTextFieldsHandle>;
 }
-
-/** The numeric keypads lack the minus sign, hemisphere letters or units. These layouts have them beside the digits. */
-const NUMBER_INPUT_PROPS = {
-  keyboardType: Platform.select({ ios: "numbers-and-punctuation", android: "visible-password" } as const),
-  autoCorrect: false,
-  autoCapitalize: "none",
-} satisfies TextInputProps;
 
 export function LocationTextFields({ draftStore, errors, onChange, ref }: LocationTextFieldsProps): ReactElement {
   const form = useStoreSelector(draftStore, (draft) => draft.form);
@@ -87,18 +80,8 @@ export function LocationTextFields({ draftStore, errors, onChange, ref }: Locati
         label="Elevation"
         placeholder="Optional"
         enterKeyHint="done"
-        trailing={
-          !/[a-z']/i.test(form.elevation) && (
-            <AppText color="textSecondary" style={styles.unit}>
-              metres
-            </AppText>
-          )
-        }
+        unit={/[a-z']/i.test(form.elevation) ? undefined : "metres"}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  unit: { paddingRight: 12 },
-});

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { EditDeleteButtons } from "@/components/EditDeleteButtons";
 import { LinkRow } from "@/components/LinkRow";
-import { RoundButton } from "@/components/RoundButton";
 import { formatNumber } from "@/core/format/formatNumber";
 import { formatCoordinates } from "@/core/locations/formatCoordinates";
 import { createLocationDraft } from "@/core/locations/locationDraft";
@@ -40,20 +40,11 @@ export function SavedLocationRow({ location, savedNames, isSelected }: SavedLoca
         onPress={() => selectLocation(id)}
         testID="saved-location"
         actions={
-          <>
-            <RoundButton
-              label={`Edit ${name}`}
-              icon="create-outline"
-              variant="plain"
-              onPress={() => setOpenSheet("edit")}
-            />
-            <RoundButton
-              label={`Delete ${name}`}
-              icon="trash-outline"
-              variant="plain"
-              onPress={() => setOpenSheet("delete")}
-            />
-          </>
+          <EditDeleteButtons
+            itemName={name}
+            onEdit={() => setOpenSheet("edit")}
+            onDelete={() => setOpenSheet("delete")}
+          />
         }
       >
         <AppText variant="caption">

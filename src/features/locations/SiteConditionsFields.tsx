@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { SegmentedControl } from "@/components/SegmentedControl";
+import { SegmentedField } from "@/components/SegmentedField";
 import { SliderField } from "@/components/SliderField";
 import { LIGHT_POLLUTION_LEVELS, type LightPollution } from "@/core/astro/skyBrightness";
 import { MAX_OBSTRUCTION_ALTITUDE_DEG, type SiteConditions } from "@/core/records/locations";
@@ -24,16 +24,15 @@ const LIGHT_POLLUTION_DESCRIPTIONS: Record<LightPollution, string> = {
 export function SiteConditionsFields({ conditions, onChange }: SiteConditionsFieldsProps): ReactElement {
   return (
     <>
-      <View style={styles.field}>
-        <AppText variant="rowTitle">Light pollution</AppText>
-        <SegmentedControl
-          label="Light pollution"
-          options={LIGHT_POLLUTION_LEVELS.map((value) => ({ value, label: LIGHT_POLLUTION_LABELS[value] }))}
-          value={conditions.lightPollution}
-          onChange={(lightPollution) => onChange({ ...conditions, lightPollution })}
-        />
-        <AppText variant="caption">{LIGHT_POLLUTION_DESCRIPTIONS[conditions.lightPollution]}</AppText>
-      </View>
+      <SegmentedField
+        label="Light pollution"
+        hasLargeLabel
+        caption={LIGHT_POLLUTION_DESCRIPTIONS[conditions.lightPollution]}
+        options={LIGHT_POLLUTION_LEVELS.map((value) => ({ value, label: LIGHT_POLLUTION_LABELS[value] }))}
+        value={conditions.lightPollution}
+        onChange={(lightPollution) => onChange({ ...conditions, lightPollution })}
+      />
+
       <View>
         <SliderField
           label="Lowest clear altitude"
@@ -49,7 +48,3 @@ export function SiteConditionsFields({ conditions, onChange }: SiteConditionsFie
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-});

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
+import { SearchField } from "@/components/SearchField";
 import { Sheet } from "@/components/Sheet";
-import { TextField } from "@/components/TextField";
 import { searchTimeZones } from "@/core/time/searchTimeZones";
 
 import { TimeZoneRow } from "./TimeZoneRow";
@@ -17,15 +17,7 @@ function TimeZoneSearch({ onSelect }: Pick<TimeZoneSheetProps, "onSelect">): Rea
   const timeZones = searchTimeZones(query);
   return (
     <>
-      <TextField
-        label="Search time zones"
-        isLabelHidden
-        placeholder="Search time zones"
-        icon="search-outline"
-        value={query}
-        onChangeText={setQuery}
-        autoCorrect={false}
-      />
+      <SearchField label="Search time zones" placeholder="Search time zones" query={query} onChange={setQuery} />
       {timeZones.map((timeZone) => (
         <TimeZoneRow key={timeZone} timeZone={timeZone} onPress={() => onSelect(timeZone)} />
       ))}

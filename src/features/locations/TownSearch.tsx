@@ -5,10 +5,10 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { ErrorText } from "@/components/ErrorText";
 import { LinkRow } from "@/components/LinkRow";
-import { RoundButton } from "@/components/RoundButton";
-import { TextField } from "@/components/TextField";
+import { SearchField } from "@/components/SearchField";
 import type { Town } from "@/core/locations/town";
 import { useAsyncValue } from "@/hooks/useAsyncValue";
+import { useLatestLoadedValue } from "@/hooks/useLatestLoadedValue";
 import { useLocationStores } from "@/state/location/ActiveLocationProvider";
 import { SPACING } from "@/theme/metrics";
 
@@ -23,9 +23,7 @@ const MAX_QUERY_LENGTH = 100;
 function TownResults({ query, onSelect }: { query: string; onSelect(town: Town): void }): ReactElement {
   const { towns } = useLocationStores();
   const search = useAsyncValue(useCallback(() => towns.searchTowns(query), [towns, query]));
-  // The previous matches stay while the next ones load, so the list does not flicker on each keystroke.
-  const [matches, setMatches] = useState(search.value);
-  if (search.value && search.value !== matches) setMatches(search.value);
+  const matches = useLatestLoadedValue(search);
 
   if (search.status === "failed") {
     return (
@@ -74,20 +72,13 @@ export function TownSearch({ label, onSelect }: TownSearchProps): ReactElement {
 
   return (
     <View style={styles.search}>
-      <TextField
+      <SearchField
         label={label}
-        isLabelHidden
         placeholder={label}
-        icon="search-outline"
-        value={query}
-        onChangeText={setQuery}
+        query={query}
+        onChange={setQuery}
         onFocus={preloadTowns}
         maxLength={MAX_QUERY_LENGTH}
-        autoCorrect={false}
-        enterKeyHint="search"
-        trailing={
-          query !== "" && <RoundButton label="Clear" icon="close" variant="plain" onPress={() => setQuery("")} />
-        }
       />
       {query.trim() !== "" && <TownResults query={query} onSelect={selectTown} />}
     </View>

@@ -56,7 +56,7 @@ export function ObjectPickerSheet({
         {request.status === "failed" && (
           <Hint message="The search could not be run" action={{ label: "Retry", onPress: request.retry }} />
         )}
-        {entries?.length === 0 && <AppText color="textSecondary">{listing.notice ?? "No objects match"}</AppText>}
+        {entries?.length === 0 && <AppText color="textSecondary">{listing?.notice ?? "No objects match"}</AppText>}
         {entries
           ?.slice(0, MAX_ROW_COUNT)
           .map(

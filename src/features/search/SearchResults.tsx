@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
 import { usePageContentStyle } from "@/components/page/usePageContentStyle";
 import { SectionHeading } from "@/components/SectionHeading";
 import { Spinner } from "@/components/Spinner";
@@ -51,11 +51,10 @@ export function SearchResults({ criteria, onChange }: SearchResultsProps): React
   function renderEmptyList(): ReactElement {
     if (request.status === "failed") {
       return (
-        <EmptyState
-          icon="alert-circle-outline"
+        <ErrorState
           title="The search could not be run"
           message="Part of the catalogue could not be read."
-          action={{ label: "Retry", onPress: request.retry }}
+          onRetry={request.retry}
         />
       );
     }

@@ -2,16 +2,16 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { SegmentedControl } from "@/components/SegmentedControl";
+import { SegmentedField } from "@/components/SegmentedField";
 import { SliderField } from "@/components/SliderField";
 import { SwitchRow } from "@/components/SwitchRow";
+import { SwitchTile } from "@/components/SwitchTile";
 import { formatNumber } from "@/core/format/formatNumber";
 import { DISPLAY_OPTIONS, displaySettingsRecord, type DisplayOptionKey } from "@/core/records/displaySettings";
 import { useRecordField, useRecordPatch } from "@/state/records/useRecord";
 import { SPACING } from "@/theme/metrics";
 
 import { OPTION_ICONS } from "./optionIcons";
-import { SwitchTile } from "./SwitchTile";
 
 interface OptionControlProps {
   optionKey: DisplayOptionKey;
@@ -51,16 +51,15 @@ export function OptionControl({ optionKey, isCompact }: OptionControlProps): Rea
       );
     case "choice":
       return (
-        <View style={[styles.choice, !isCompact && styles.row]}>
-          <AppText variant="rowTitle">{label}</AppText>
-          <SegmentedControl
-            label={label}
-            options={Object.entries(option.choices).map(([choice, text]) => ({ value: choice, label: text }))}
-            value={value}
-            onChange={setValue}
-          />
-          {captionText}
-        </View>
+        <SegmentedField
+          label={label}
+          hasLargeLabel
+          caption={isCompact ? undefined : caption}
+          options={Object.entries(option.choices).map(([choice, text]) => ({ value: choice, label: text }))}
+          value={value}
+          onChange={setValue}
+          style={[styles.choice, !isCompact && styles.row]}
+        />
       );
   }
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { Button } from "@/components/Button";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { DiscardSheet } from "@/components/DiscardSheet";
 import { Sheet } from "@/components/Sheet";
 import { TextField } from "@/components/TextField";
 import { getErrorMessage } from "@/core/input/inputResult";
@@ -32,12 +32,10 @@ export function SavePresetSheet({ existingNames, onSave, onClose }: SavePresetSh
 
   if (isConfirmingDiscard) {
     return (
-      <ConfirmSheet
+      <DiscardSheet
         title="Discard this preset?"
         message="It has not been saved. Your current settings stay as they are."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
+        onDiscard={onClose}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
     );

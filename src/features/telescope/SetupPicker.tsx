@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { SegmentedControl } from "@/components/SegmentedControl";
+import { SegmentedField } from "@/components/SegmentedField";
 import { equipmentChoiceRecord, equipmentRecord, type Equipment } from "@/core/records/equipment";
 import { listAttachments, listInstruments, type OpticalSetup } from "@/core/telescope/opticalSetup";
 import { useRecord, useRecordPatch } from "@/state/records/useRecord";
@@ -28,22 +26,14 @@ export function SetupPicker({ setup }: SetupPickerProps): ReactElement {
       {groups
         .filter(({ items, chosen }) => chosen && items.length > 1)
         .map(({ label, key, items, chosen }) => (
-          <View key={key} style={styles.group}>
-            <AppText variant="label" color="textBody">
-              {label}
-            </AppText>
-            <SegmentedControl
-              label={label}
-              options={items.map(createOption)}
-              value={chosen?.id}
-              onChange={(id) => patchChoice({ [key]: id })}
-            />
-          </View>
+          <SegmentedField
+            key={key}
+            label={label}
+            options={items.map(createOption)}
+            value={chosen?.id}
+            onChange={(id) => patchChoice({ [key]: id })}
+          />
         ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { gap: 6 },
-});

@@ -16,7 +16,7 @@ interface TourRowProps {
   isConnected: boolean;
 }
 
-export const TourRow = memo(function TourRow({ tour, isConnected }: TourRowProps) {
+export const TourRow = memo(function TourRow({ tour, isConnected }: TourRowProps): ReactElement {
   const navigation = useNavigation();
   const object = useTourObject(tour);
   const { isSupported, progress } = useTourDownload(tour);

@@ -1,7 +1,8 @@
 import type { AssetReader } from "@/core/assetReader";
+import { createLazyValue } from "@/core/catalog/storage/lazyValue";
 import type { Position } from "@/core/locations/position";
 import type { Town } from "@/core/locations/town";
-import { describePosition, loadTownIndex, type PositionDescription, type TownIndex } from "@/core/locations/townIndex";
+import { describePosition, loadTownIndex, type PositionDescription } from "@/core/locations/townIndex";
 
 /** The town index, loaded on first use. */
 export interface TownDirectory {
@@ -11,16 +12,7 @@ export interface TownDirectory {
 }
 
 export function createTownDirectory(assets: AssetReader): TownDirectory {
-  let cachedIndex: Promise<TownIndex> | undefined;
-
-  function loadIndex(): Promise<TownIndex> {
-    cachedIndex ??= loadTownIndex(assets).catch((error: unknown) => {
-      // Clearing the cache makes the next call retry.
-      cachedIndex = undefined;
-      throw error;
-    });
-    return cachedIndex;
-  }
+  const { load: loadIndex } = createLazyValue(() => loadTownIndex(assets));
 
   return {
     searchTowns: async (query) => (await loadIndex()).search(query),

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
 import { RADII } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
@@ -17,11 +17,10 @@ export function TargetList({ progress, hasFailed, onRetry, children }: TargetLis
   const styles = useStyles();
   if (hasFailed) {
     return (
-      <EmptyState
-        icon="alert-circle-outline"
+      <ErrorState
         title="The targets could not be loaded"
         message="The catalogue could not be read. Try again."
-        action={{ label: "Retry", onPress: onRetry }}
+        onRetry={onRetry}
       />
     );
   }

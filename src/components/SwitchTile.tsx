@@ -1,32 +1,20 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Icon, type IconName } from "@/components/Icon";
-import { Touchable } from "@/components/Touchable";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
-interface SwitchTileProps {
-  label: string;
-  caption?: string;
-  icon?: IconName;
-  value: boolean;
-  onChange(value: boolean): void;
-}
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { getSwitchProps, type SwitchProps } from "./switchProps";
+import { Touchable } from "./Touchable";
 
 /** A switch for a grid. The tick shows its state in night mode, where colour cannot. */
-export function SwitchTile({ label, caption, icon, value, onChange }: SwitchTileProps): ReactElement {
+export function SwitchTile(props: SwitchProps): ReactElement {
+  const { label, icon, value } = props;
   const styles = useStyles();
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      accessibilityHint={caption}
-      onPress={() => onChange(!value)}
-      style={styles.tile}
-    >
+    <Touchable {...getSwitchProps(props)} style={styles.tile}>
       <View style={[styles.disc, value && styles.discOn]}>
         {icon && <Icon name={icon} size={21} color={value ? "accentLight" : "textDisabled"} />}
         {value && (
