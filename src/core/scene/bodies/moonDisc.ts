@@ -12,7 +12,7 @@ import { buildEarthShadow } from "./earthShadow";
 import { getDrawnRadius } from "./enlargement";
 import { findFaceShape } from "./faceImages";
 import { createHalo } from "./glowShapes";
-import { getMoonMeshPieces } from "./moonMesh";
+import { getMoonMesh } from "./moonMesh";
 import { getMoonTextureName } from "./moonTexture";
 import { buildPhaseShade } from "./phaseShade";
 import type { PlacedBody } from "./placeBodies";
@@ -46,7 +46,7 @@ function buildSurface(moon: PlacedBody, view: BodyView, detailLevel: DetailLevel
   const size = detailLevel === "mediumMoon" ? "small" : "large";
   const sunLonDeg = getSphericalAngles(applyRotation(view.j2000ToBody, moon.state.sunDirection)).lonDeg;
   const imageId = palette.usesNightImages ? `moon_${size}_night` : `${getMoonTextureName(sunLonDeg)}_${size}`;
-  return [base, { kind: "mesh", key: "mesh", imageId, pieces: getMoonMeshPieces(view.observerDirection) }];
+  return [base, { kind: "mesh", key: "mesh", imageId, pieces: getMoonMesh(view.observerDirection).pieces }];
 }
 
 function buildShapes(moon: PlacedBody, view: BodyView, atmosphere: Atmosphere, context: SceneContext): DiscShape[] {
@@ -63,7 +63,8 @@ function buildShapes(moon: PlacedBody, view: BodyView, atmosphere: Atmosphere, c
   const haloFraction = 1 - getRampFraction(radius, ...HALO_RADIUS_RANGE);
   const daylightFraction = getRampFraction(atmosphere.colors.sunAltDeg, -7, 3);
   // To the unaided eye the Moon is dazzling, with faint markings.
-  if (haloFraction > 0) shapes.push(createDiscFill("glare", palette.colors.moon, 0.34 * haloFraction));
+  const glareOpacity = haloFraction * interpolateNumber(0.8, 0.3, getRampFraction(illuminatedFraction, 0.1, 0.55));
+  if (glareOpacity > 0) shapes.push(createDiscFill("glare", palette.colors.moon, glareOpacity));
   if (daylightFraction > 0) shapes.push(createDiscFill("haze", palette.daylightHaze, 0.42 * daylightFraction));
 
   const earthShadow = buildEarthShadow(moon.state, view, context);

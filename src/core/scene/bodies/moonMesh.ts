@@ -4,7 +4,7 @@ import { createDirection, getSeparationDeg, type Vector } from "@/core/math/vect
 import { formatPolygon, PATH_UNITS_PER_POINT } from "../pathData";
 import { getScreenDistance, type ScreenPoint } from "../viewProjection";
 import { getBodyToView } from "./bodyView";
-import { DISC_RADIUS_UNITS, type AffineTransform, type MeshPiece } from "./discShapes";
+import { applyTransform, DISC_RADIUS_UNITS, type AffineTransform, type MeshPiece } from "./discShapes";
 import { projectToMoonTexture } from "./moonTexture";
 
 // The disc is divided into fixed triangles. Libration changes only which part of the texture each of them shows.
@@ -23,6 +23,15 @@ const LIMB_EXTENSION = 0.04;
 
 /** A smaller change in libration moves nothing by more than a third of a point at the narrowest field. */
 const LIBRATION_TOLERANCE_DEG = 0.02;
+
+export interface MoonMesh {
+  pieces: readonly MeshPiece[];
+  /**
+   * Returns where the mesh draws a point of the surface, in disc coordinates. That is within 0.02 radii of its true
+   * place. Returns undefined for a point on the far side or within about 10° of the limb.
+   */
+  projectPoint(direction: Vector<"body">): ScreenPoint | undefined;
+}
 
 interface MeshVertex {
   direction: Vector<"view">;
@@ -91,23 +100,43 @@ function solveTransform(source: readonly ScreenPoint[], target: readonly ScreenP
   return [a, b, c, d, e * DISC_RADIUS_UNITS, f * DISC_RADIUS_UNITS];
 }
 
-let meshCells: { triangle: MeshVertex[]; clipPathData: string }[] | undefined;
-let cachedMesh: { observerDirection: Vector<"body">; pieces: MeshPiece[] } | undefined;
-
-function buildMeshPieces(observerDirection: Vector<"body">): MeshPiece[] {
-  const viewToBody = invertRotation(getBodyToView(observerDirection));
-  meshCells ??= listTriangles().map((triangle) => ({ triangle, clipPathData: formatClipPath(triangle) }));
-  return meshCells.map(({ triangle, clipPathData }) => {
-    const texturePoints = triangle.map(({ direction }) => projectToMoonTexture(applyRotation(viewToBody, direction)));
-    const discPoints = triangle.map((vertex) => getDiscPoint(vertex));
-    return { clipPathData, transform: solveTransform(texturePoints, discPoints) };
+/** The vertices must run anticlockwise on screen. */
+function isPointInTriangle({ x, y }: ScreenPoint, vertices: readonly ScreenPoint[]): boolean {
+  return vertices.every((from, index) => {
+    const to = vertices[(index + 1) % 3];
+    return (to.x - from.x) * (y - from.y) - (to.y - from.y) * (x - from.x) <= Number.EPSILON;
   });
 }
 
-/** Returns the same array until the libration has visibly changed, so that React skips the mesh on most frames. */
-export function getMoonMeshPieces(observerDirection: Vector<"body">): readonly MeshPiece[] {
-  if (!cachedMesh || getSeparationDeg(cachedMesh.observerDirection, observerDirection) > LIBRATION_TOLERANCE_DEG) {
-    cachedMesh = { observerDirection, pieces: buildMeshPieces(observerDirection) };
+let meshCells: { triangle: MeshVertex[]; clipPathData: string }[] | undefined;
+let cache: { observerDirection: Vector<"body">; mesh: MoonMesh } | undefined;
+
+function buildMoonMesh(observerDirection: Vector<"body">): MoonMesh {
+  const viewToBody = invertRotation(getBodyToView(observerDirection));
+  meshCells ??= listTriangles().map((triangle) => ({ triangle, clipPathData: formatClipPath(triangle) }));
+  const textureTriangles = meshCells.map(({ triangle }) =>
+    triangle.map(({ direction }) => projectToMoonTexture(applyRotation(viewToBody, direction))),
+  );
+  const pieces = meshCells.map(({ triangle, clipPathData }, index) => {
+    const discPoints = triangle.map((vertex) => getDiscPoint(vertex));
+    return { clipPathData, transform: solveTransform(textureTriangles[index], discPoints) };
+  });
+
+  function projectPoint(direction: Vector<"body">): ScreenPoint | undefined {
+    const point = projectToMoonTexture(direction);
+    const piece = pieces.find((_, index) => isPointInTriangle(point, textureTriangles[index]));
+    if (!piece) return undefined;
+    const [a, b, c, d, e, f] = piece.transform;
+    return applyTransform([a, b, c, d, e / DISC_RADIUS_UNITS, f / DISC_RADIUS_UNITS], point);
   }
-  return cachedMesh.pieces;
+
+  return { pieces, projectPoint };
+}
+
+/** Returns the same mesh until the libration has visibly changed, so that React skips it on most frames. */
+export function getMoonMesh(observerDirection: Vector<"body">): MoonMesh {
+  if (!cache || getSeparationDeg(cache.observerDirection, observerDirection) > LIBRATION_TOLERANCE_DEG) {
+    cache = { observerDirection, mesh: buildMoonMesh(observerDirection) };
+  }
+  return cache.mesh;
 }

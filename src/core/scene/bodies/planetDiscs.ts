@@ -1,6 +1,6 @@
 import { BODY_CONSTANTS } from "@/core/astro/bodies";
 import { applyRotation } from "@/core/math/rotation";
-import { getRampFraction } from "@/core/math/scalar";
+import { getRampFraction, interpolateNumber } from "@/core/math/scalar";
 
 import { interpolateColor } from "../color";
 import type { Atmosphere } from "../layers/atmosphere";
@@ -11,18 +11,20 @@ import { getBodyView, getDiscTransform } from "./bodyView";
 import { createCenteredGradient, createDiscFill, type BodyDisc, type DiscShape } from "./discShapes";
 import { scaleOffset } from "./enlargement";
 import { findFaceShape } from "./faceImages";
-import { createLightPoint } from "./glowShapes";
+import { createHalo, createLightPoint } from "./glowShapes";
 import { buildPhaseShade } from "./phaseShade";
 import { getPointRadius, type PlacedBody } from "./placeBodies";
 import { buildSaturnRings, RING_SYSTEM_RADIUS } from "./saturnRings";
 import { getSkyColor } from "./skyColor";
 
 /** A point of light gives way to the globe while the planet's true size grows through these multiples of its own. */
-const GLOBE_SIZE_RANGE = [0.55, 1.25] as const;
+const GLOBE_SIZE_RANGE = [0.6, 1.6] as const;
 
 /** Jupiter and the planets beyond it always show more of their lit side than this, and need no shade. */
 const MAX_SHADED_ILLUMINATED_FRACTION = 0.985;
 
+// In layout points.
+const GLOBE_HALO_WIDTH = 12;
 const MIN_SILHOUETTE_RADIUS = 0.7;
 
 /** Returns the true radius on screen of the planet with its rings. */
@@ -40,6 +42,12 @@ function createPlainGlobe(color: string, { shadow }: BodyPalette): DiscShape {
     { radius: 0.5, color, opacity: 1 },
     { radius: 1, color: interpolateColor(color, shadow, 0.1), opacity: 1 },
   ]);
+}
+
+/** Keeps a small globe brighter than the stars around it, and fades as the markings grow large enough to see. */
+function createGlobeHalo({ state, trueRadius }: PlacedBody, palette: BodyPalette): DiscShape {
+  const opacity = interpolateNumber(0.42, 0.09, getRampFraction(trueRadius, 2, 8)) * state.illuminatedFraction ** 2;
+  return createHalo(palette.colors[state.bodyId], opacity, 1.5 + GLOBE_HALO_WIDTH / trueRadius);
 }
 
 function buildGlobe(planet: PlacedBody, getAtmosphere: () => Atmosphere, context: SceneContext): BodyDisc {
@@ -60,7 +68,7 @@ function buildGlobe(planet: PlacedBody, getAtmosphere: () => Atmosphere, context
   return {
     key: bodyId,
     transform: getDiscTransform(planet, view.j2000ToView, context.projection, polarRatio),
-    shapes: rings ? [...rings.far, ...shapes, ...rings.near] : shapes,
+    shapes: [...(rings?.far ?? []), ...shapes, ...(rings?.near ?? []), createGlobeHalo(planet, palette)],
   };
 }
 
@@ -77,7 +85,7 @@ export function buildPlanetDiscs(
   const discs = globeFraction > 0 ? [buildGlobe(planet, getAtmosphere, context)] : [];
   if (globeFraction < 1) {
     const point = createLightPoint(starWhite, bodies.colors[bodyId], 1 - globeFraction);
-    discs.push(createRoundDisc(`${bodyId}Point`, planet, pointRadius, point));
+    discs.push(createRoundDisc(`${bodyId}Point`, planet, Math.max(pointRadius, planet.trueRadius), point));
   }
   return discs;
 }

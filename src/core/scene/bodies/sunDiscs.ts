@@ -38,10 +38,10 @@ export function buildSunDiscs(sun: PlacedBody, context: SceneContext): { disc: B
   const centerColor = interpolateColor(
     palette.colors.sun,
     palette.sunLimb,
-    reddening * interpolateNumber(0.3, 1, closeUpFraction),
+    reddening * interpolateNumber(0.05, 1, closeUpFraction),
   );
   const limbColor = interpolateColor(palette.sunLimb, palette.settingSun, reddening);
-  const limbDarkening = interpolateNumber(0.25, 1, closeUpFraction);
+  const limbDarkening = interpolateNumber(0.08, 1, closeUpFraction);
   const photosphere = createCenteredGradient(
     "photosphere",
     LIMB_DARKENING_RADII.map((radius) => ({
@@ -56,7 +56,7 @@ export function buildSunDiscs(sun: PlacedBody, context: SceneContext): { disc: B
   const filterFraction = Math.max(closeUpFraction, getRampFraction(obscuration, 0, 0.02));
   const glareOpacity = interpolateNumber(0.75, 0.2, filterFraction) * Math.sqrt(1 - obscuration);
   const glare = createHalo(
-    interpolateColor(centerColor, limbColor, 0.3),
+    interpolateColor(centerColor, limbColor, 0.08),
     glareOpacity,
     interpolateNumber(5, 2.2, closeUpFraction),
   );

@@ -68,10 +68,9 @@ export function buildBodies(context: SceneContext): LayerContent & { discs: Body
   const sun = trueSun && enlargeBody(trueSun, maxEnlargement, sunNeighbors);
   const newMoon = trueMoon && sun && enlargeMoonWithSun(trueMoon, sun);
   const moon = newMoon ?? (trueMoon && enlargeBody(trueMoon, maxEnlargement, [...planets, ...neighborStars]));
-  const sunAndMoon = [sun, moon].filter((body) => body !== undefined);
 
   // At true size, nearer bodies cover farther ones. An enlarged disc goes underneath, so that it covers no planet falsely.
-  const bodies = [...sunAndMoon, ...planets];
+  const bodies = [sun, moon, ...planets].filter((body) => body !== undefined);
   if (!isWideField) bodies.sort((a, b) => b.state.distanceAu - a.state.distanceAu);
 
   const sunContent = sun && buildSunDiscs(sun, context);
@@ -82,7 +81,7 @@ export function buildBodies(context: SceneContext): LayerContent & { discs: Body
     if (sun && isInTransit(body, sun)) return buildTransitDisc(body, sun, context.palette.bodies);
     return buildPlanetDiscs(body, getAtmosphere, context);
   });
-  const labels = bodies.flatMap((body) => buildBodyLabels(body, isWideField ? sunAndMoon : [], context));
+  const labels = bodies.flatMap((body) => buildBodyLabels(body, bodies, context));
 
   return {
     discs: sunContent ? [...discs, sunContent.glare] : discs,
