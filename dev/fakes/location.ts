@@ -21,6 +21,5 @@ export function createFakeLocationSource(scenario?: string): LocationSource {
       if (scenario === "delayed") return new Promise((resolve) => setTimeout(() => resolve(createFix()), FIX_DELAY_MS));
       return Promise.resolve(createFix());
     },
-    openSettings: async () => {},
   };
 }

@@ -134,6 +134,5 @@ export function createFakeTourServices(scenarioName = "default"): TourServices {
       deleteDownload() {},
     },
     fetchCaptions,
-    keepScreenAwake: () => () => {},
   };
 }

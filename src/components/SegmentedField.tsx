@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppText } from "./AppText";
 import { SegmentedControl, type SegmentedControlProps } from "./SegmentedControl";

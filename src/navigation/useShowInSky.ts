@@ -26,7 +26,7 @@ export function useShowInSky(): (request: SkyRequest) => void {
   const camera = useCameraController();
   const clock = useSkyClock();
   const getSky = useSkyGetter();
-  const { selectedObject } = useSkyViewStores();
+  const { activePanel, selectedObject } = useSkyViewStores();
   const { showNotice } = useNotices();
   const session = useRecordStore(sessionRecord);
   const patchSession = useRecordPatch(sessionRecord);
@@ -35,6 +35,11 @@ export function useShowInSky(): (request: SkyRequest) => void {
     ({ object, utcMs, ...destination }) => {
       if (utcMs !== undefined && !clock.pauseAt(utcMs)) return showNotice(OUT_OF_RANGE_MESSAGE);
       navigation.navigate("Sky");
+
+      // These tools frame their own object, so only a request that changes nothing but the time leaves them open.
+      const panelName = activePanel.getValue()?.name;
+      const changesView = object !== undefined || Object.keys(destination).length > 0;
+      if (changesView && (panelName === "starHop" || panelName === "eyepiece")) activePanel.setValue(null);
       if (object) selectedObject.setValue(object);
       // While pointing, the arrow leads to the selection. Another time cannot be pointed at, so it ends the mode.
       if (session.getValue().pointMode) {
@@ -44,6 +49,6 @@ export function useShowInSky(): (request: SkyRequest) => void {
       const fovDeg = destination.fovDeg ?? (object && getFramingFovDeg(object, getSky()));
       camera.flyTo({ target: object?.target, ...destination, fovDeg });
     },
-    [navigation, camera, clock, getSky, selectedObject, showNotice, session, patchSession],
+    [navigation, camera, clock, getSky, activePanel, selectedObject, showNotice, session, patchSession],
   );
 }

@@ -18,6 +18,4 @@ export interface LocationSource {
   getLastKnownFix(): Promise<LocationFix | null>;
   /** Requests a coarse fix. It has no timeout and may never settle. */
   getCurrentFix(): Promise<LocationFix>;
-  /** Opens the app's page in the system settings. Call it only when the permission is "blocked". */
-  openSettings(): Promise<void>;
 }

@@ -27,5 +27,9 @@ export interface Services {
   storage: KeyValueStorage;
   tours: TourServices;
   createUuid(): string;
+  /** Stops the screen from locking until the returned function is called. */
+  keepScreenAwake(): () => void;
+  /** Opens the app's page in the system settings. Rejects where there is none. */
+  openAppSettings(): Promise<void>;
   uses24HourClock: boolean;
 }

@@ -39,6 +39,4 @@ export interface TourServices {
   /** Null in a browser, which only streams. */
   files: TourFiles | null;
   fetchCaptions(captionsUrl: string): Promise<string>;
-  /** Stops the screen from locking until the returned function is called. */
-  keepScreenAwake(): () => void;
 }

@@ -12,6 +12,15 @@ async function addDobsonian(page) {
   await pressButtons(page, "Add eyepiece", "25 mm", "Save");
 }
 
+async function showSearchResult(page, query) {
+  await pressButtons(page, "Search");
+  await page.getByLabel("Search the sky").fill(query);
+  await page
+    .getByRole("button", { name: new RegExp(`^${query}`) })
+    .first()
+    .click();
+}
+
 function getPanel(page, name) {
   return page.getByRole("region", { name });
 }
@@ -40,6 +49,15 @@ test("leaving the eyepiece view restores the view", async ({ page }) => {
   await expect.poll(() => readBearing(page)).toEqual({ azDeg: 120, altDeg: 30, fovDeg: 60 });
 });
 
+test("showing a search result ends the eyepiece view and centres the result", async ({ page }) => {
+  await addDobsonian(page);
+  await pressButtons(page, "Eyepiece view");
+  await showSearchResult(page, "Polaris");
+  await expect(page.getByTestId("selection")).toContainText("Polaris");
+  // Polaris is within 1° of the pole, whose altitude is the latitude.
+  expect(Math.abs((await waitForStableBearing(page)).altDeg - 51.5)).toBeLessThan(1);
+});
+
 test("in an inverted view the sky follows the finger, so dragging down lowers the aim", async ({ page }) => {
   await addDobsonian(page);
   await pressButtons(page, "Eyepiece view");
@@ -62,6 +80,15 @@ test("a star hop leads from Mirach to M31", async ({ page }) => {
   }
   await pressButtons(panel, "Finish");
   await expect(page.getByTestId("selection")).toContainText("Andromeda Galaxy");
+});
+
+test("showing a search result ends a star hop", async ({ page }) => {
+  await openApp(page, `/object/M31?${MOONLESS_EVENING}`);
+  await pressButtons(page, "Star hop to it");
+  await expect(getPanel(page, "Star hop")).toContainText("Find Mirach");
+  await showSearchResult(page, "Polaris");
+  await expect(page.getByTestId("selection")).toContainText("Polaris");
+  await expect(getPanel(page, "Star hop")).toBeHidden();
 });
 
 test("a hop to a target below the horizon can be planned for when it is up", async ({ page }) => {

@@ -45,10 +45,9 @@ describe("locations", () => {
 
   test("a blocked permission offers the system settings", async () => {
     const location = { ...createFakeLocationSource(), getPermission: async () => "blocked" };
-    jest.spyOn(location, "openSettings");
-    await renderApp({ link: "locations", location });
+    const { openAppSettings } = await renderApp({ link: "locations", location });
     fireEvent.press(await screen.findByLabelText("Open settings"));
-    expect(location.openSettings).toHaveBeenCalled();
+    expect(openAppSettings).toHaveBeenCalled();
   });
 
   test("closing a changed form asks first, and “Keep editing” keeps the text", async () => {

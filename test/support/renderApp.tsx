@@ -15,7 +15,7 @@ import { createFakeSpeech } from "./fakes/speech";
 import { createFakeStorage } from "./fakes/storage";
 
 /** `link` is a path such as "sky?fov=60". Other options replace services. */
-export function createFakeServices({ link, ...overrides } = {}) {
+function createFakeServices({ link, ...overrides } = {}) {
   return {
     assets: fileAssetReader,
     brightness: createFakeBrightness(),
@@ -30,6 +30,8 @@ export function createFakeServices({ link, ...overrides } = {}) {
     storage: createFakeStorage(),
     tours: createFakeTourServices(),
     createUuid: randomUUID,
+    keepScreenAwake: () => () => {},
+    openAppSettings: jest.fn(async () => {}),
     uses24HourClock: true,
     ...overrides,
   };

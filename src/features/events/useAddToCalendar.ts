@@ -1,7 +1,6 @@
-import { Linking } from "react-native";
-
 import { createCalendarEntry } from "@/core/planning/events/calendarEntry";
 import type { SkyEvent } from "@/core/planning/events/types";
+import { useOpenAppSettings } from "@/hooks/useOpenAppSettings";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { useNotices } from "@/state/NoticeProvider";
@@ -12,6 +11,7 @@ export function useAddToCalendar(): (event: SkyEvent) => Promise<void> {
   const location = useActiveLocation();
   const timeFormat = useTimeFormat();
   const { showNotice } = useNotices();
+  const openSettings = useOpenAppSettings("calendar access");
 
   return async function addToCalendar(event) {
     try {
@@ -19,10 +19,7 @@ export function useAddToCalendar(): (event: SkyEvent) => Promise<void> {
       if (outcome === "saved") showNotice("Added to your calendar");
       if (outcome === "downloaded") showNotice("Open the downloaded file to add it to your calendar");
       if (outcome === "denied") {
-        showNotice("Alidade is not allowed to use your calendar", {
-          label: "Open settings",
-          onPress: () => void Linking.openSettings(),
-        });
+        showNotice("Alidade is not allowed to use your calendar", { label: "Open settings", onPress: openSettings });
       }
     } catch {
       showNotice("The event could not be added. Check that this device has a calendar app.");

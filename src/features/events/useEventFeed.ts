@@ -30,18 +30,14 @@ export function useEventFeed({
 }: Pick<EventQuery, "startUtcMs" | "kinds" | "isVisibleOnly">): EventFeedState {
   const catalog = useCatalog();
   const { site, timeZone } = useActiveLocation();
-  // The query depends on these values rather than on `site`, which is replaced when the location is only renamed.
-  const { latDeg, lonDeg, elevationM } = site;
   const {
     value: stars,
     status: starStatus,
     retry,
   } = useAsyncValue(useCallback(() => loadEventStars(catalog), [catalog]));
   const emptyFeed = useMemo(
-    () =>
-      stars &&
-      createEventFeed({ site: { latDeg, lonDeg, elevationM }, timeZone, startUtcMs, stars, kinds, isVisibleOnly }),
-    [latDeg, lonDeg, elevationM, timeZone, startUtcMs, stars, kinds, isVisibleOnly],
+    () => stars && createEventFeed({ site, timeZone, startUtcMs, stars, kinds, isVisibleOnly }),
+    [site, timeZone, startUtcMs, stars, kinds, isVisibleOnly],
   );
   const [loadedFeed, setLoadedFeed] = useState<EventFeed>();
   const baseFeed = loadedFeed?.query === emptyFeed?.query ? loadedFeed : emptyFeed;

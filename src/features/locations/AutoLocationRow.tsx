@@ -8,13 +8,12 @@ import { RoundButton } from "@/components/RoundButton";
 import { Sheet } from "@/components/Sheet";
 import { sessionRecord, type AutoFix } from "@/core/records/session";
 import { formatDate } from "@/core/time/formatTime";
+import { useOpenAppSettings } from "@/hooks/useOpenAppSettings";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { useAutoLocator } from "@/state/location/AutoLocationProvider";
 import type { AutoLocationStatus } from "@/state/location/autoLocator";
 import { useLocationActions } from "@/state/location/useLocationActions";
-import { useNotices } from "@/state/NoticeProvider";
 import { useRecordField, useRecordPatch } from "@/state/records/useRecord";
-import { useServices } from "@/state/services";
 import { useStoreValue } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
 
@@ -32,8 +31,7 @@ function formatCaption(status: AutoLocationStatus, fix: AutoFix | null): string 
 }
 
 export function AutoLocationRow({ isSelected }: AutoLocationRowProps): ReactElement {
-  const { location } = useServices();
-  const { showNotice } = useNotices();
+  const openSettings = useOpenAppSettings("location");
   const { selectAutoLocation } = useLocationActions();
   const activeLocation = useActiveLocation();
   const status = useStoreValue(useAutoLocator());
@@ -42,10 +40,6 @@ export function AutoLocationRow({ isSelected }: AutoLocationRowProps): ReactElem
   const patchSession = useRecordPatch(sessionRecord);
   const [isEditing, setIsEditing] = useState(false);
   const problem = AUTO_LOCATION_PROBLEMS[status];
-
-  function openSettings(): void {
-    location.openSettings().catch(() => showNotice("Open your phone’s settings and allow location for Alidade"));
-  }
 
   return (
     <>

@@ -41,6 +41,7 @@ export function useReticleSubject(): ReticleSubject | undefined {
     loading.then(showObject, () => showObject()).finally(() => clearTimeout(timer));
     return () => {
       isCurrent = false;
+      clearTimeout(timer);
     };
   }, [catalog, objectId, constellation]);
 

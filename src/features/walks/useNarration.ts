@@ -12,9 +12,9 @@ const PAUSE_AFTER_SPEECH_MS = 2000;
 /** Autoplay moves on after this multiple of the stop's duration, even if the speech engine has reported nothing. */
 const SPEECH_TIMEOUT_FACTOR = 3;
 
-/** Reads `stop` aloud if the user wants that. While `isAutoplaying`, calls `onFinish` once it has been heard or read. */
+/** Reads `stop` aloud when `readAloud` is on. While `isAutoplaying`, calls `onFinish` once it has been heard or read. */
 export function useNarration(stop: WalkStop, isAutoplaying: boolean, onFinish: () => void): void {
-  const { speech, tours } = useServices();
+  const { speech, keepScreenAwake } = useServices();
   const { showNotice } = useNotices();
   const isActive = useIsScreenActive();
   const isSpeechOn = useRecordField(tourPreferencesRecord, "readAloud") && isActive;
@@ -45,5 +45,5 @@ export function useNarration(stop: WalkStop, isAutoplaying: boolean, onFinish: (
     return () => clearTimeout(timer);
   }, [isTimerOn, isSpeechOn, isSpeechDone, stop]);
 
-  useEffect(() => (isTimerOn ? tours.keepScreenAwake() : undefined), [isTimerOn, tours]);
+  useEffect(() => (isTimerOn ? keepScreenAwake() : undefined), [isTimerOn, keepScreenAwake]);
 }

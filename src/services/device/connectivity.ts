@@ -4,10 +4,19 @@ import type { Connectivity } from "../tours";
 
 export const connectivity: Connectivity = {
   subscribe(listener) {
-    const reportState = (state: NetworkState): void => listener(state.isConnected !== false);
-    const subscription = addNetworkStateListener(reportState);
+    const isConnected = (state: NetworkState): boolean => state.isConnected !== false;
+    let needsInitialState = true;
+    const subscription = addNetworkStateListener((state) => {
+      needsInitialState = false;
+      listener(isConnected(state));
+    });
     // Android sends no first event when there is no network. An unknown state counts as connected.
-    getNetworkStateAsync().then(reportState, () => listener(true));
-    return () => subscription.remove();
+    void getNetworkStateAsync()
+      .then(isConnected, () => true)
+      .then((initialValue) => needsInitialState && listener(initialValue));
+    return () => {
+      needsInitialState = false;
+      subscription.remove();
+    };
   },
 };

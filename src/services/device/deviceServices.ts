@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { Linking } from "react-native";
 
 import type { Services } from "../services";
 import { assetReader } from "./assetReader";
@@ -8,6 +9,7 @@ import { calendar } from "./calendar";
 import { uses24HourClock } from "./clockPreference";
 import { documents } from "./documents";
 import { haptics } from "./haptics";
+import { keepScreenAwake } from "./keepAwake";
 import { links } from "./links";
 import { linkSharing } from "./linkSharing";
 import { location } from "./location";
@@ -29,5 +31,7 @@ export const deviceServices: Services = {
   storage: AsyncStorage,
   tours,
   createUuid: () => randomUUID(),
+  keepScreenAwake,
+  openAppSettings: async () => Linking.openSettings(),
   uses24HourClock,
 };

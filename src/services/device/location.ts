@@ -8,7 +8,6 @@ import {
   type LocationObject,
   type LocationPermissionResponse,
 } from "expo-location";
-import { Linking } from "react-native";
 
 import { SITE_RULES } from "@/core/locations/siteRules";
 import { clampNumber } from "@/core/math/scalar";
@@ -51,5 +50,4 @@ export const location: LocationSource = {
     };
     return convertPosition(await getCurrentPositionAsync(options));
   },
-  openSettings: () => Linking.openSettings(),
 };

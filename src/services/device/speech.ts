@@ -18,7 +18,8 @@ export const speech: Speech = {
     });
     return () => {
       isStopped = true;
-      void stop();
+      // A speech engine that failed to start has nothing to stop.
+      stop().catch(() => {});
     };
   },
 };

@@ -1,6 +1,5 @@
 import type { TourServices } from "../tours";
 import { connectivity } from "./connectivity";
-import { keepScreenAwake } from "./keepAwake";
 import { downloadMedia, tourFiles } from "./tourFiles";
 import { fetchText } from "./tourHttp";
 import { createTourSource } from "./tourSource";
@@ -10,5 +9,4 @@ export const tours: TourServices = {
   connectivity,
   files: tourFiles,
   fetchCaptions: async (captionsUrl) => (await fetchText(captionsUrl)).text,
-  keepScreenAwake,
 };

@@ -1,13 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 
-import { resolveActiveLocation, type ActiveLocation, type NamedSite } from "@/core/locations/activeLocation";
+import type { ActiveLocation, NamedSite } from "@/core/locations/activeLocation";
 import { locationsRecord } from "@/core/records/locations";
 import { sessionRecord } from "@/core/records/session";
 
 import { createRequiredContext } from "../createRequiredContext";
 import { useRecordStore } from "../records/useRecord";
 import { useServices } from "../services";
-import { createDerivedStore, createStore, useStoreValue, type ReadableStore, type Store } from "../store";
+import { createStore, useStoreValue, type ReadableStore, type Store } from "../store";
+import { createActiveLocationStore } from "./activeLocationStore";
 import { createTownDirectory, type TownDirectory } from "./townDirectory";
 
 interface LocationStores {
@@ -30,9 +31,7 @@ export function ActiveLocationProvider({ children }: { children: ReactNode }): R
   const savedLocations = useRecordStore(locationsRecord);
   const [stores] = useState<LocationStores>(() => {
     const linkLocation = createStore<NamedSite | null>(null);
-    const activeLocation = createDerivedStore([session, savedLocations, linkLocation], () =>
-      resolveActiveLocation(session.getValue(), savedLocations.getValue(), linkLocation.getValue()),
-    );
+    const activeLocation = createActiveLocationStore(session, savedLocations, linkLocation);
     return { activeLocation, linkLocation, towns: createTownDirectory(assets) };
   });
   return <LocationContext value={stores}>{children}</LocationContext>;

@@ -2,7 +2,6 @@ import { getCurrentPositionAsync, getForegroundPermissionsAsync } from "expo-loc
 
 import { location } from "@/services/device/location";
 
-jest.mock("react-native", () => ({}));
 jest.mock("expo-location", () => ({
   Accuracy: { Balanced: 3 },
   getCurrentPositionAsync: jest.fn(),

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 
@@ -10,11 +9,10 @@ import { useSettingsOverride, useSkyOverlay, useSkyViewStores } from "@/state/Sk
 
 import { useImageOrientation } from "../useImageOrientation";
 
-/** Shows the selected object, or else the centre of the view, as `field` does. Unmounting restores the view. */
+/** Shows the selected object, or else the centre of the view, as `field` does. Closing restores the view. */
 export function useEyepieceView(field: OpticalField, extraRollDeg: number): void {
   const camera = useCameraController();
-  const { selectedObject } = useSkyViewStores();
-  const isFocused = useIsFocused();
+  const { activePanel, selectedObject } = useSkyViewStores();
   const fovDeg = getEyepieceFovDeg(field, useWindowDimensions());
 
   useSettingsOverride(INSTRUMENT_VIEW_SETTINGS);
@@ -24,11 +22,23 @@ export function useEyepieceView(field: OpticalField, extraRollDeg: number): void
   useEffect(() => {
     const restoreCamera = camera.beginTemporaryChanges();
     camera.flyTo({ target: selectedObject.getValue()?.target });
-    return restoreCamera;
-  }, [camera, selectedObject]);
 
-  // Also runs on a return from Search, which has framed its result at another field.
+    // Unmounting comes a render after the panel closes, when restoring would cancel a flight started in between.
+    let isRestored = false;
+    function restoreOnce(): void {
+      if (!isRestored) restoreCamera();
+      isRestored = true;
+    }
+    const unsubscribe = activePanel.subscribe(() => {
+      if (activePanel.getValue()?.name !== "eyepiece") restoreOnce();
+    });
+    return () => {
+      unsubscribe();
+      restoreOnce();
+    };
+  }, [camera, activePanel, selectedObject]);
+
   useEffect(() => {
-    if (isFocused) camera.flyTo({ fovDeg });
-  }, [camera, fovDeg, isFocused]);
+    camera.flyTo({ fovDeg });
+  }, [camera, fovDeg]);
 }
