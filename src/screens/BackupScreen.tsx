@@ -1,6 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -17,7 +16,6 @@ import { useLatestLoadedValue } from "@/hooks/useLatestLoadedValue";
 import { DEVICE_UNREADABLE_MESSAGE, loadDeviceData } from "@/state/backup/backupOperations";
 import { useFileExport } from "@/state/backup/useFileExport";
 import { useUserDataStores } from "@/state/backup/useUserDataStores";
-import { SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/theme";
 
 export function BackupScreen(): ReactElement {
@@ -58,14 +56,10 @@ export function BackupScreen(): ReactElement {
       )}
 
       <SectionHeading title="Restore" />
-      <AppText style={styles.sectionText}>
+      <AppText>
         A backup is added to what is already here, and nothing is deleted. You see what will change first.
       </AppText>
       <RestoreButton onRestored={reloadCounts} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  sectionText: { marginHorizontal: SPACING.xs },
-});

@@ -16,13 +16,15 @@ import { useCatalog } from "@/state/catalog";
 import { useLogEntries } from "@/state/log/useLogEntries";
 import { MIN_TARGET_SIZE } from "@/theme/metrics";
 
+type TabName = "Entries" | ChecklistName;
+
 const HEADING = { kicker: "What you have seen", title: "Observing log" };
 
 export function ObservingLogScreen(): ReactElement {
   const { entries, hasFailed, retry } = useLogEntries();
   const objects = useAsyncValue(useCatalog().loadNotableDeepSkyObjects);
   const { isExporting, exportFile } = useFileExport("log");
-  const [tabName, setTabName] = useState<"Entries" | ChecklistName>("Entries");
+  const [tabName, setTabName] = useState<TabName>("Entries");
   const checklists = useMemo(
     () => CHECKLIST_NAMES.map((name) => ({ name, items: buildChecklist(name, objects.value ?? [], entries ?? []) })),
     [objects.value, entries],
@@ -64,7 +66,7 @@ export function ObservingLogScreen(): ReactElement {
         />
       ) : undefined,
     children: (
-      <LogTabs
+      <LogTabs<TabName>
         tabs={[{ name: "Entries", count: entries.length }, ...progressTabs]}
         selectedName={tabName}
         onSelect={setTabName}

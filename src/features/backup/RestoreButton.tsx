@@ -73,7 +73,7 @@ export function RestoreButton({ onRestored }: RestoreButtonProps): ReactElement 
         <Sheet title="Nothing was restored" onClose={resetStep}>
           <ErrorText message={step.message} />
           <AppText>Everything on this device is as it was.</AppText>
-          <Button label="Choose a file again" onPress={chooseFile} />
+          <Button label="Choose again" onPress={chooseFile} />
         </Sheet>
       )}
     </>

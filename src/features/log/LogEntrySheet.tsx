@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 
 import { Button } from "@/components/Button";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { DiscardSheet } from "@/components/DiscardSheet";
 import { DateTimeEditorSheet } from "@/components/dateTime/DateTimeEditorSheet";
 import { RoundButton } from "@/components/RoundButton";
 import { Sheet } from "@/components/Sheet";
@@ -93,12 +93,9 @@ export function LogEntrySheet({ entry, onClose, onOpenObject }: LogEntrySheetPro
         />
       )}
       {openDialog === "discard" && (
-        <ConfirmSheet
-          title="Discard your changes?"
+        <DiscardSheet
           message="What you changed in this entry has not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
+          onDiscard={onClose}
           onCancel={() => showDialog(null)}
         />
       )}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 
 import { parseLogPageIndex } from "@/core/records/log";
 import { useOnAppDeactivate } from "@/hooks/useOnAppDeactivate";
@@ -8,6 +8,7 @@ import { useNotices } from "../NoticeProvider";
 import { useServices } from "../services";
 import { createRecordRegistry, type RecordRegistry } from "./recordRegistry";
 import type { StorageProblem } from "./recordStore";
+import { subscribeToExternalWrites } from "./subscribeToExternalWrites";
 
 const PROBLEM_MESSAGES: Record<StorageProblem, string> = {
   corrupt: "Settings were reset",
@@ -31,5 +32,6 @@ export function RecordsProvider({ children }: { children: ReactNode }): ReactEle
     createRecordRegistry(storage, (problem, key) => showNotice(describeProblem(problem, key))),
   );
   useOnAppDeactivate(registry.retryFailedWrites);
+  useEffect(() => subscribeToExternalWrites(registry.acceptExternalWrite), [registry]);
   return <RecordsContext value={registry}>{children}</RecordsContext>;
 }

@@ -11,6 +11,8 @@ export interface RecordRegistry {
   /** Applies all of `changes` or none, and resolves to whether it applied them. It refuses unread or changed records. */
   commitChanges(changes: readonly RecordChange[]): Promise<boolean>;
   retryFailedWrites(): void;
+  /** Follows a list that another browser tab wrote, so that the next write here keeps its items. */
+  acceptExternalWrite(key: string, text: string | null): void;
 }
 
 export function createRecordRegistry(
@@ -45,6 +47,10 @@ export function createRecordRegistry(
       );
       await Promise.all(changes.map(({ definition, value }) => getStore(definition).joinTransaction(value, commit)));
       return commit;
+    },
+    acceptExternalWrite(key, text) {
+      const store = storesByKey.get(key);
+      if (store && Array.isArray(store.getValue())) store.acceptExternalText(text);
     },
     retryFailedWrites: () => storesByKey.forEach((store) => store.retryFailedWrite()),
   };

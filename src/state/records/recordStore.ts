@@ -23,6 +23,8 @@ export interface RecordStore<T> extends ReadableStore<T> {
 /** The operations that only the registry uses. */
 export interface ManagedRecordStore<T> extends RecordStore<T> {
   retryFailedWrite(): void;
+  /** Takes the text that another instance of the app has stored, unless this one has unsaved changes. */
+  acceptExternalText(text: string | null): void;
   /** False while the key may hold data that exists nowhere else. */
   canOverwrite(): boolean;
   /** Defers writes until `commit` resolves, and takes `value` if it resolves to true. */
@@ -111,12 +113,15 @@ export function createRecordStore<T>(
     retryFailedWrite() {
       if (hasFailedWrite && !activeTransaction) void writeValue();
     },
+    acceptExternalText(text) {
+      if (isLoaded() && !hasFailedWrite && !activeTransaction) void acceptStoredText(text);
+    },
     canOverwrite: () => isLoaded() && textToQuarantine === null && !activeTransaction,
     joinTransaction(value, commit) {
-      pendingUpdates = [];
       activeTransaction = commit.then((isCommitted) => {
         activeTransaction = null;
         if (isCommitted) replayPendingUpdates(value);
+        else pendingUpdates = [];
       });
       return activeTransaction;
     },
