@@ -2,8 +2,8 @@ import { render, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
 
+import { Backdrop } from "@/features/sky/layers/Backdrop";
 import { Patch } from "@/features/sky/layers/Patch";
-import { Patches } from "@/features/sky/layers/Patches";
 
 const PATCH = {
   imageId: "photograph_m31",
@@ -28,14 +28,14 @@ test("a mirrored patch is flipped, then rotated, then moved to its position", ()
 });
 
 test("moving a patch does not render its image again", () => {
-  render(<Patches patches={[PATCH]} />);
+  render(<Backdrop gradients={[]} patches={[PATCH]} />);
   const { props } = screen.UNSAFE_getByType(Image);
-  screen.rerender(<Patches patches={[{ ...PATCH, x: 150, size: 2000, opacity: 1 }]} />);
+  screen.rerender(<Backdrop gradients={[]} patches={[{ ...PATCH, x: 150, size: 2000, opacity: 1 }]} />);
   expect(screen.UNSAFE_getByType(Image).props).toBe(props);
 });
 
 test("tintColor reaches an image that is already shown", () => {
-  render(<Patches patches={[PATCH]} />);
-  screen.rerender(<Patches patches={[PATCH]} tintColor="red" />);
+  render(<Backdrop gradients={[]} patches={[PATCH]} />);
+  screen.rerender(<Backdrop gradients={[]} patches={[PATCH]} tintColor="red" />);
   expect(screen.UNSAFE_getByType(Image).props.tintColor).toBe("red");
 });

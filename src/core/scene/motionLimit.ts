@@ -2,7 +2,10 @@ import { DEFAULT_DISPLAY_SETTINGS } from "@/core/records/displaySettings";
 
 /** A frame is late when building it takes more than this share of 16.7 ms, or when a display frame was missed. */
 const BUILD_BUDGET_MS = 4;
-const LATE_INTERVAL_MS = 25;
+export const LATE_INTERVAL_MS = 25;
+
+/** Frames closer together than this are in motion. This long after the last of them, full detail is drawn. */
+export const REST_DELAY_MS = 150;
 
 const DECREASE_MAG = 0.75;
 const INCREASE_MAG = 0.01;

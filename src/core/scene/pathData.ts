@@ -1,3 +1,4 @@
+import type { Viewport } from "./camera";
 import type { ScreenPoint } from "./viewProjection";
 
 /**
@@ -8,6 +9,10 @@ export const PATH_UNITS_PER_POINT = 8;
 
 export function toPathUnits(points: number): number {
   return Math.round(points * PATH_UNITS_PER_POINT);
+}
+
+export function formatViewBox({ width, height }: Viewport): string {
+  return `0 0 ${width * PATH_UNITS_PER_POINT} ${height * PATH_UNITS_PER_POINT}`;
 }
 
 function formatPoint(x: number, y: number): string {

@@ -3,8 +3,8 @@ import { clampNumber } from "@/core/math/scalar";
 
 import type { Scene } from "./buildScene";
 import { isPointInRect } from "./labels/placeLabels";
-import { getPointSourceRadius } from "./layers/stars";
 import { isObjectHidden } from "./occlusion";
+import { getStarRadius } from "./stars/starScale";
 import { visitVisibleStars } from "./stars/visibleStars";
 import type { PickTarget } from "./types";
 import { getScreenDistance, type ScreenPoint } from "./viewProjection";
@@ -36,7 +36,7 @@ export function findNearbyTargets(
       x,
       y,
       magnitude,
-      radius: getPointSourceRadius(magnitude, starScale),
+      radius: getStarRadius(magnitude, starScale),
     });
   });
 

@@ -42,7 +42,7 @@ export interface PathShape {
   stroke?: string;
   /** 0 draws one device pixel, which rasterises several times faster than any wider stroke. */
   strokeWidth?: number;
-  lineCap?: "round" | "square";
+  lineCap?: "round";
   dashLength?: number;
   opacity?: number;
 }

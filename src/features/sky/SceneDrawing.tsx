@@ -3,14 +3,13 @@ import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
 import type { Scene } from "@/core/scene/buildScene";
-import { PATH_UNITS_PER_POINT } from "@/core/scene/pathData";
+import { formatViewBox } from "@/core/scene/pathData";
 import { useTheme } from "@/theme/theme";
 
+import { Backdrop } from "./layers/Backdrop";
 import { Bodies } from "./layers/Bodies";
 import { Glows } from "./layers/Glows";
-import { Gradients } from "./layers/Gradients";
 import { Labels } from "./layers/Labels";
-import { Patches } from "./layers/Patches";
 import { Paths } from "./layers/Paths";
 
 interface SceneDrawingProps {
@@ -21,17 +20,24 @@ interface SceneDrawingProps {
 export function SceneDrawing({ scene }: SceneDrawingProps): ReactElement {
   const { isNight } = useTheme();
   const { palette, projection } = scene.context;
-  const { width, height } = projection.viewport;
+  const { viewport } = projection;
   return (
     <View aria-hidden style={[styles.drawing, { backgroundColor: scene.backgroundColor }]}>
-      <Patches patches={scene.patches} tintColor={isNight ? palette.starWhite : undefined} />
+      {scene.patches.length + scene.gradients.length > 0 && (
+        <Backdrop
+          color={scene.backgroundColor}
+          patches={scene.patches}
+          gradients={scene.gradients}
+          viewport={viewport}
+          tintColor={isNight ? palette.starWhite : undefined}
+        />
+      )}
       <Svg
-        width={width}
-        height={height}
-        viewBox={`0 0 ${width * PATH_UNITS_PER_POINT} ${height * PATH_UNITS_PER_POINT}`}
+        width={viewport.width}
+        height={viewport.height}
+        viewBox={formatViewBox(viewport)}
         style={StyleSheet.absoluteFill}
       >
-        <Gradients gradients={scene.gradients} />
         <Paths paths={scene.skyPaths} />
         <Glows glows={scene.glows} palette={palette} />
         <Bodies discs={scene.discs} />

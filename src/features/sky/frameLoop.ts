@@ -1,5 +1,5 @@
 import { buildScene, type Scene, type SceneInput } from "@/core/scene/buildScene";
-import { adaptMotionLimitMag } from "@/core/scene/motionLimit";
+import { adaptMotionLimitMag, REST_DELAY_MS } from "@/core/scene/motionLimit";
 
 interface FrameLoopOptions {
   getInput(): SceneInput;
@@ -15,8 +15,6 @@ export interface FrameLoop {
   stopLoop(): void;
 }
 
-/** Frames closer together than this are in motion. This long after the last of them, full detail is drawn. */
-const REST_DELAY_MS = 150;
 const DISPLAY_FRAME_MS = 1000 / 60;
 
 /** Draws frames only on request, and when the passage of time has visibly moved the sky. */

@@ -1,7 +1,7 @@
 import { getZoomFactor } from "../camera";
 import { DENSITY_OFFSETS_MAG } from "../labels/labelStyles";
-import { createPointSourceBatch } from "../stars/pointSourceBatch";
-import { getGlowRadius, getStarLevel, GLOW_LEVEL, type StarScale } from "../stars/starScale";
+import { createStarBatch } from "../stars/starBatch";
+import { getStarRadius } from "../stars/starScale";
 import { visitVisibleStars } from "../stars/visibleStars";
 import type { LabelCandidate, LayerContent, SceneContext } from "../types";
 
@@ -12,11 +12,6 @@ const NAME_MAG_PER_ZOOM_DOUBLING = 1.4;
 const FAINTEST_DESIGNATED_MAG = 7;
 const DESIGNATION_MAX_FOV_DEG = 45;
 
-/** Returns the radius of the visibly bright part of a point of light. */
-export function getPointSourceRadius(magnitude: number, scale: StarScale): number {
-  return getStarLevel(magnitude, scale) >= GLOW_LEVEL ? 0.4 * getGlowRadius(magnitude, scale) : 2;
-}
-
 export function buildStars(context: SceneContext): LayerContent & { starCount: number } {
   const { projection, settings, starScale } = context;
   const { fovDeg } = projection.camera;
@@ -25,13 +20,13 @@ export function buildStars(context: SceneContext): LayerContent & { starCount: n
     DENSITY_OFFSETS_MAG[settings.labelDensity] +
     NAME_MAG_PER_ZOOM_DOUBLING * Math.log2(getZoomFactor(fovDeg));
   const designationLimitMag = fovDeg <= DESIGNATION_MAX_FOV_DEG ? FAINTEST_DESIGNATED_MAG : -Infinity;
-  const { addPoint, finishBatch } = createPointSourceBatch("stars", context);
+  const { addStar, finishBatch } = createStarBatch(context);
   const labels: LabelCandidate[] = [];
   let starCount = 0;
 
   visitVisibleStars(context, projection.region, (x, y, magnitude, tile, starIndex) => {
     starCount++;
-    addPoint(x, y, magnitude, tile.colorIndexes[starIndex]);
+    addStar(x, y, magnitude, tile, starIndex);
     if (magnitude > nameLimitMag) return;
     const properName = tile.getProperName(starIndex);
     const text = properName ?? (magnitude <= designationLimitMag ? tile.getShortDesignation(starIndex) : undefined);
@@ -44,7 +39,7 @@ export function buildStars(context: SceneContext): LayerContent & { starCount: n
       kind: properName ? "star" : "designation",
       x,
       y,
-      clearance: getPointSourceRadius(magnitude, starScale),
+      clearance: getStarRadius(magnitude, starScale),
       rank: properName ? magnitude : magnitude + 3,
     });
   });

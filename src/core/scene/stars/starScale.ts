@@ -2,6 +2,7 @@ import { getRampFraction, interpolateNumber } from "@/core/math/scalar";
 import { DISPLAY_OPTIONS } from "@/core/records/displaySettings";
 
 import { getZoomFactor, MIN_FOV_DEG } from "../camera";
+import { DOT_LEVELS } from "./dotLevels";
 
 /** How magnitudes map to drawn sizes at one zoom. */
 export interface StarScale {
@@ -17,25 +18,12 @@ export interface StarScale {
   maxGlowRadius: number;
 }
 
-/** The dot of each brightness level, faintest first. Dots too small to show colour are white squares, which are cheap. */
-export const DOT_LEVELS = [
-  { diameter: 1, opacity: 0.16, isColored: false },
-  { diameter: 1, opacity: 0.26, isColored: false },
-  { diameter: 1, opacity: 0.4, isColored: false },
-  { diameter: 1, opacity: 0.62, isColored: false },
-  { diameter: 1.2, opacity: 0.8, isColored: false },
-  { diameter: 1.8, opacity: 0.9, isColored: true },
-  { diameter: 2.3, opacity: 1, isColored: true },
-  { diameter: 2.9, opacity: 1, isColored: true },
-  { diameter: 3.6, opacity: 1, isColored: true },
-] as const;
-
-/** Stars of this level and above are glows. */
+/** Stars of this level and above are glows. Fainter ones are dots. */
 export const GLOW_LEVEL = DOT_LEVELS.length;
 
-const REFERENCE_LEVEL = 2;
-const MAG_PER_LEVEL = 0.6;
-const FADE_MAG_PER_LEVEL = 0.1;
+const REFERENCE_LEVEL = 4;
+const MAG_PER_LEVEL = 0.3;
+const FADE_MAG_PER_LEVEL = 0.05;
 
 /** The upper B−V limit of each colour class but the last. */
 export const STAR_COLOR_CLASS_LIMITS = [-0.02, 0.4, 0.9, 1.45] as const;
@@ -79,6 +67,11 @@ export function getStarLevel(magnitude: number, scale: StarScale): number {
 export function getGlowRadius(magnitude: number, scale: StarScale): number {
   const excessMag = scale.referenceMag - (GLOW_LEVEL - REFERENCE_LEVEL) * MAG_PER_LEVEL - magnitude;
   return interpolateNumber(scale.maxGlowRadius, scale.minGlowRadius, Math.exp(-Math.max(0, excessMag) / 3.5));
+}
+
+/** Returns the radius of the visibly bright part of a star. */
+export function getStarRadius(magnitude: number, scale: StarScale): number {
+  return getStarLevel(magnitude, scale) >= GLOW_LEVEL ? 0.4 * getGlowRadius(magnitude, scale) : 2;
 }
 
 /** `colorIndexBV` is NaN when unknown. */

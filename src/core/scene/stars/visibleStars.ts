@@ -15,7 +15,7 @@ const MAX_REFRACTION_ERROR = 0.15;
 const SIN_LOWEST_VISIBLE_ALT = -0.011;
 
 /** `magnitude` includes extinction. */
-type StarVisitor = (x: number, y: number, magnitude: number, tile: StarTile, starIndex: number) => void;
+export type StarVisitor = (x: number, y: number, magnitude: number, tile: StarTile, starIndex: number) => void;
 
 /** Calls `visitStar` for each star in or near `region` that is on screen, within the limit and not behind the ground. */
 export function visitVisibleStars(context: SceneContext, region: Cone<"j2000">, visitStar: StarVisitor): void {

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
+import { addAlphaChannel } from "@/core/scene/color";
 import { getLabelStyle } from "@/core/scene/labels/labelStyles";
 import type { PlacedLabel } from "@/core/scene/labels/placeLabels";
 import type { SkyPalette } from "@/core/scene/skyPalette";
@@ -17,7 +18,7 @@ type LabelTextProps = Pick<PlacedLabel, "text" | "kind" | "size" | "side" | "wid
 const OVERFLOW_WIDTH = 40;
 
 /** Names on the bright face of the Moon need a backing to be read. */
-const BACKING_ALPHA_HEX = "99";
+const BACKING_OPACITY = 0.6;
 
 const LabelText = memo(function LabelText({ text, kind, size, side, width, palette }: LabelTextProps) {
   const { isDisplayFace, ...font } = getLabelStyle(kind, size);
@@ -30,7 +31,10 @@ const LabelText = memo(function LabelText({ text, kind, size, side, width, palet
           styles.text,
           font,
           isDisplayFace && styles.displayFace,
-          kind === "surfaceFeature" && [styles.backed, { backgroundColor: palette.labelShadow + BACKING_ALPHA_HEX }],
+          kind === "surfaceFeature" && [
+            styles.backed,
+            { backgroundColor: addAlphaChannel(palette.labelShadow, BACKING_OPACITY) },
+          ],
           { color: palette.labels[kind], textShadowColor: palette.labelShadow },
         ]}
       >

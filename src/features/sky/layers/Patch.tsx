@@ -6,7 +6,7 @@ import type { ImagePatch } from "@/core/scene/types";
 
 import { getPatchImage } from "./patchImages";
 
-export interface PatchProps {
+interface PatchProps {
   patch: ImagePatch;
   /** Replaces the colour of every pixel and keeps its alpha. */
   tintColor?: string;
