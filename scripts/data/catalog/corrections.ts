@@ -8,8 +8,11 @@
  *     W. Steinicke's Revised NGC and IC with the cluster catalogues of W. Dias and W. Harris.
  * [2] The table in Wikipedia's "Messier object", October 2021.
  * [3] "Omega Centauri" in Universalium (2010), universalium.en-academic.com/243600.
+ * [4] The object's own article in Wikipedia.
+ * [5] sefstars.txt in Debian's swe-basic-data 4.0-20221111-2, which tabulates SIMBAD.
+ * [6] The Washington Double Star Catalog's 2009 measurement, as quoted at wp.me/pVYaT-1P.
  */
-import type { Companion, DeepSkyObject } from "@/core/catalog/types";
+import type { Companion, DeepSkyObject, Star } from "@/core/catalog/types";
 
 type DeepSkyCorrection = Partial<
   Pick<
@@ -33,7 +36,7 @@ interface StarCorrection {
   /** μα·cos δ and μδ in milliarcseconds a year. */
   motionMas?: [number, number];
   motionSourceHip?: number;
-  distanceLy?: number;
+  variability?: Star["variability"];
   isAtHipparcosEpoch?: boolean;
 }
 
@@ -111,6 +114,7 @@ export const DEEP_SKY_CORRECTIONS: Record<string, DeepSkyCorrection | undefined>
   ngc6302: { majorAxisArcmin: 1.5, minorAxisArcmin: null, distanceLy: 3400 },
   ngc3132: { magnitude: 9.2, majorAxisArcmin: 1.5, minorAxisArcmin: null, distanceLy: 2100 },
   ngc5128: { distanceLy: 12e6 },
+  ngc6231: { distanceLy: 5600 }, // [4]
   ngc6541: { magnitude: 6.3 },
   ngc3201: { magnitude: 6.9 },
   ngc5139: { magnitude: 3.7 }, // [3]
@@ -118,6 +122,7 @@ export const DEEP_SKY_CORRECTIONS: Record<string, DeepSkyCorrection | undefined>
   ngc4945: { magnitude: 8.4, distanceLy: 13e6 },
   ngc5286: { magnitude: 7.4 },
   ngc1261: { majorAxisArcmin: 6.8, minorAxisArcmin: null },
+  ngc3532: { distanceLy: 1320 }, // [4]
   ngc6752: { magnitude: 5.3 },
   ngc4755: { distanceLy: 6400 },
   ic2944: { majorAxisArcmin: 40, minorAxisArcmin: 20 },
@@ -153,10 +158,50 @@ export const DEEP_SKY_CORRECTIONS: Record<string, DeepSkyCorrection | undefined>
   ic1396: { majorAxisArcmin: 170, minorAxisArcmin: 140, distanceLy: null },
   ic1805: { distanceLy: 7600 },
   ic1848: { distanceLy: 7200 },
+  ic3329: { majorAxisArcmin: 0.3, minorAxisArcmin: null, positionAngleDeg: null },
   ic4665: { distanceLy: 1100 },
   ic4756: { distanceLy: 1600 },
   lmc: { positionAngleDeg: 170 },
   smc: { magnitude: 2.3, distanceLy: 196e3 },
+  mel111: { distanceLy: 280 }, // [4]
+
+  // Bright galaxies and globular clusters that the sources put a magnitude or more from MCNGCIC.csv in [1].
+  ngc488: { magnitude: 10.3 },
+  ngc720: { magnitude: 10.2 },
+  ngc2336: { magnitude: 10.4 },
+  ngc2655: { magnitude: 10.1 },
+  ngc2787: { magnitude: 10.7 },
+  ngc3169: { magnitude: 10.2 },
+  ngc3227: { magnitude: 10.3 },
+  ngc3607: { magnitude: 9.9 },
+  ngc3665: { magnitude: 10.8 },
+  ngc3962: { magnitude: 10.7 },
+  ngc4143: { magnitude: 10.9 },
+  ngc4203: { magnitude: 10.9 },
+  ngc4261: { magnitude: 10.4 },
+  ngc4365: { magnitude: 9.6 },
+  ngc4593: { magnitude: 10.9 },
+  ngc4636: { magnitude: 9.5 },
+  ngc4698: { magnitude: 10.6 },
+  ngc4725: { magnitude: 9.4 },
+  ngc5363: { magnitude: 10.1 },
+  ngc5364: { magnitude: 10.5 },
+  ngc5371: { magnitude: 10.6 },
+  ngc5746: { magnitude: 10.3 },
+  ngc5846: { magnitude: 10 },
+  ngc5921: { magnitude: 10.8 },
+  ngc6235: { magnitude: 8.9 },
+  ngc6284: { magnitude: 8.9 },
+  ngc6355: { magnitude: 8.6 },
+  ngc6384: { magnitude: 10.4 },
+  ngc6540: { magnitude: 9.3 },
+  ngc6544: { magnitude: 7.5 },
+  ngc6558: { magnitude: 8.6 },
+  ngc6624: { magnitude: 7.6 },
+  ngc6723: { magnitude: 6.8 },
+  ngc7217: { magnitude: 10.1 },
+  ic10: { magnitude: 10.4 },
+  ic356: { magnitude: 10.6 },
 };
 
 export const STAR_CORRECTIONS: Record<number, StarCorrection | undefined> = {
@@ -164,13 +209,62 @@ export const STAR_CORRECTIONS: Record<number, StarCorrection | undefined> = {
   26220: { magnitude: 6.55 },
   // ξ UMa: XHIP has neither a proper motion nor a J2000 position.
   55203: { motionMas: [-453.7, -591.4], isAtHipparcosEpoch: true },
-  // Mintaka and Hadar: from the parallaxes in test/reference/star_inputs.csv.
-  25930: { distanceLy: 690 },
-  68702: { distanceLy: 390 },
+  // La Superba: the GCVS lists a period of 3,000 days. This is the cycle that observers see, from [4].
+  62223: { variability: { brightestMag: 4.86, faintestMag: 7.32, periodDays: 160 } },
   // α Cen B: the listed motions include orbital motion, which would part the pair by 95″ in 200 years.
   71681: { motionSourceHip: 71683 },
   // Izar: Stellarium has the spectrum of the companion. This is from Brightest.csv in [1].
   72105: { spectralType: "K0II-III" },
+  // Enif: the source has 0.7 to 3.5, but its usual range in [4], 2.37 to 2.45, is too small to notice.
+  107315: { variability: null },
+};
+
+/**
+ * In milliarcseconds. Stellarium keeps the 1997 Hipparcos parallax for a star with several components. These are the
+ * 2007 values from [5], for such stars that are named or brighter than magnitude 4 and differ by more than 3%.
+ */
+export const PARALLAX_CORRECTIONS_MAS: Record<number, number | undefined> = {
+  5348: 10.92, // Wurren
+  7097: 9.33, // Alpherg
+  8832: 19.88, // Mesarthim
+  9487: 21.66, // Alrescha
+  9640: 8.3, // Almach, from hip2.dat of the 2007 reduction
+  16083: 15.6, // ξ Tau
+  21281: 19.34, // α Dor
+  25930: 4.71, // Mintaka
+  26207: 2.97, // Meissa
+  26727: 4.43, // Alnitak
+  29655: 8.48, // Propus
+  35264: 4.04, // π Pup
+  41037: 5.39, // Avior
+  43109: 25.23, // Ashlesha
+  44471: 9.1, // Alkaphrah
+  48002: 2.27, // υ Car
+  55425: 9.12, // π Cen
+  62322: 9.55, // β Mus
+  65378: 39.36, // Mizar, from [4]
+  65936: 3.6, // d Cen
+  68702: 8.32, // Hadar
+  70755: 27.58, // Elgafar
+  72105: 16.1, // Izar
+  73334: 8.51, // κ Cen
+  76276: 14.3, // δ Ser
+  76297: 7.75, // γ Lup
+  78401: 6.64, // Dschubba
+  78820: 8.07, // Acrab
+  79374: 6.88, // Jabbah
+  80112: 4.68, // Alniyat
+  80883: 18.84, // Marfik
+  84012: 36.91, // Sabik
+  84345: 9.07, // Rasalgethi
+  86228: 10.86, // Sargas
+  95947: 7.51, // Albireo
+  97165: 19.77, // Fawaris
+  97365: 5.49, // δ Sge
+  101769: 32.33, // Rotanev
+  101958: 12.85, // Sualocin
+  103413: 8.71, // ν Cyg
+  108917: 33.79, // Kurhah
 };
 
 /**
@@ -178,6 +272,7 @@ export const STAR_CORRECTIONS: Record<number, StarCorrection | undefined> = {
  * 1991. From Brightest.csv in [1], except the magnitude of Rigel B, which is far too faint there.
  */
 export const COMPANION_CORRECTIONS: Record<number, CompanionCorrection[] | undefined> = {
+  11767: [{ magnitude: 9.1, separationArcsec: 18.2, positionAngleDeg: 232, epochYear: 2009 }], // Polaris, from [6]
   24436: [{ magnitude: 6.8, separationArcsec: 9.5, positionAngleDeg: 204, epochYear: 1990 }], // Rigel
   25930: [{ magnitude: 6.77, separationArcsec: 52.5, positionAngleDeg: 0, epochYear: 1973 }], // Mintaka
   36850: [{ magnitude: 2.88, separationArcsec: 5.4, positionAngleDeg: 52, epochYear: 2020 }], // Castor
@@ -221,6 +316,6 @@ export const CONSTELLATION_CORRECTIONS: Record<
   Scl: { aliases: [] },
   Sco: { aliases: ["Scorpion", "Scorpio"] },
   Ser: { name: "Serpens", aliases: ["Serpent", "Serpens Caput", "Serpens Cauda"] },
-  UMa: { aliases: ["Great Bear"] },
+  UMa: { aliases: ["Great Bear", "Big Bear"] },
   UMi: { aliases: ["Little Bear"] },
 };

@@ -15,17 +15,12 @@ import { createSearchEntries } from "../catalog/search/searchEntries";
 import { writeSearchAssets } from "../catalog/search/writeSearchAssets";
 import { selectCollections } from "../catalog/selectCollections";
 import { readStellariumStars } from "../catalog/sources/stellariumStars";
-import { createCompanionFinder, readCompanionStars } from "../catalog/stars/doubleStars";
+import { addSplitMagnitudes, createCompanionFinder, readCompanionStars } from "../catalog/stars/doubleStars";
 import { readMainStars } from "../catalog/stars/mainStars";
 import { readStarNames } from "../catalog/stars/starNames";
 import { selectTychoStars } from "../catalog/stars/tychoStars";
-import {
-  createStarLabels,
-  writeHipparcosTier,
-  writeMainStars,
-  writeStarFacts,
-  writeTychoTier,
-} from "../catalog/stars/writeStarAssets";
+import { createStarLabels, writeHipparcosTier, writeMainStars, writeStarFacts } from "../catalog/stars/writeStarAssets";
+import { writeTychoTier } from "../catalog/stars/writeTychoTier";
 
 const CREDITS: Credit[] = [
   {
@@ -62,11 +57,11 @@ export async function buildAssets(context: BuildContext): Promise<Credit[]> {
   const namesById = readStarNames(context, constellations, mainStars, companionStars);
   const content = { constellations, mainStars, namesById, deepSkyObjects };
 
-  writeMainStars(mainStars);
+  writeMainStars(addSplitMagnitudes(mainStars, companionStars, stellariumStarsByHip));
   writeHipparcosTier(COMPANION_TIER_SPEC, companionStars);
   TYCHO_TIER_SPECS.forEach((spec, tierIndex) => writeTychoTier(spec, tychoTiers[tierIndex]));
   writeStarFacts(hipparcosStars, namesById, findCompanions);
-  writeSearchAssets(createSearchEntries(content, companionStars, asterisms), constellations, mainStars);
+  writeSearchAssets(createSearchEntries(content, companionStars, asterisms), constellations);
   const deepSkyRows = writeDeepSkyAssets(deepSkyObjects);
   const launchData: LaunchData = { constellations, starLabels: createStarLabels(mainStars, namesById), deepSkyRows };
   writeAsset(CATALOG_ASSET_PATHS.launch, encodeJson(launchData));

@@ -52,5 +52,12 @@ export async function buildAssets(context: BuildContext): Promise<Credit[]> {
 
   writeAsset(TOWN_RECORDS_PATH, encodeRecords(towns, areas));
   writeAsset(TOWN_SEARCH_PATH, encodeSearchTables(towns, areas));
-  return [{ subject: "Towns", author: "GeoNames", license: "CC BY 4.0" }];
+  return [
+    { subject: "Towns", author: "GeoNames", license: "CC BY 4.0" },
+    {
+      subject: "Time zone boundaries",
+      author: "© OpenStreetMap contributors, from timezone-boundary-builder by Evan Siroky",
+      license: "ODbL",
+    },
+  ];
 }

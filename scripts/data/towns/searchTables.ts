@@ -1,7 +1,7 @@
-import { TOWN_SEARCH_LAYOUT } from "@/core/locations/townTables";
+import { TOKEN_FLAGS, TOWN_SEARCH_LAYOUT } from "@/core/locations/townTables";
 import { foldText } from "@/core/search/foldText";
 
-import { createIndexLookup, encodeColumns, getCodeUnits, getRowOffsets } from "./encodeColumns";
+import { createIndexLookup, encodeColumns, getRowOffsets } from "./encodeColumns";
 import type { SourceTown } from "./geoNames";
 
 export type Area = Pick<SourceTown, "region" | "regionCode" | "country" | "countryCode">;
@@ -54,28 +54,36 @@ function listAreaWords({ region, regionCode, country, countryCode }: Area): stri
   return [...new Set(listSpellings(foldText(text.join(" "))).flatMap((spelling) => spelling.split(" ")))];
 }
 
-export function encodeSearchTables(towns: readonly SourceTown[], areas: readonly Area[]): Uint8Array {
-  const names = towns.flatMap((town, townIndex) => listNames(town).map((name) => ({ ...name, townIndex })));
-  const wordsByName = names.map((name) => name.words);
-  const wordsByArea = areas.map(listAreaWords);
-  const words = [...new Set([...wordsByName, ...wordsByArea].flat())].sort();
-  const getWordIndex = createIndexLookup(words);
+function listTokens(town: SourceTown, townIndex: number) {
+  const { firstWord, lastWord, primaryName } = TOKEN_FLAGS;
+  return listNames(town).flatMap(({ words, isPrimary }) =>
+    words.map((word, index) => ({
+      word,
+      townIndex,
+      flags:
+        (index === 0 ? firstWord : 0) | (index === words.length - 1 ? lastWord : 0) | (isPrimary ? primaryName : 0),
+    })),
+  );
+}
 
-  const postings = words.map((): number[] => []);
-  wordsByName.forEach((nameWords, nameIndex) => {
-    for (const word of new Set(nameWords)) postings[getWordIndex(word)].push(nameIndex);
-  });
+export function encodeSearchTables(towns: readonly SourceTown[], areas: readonly Area[]): Uint8Array {
+  const tokens = towns.flatMap(listTokens);
+  const wordsByArea = areas.map(listAreaWords);
+  const words = [...new Set([...tokens.map((token) => token.word), ...wordsByArea.flat()])];
+  words.sort((a, b) => Buffer.compare(Buffer.from(a), Buffer.from(b)));
+  const encodedWords = words.map((word) => [0, ...Buffer.from(word)]);
+  const wordOffsets = getRowOffsets(encodedWords);
+  const getWordIndex = createIndexLookup(words);
+  const getWordId = (word: string) => wordOffsets[getWordIndex(word)];
+  const tokenWords = tokens.map((token) => getWordId(token.word));
 
   return encodeColumns(TOWN_SEARCH_LAYOUT, {
-    wordOffsets: getRowOffsets(words),
-    wordCodeUnits: getCodeUnits(words),
-    postingOffsets: getRowOffsets(postings),
-    postingNames: postings.flat(),
-    nameWordOffsets: getRowOffsets(wordsByName),
-    nameWords: wordsByName.flat().map(getWordIndex),
+    wordBytes: encodedWords.flat(),
+    tokenWords,
+    tokenTowns: tokens.map((token) => token.townIndex),
+    tokenFlags: tokens.map((token) => token.flags),
+    postings: [...tokens.keys()].sort((a, b) => tokenWords[a] - tokenWords[b]),
     areaWordOffsets: getRowOffsets(wordsByArea),
-    areaWords: wordsByArea.flat().map(getWordIndex),
-    nameTowns: names.map((name) => name.townIndex),
-    namePrimaryFlags: names.map((name) => Number(name.isPrimary)),
+    areaWords: wordsByArea.flat().map(getWordId),
   });
 }

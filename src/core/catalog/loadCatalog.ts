@@ -10,12 +10,13 @@ import { createHipparcosStarLoader } from "./stars/hipparcosStars";
 import { createHipparcosTier, type StarLabels } from "./stars/hipparcosTier";
 import { loadTychoStar } from "./stars/loadTychoStar";
 import { createStarField } from "./stars/starField";
+import { readStarIndex } from "./stars/starIndex";
 import { parseStarId } from "./stars/starKeys";
 import { COMPANION_TIER_SPEC, MAIN_TIER_SPECS, TYCHO_TIER_SPECS } from "./stars/starTiers";
 import { createTychoTier } from "./stars/tychoTier";
 import { CATALOG_ASSET_PATHS } from "./storage/assetPaths";
 import { createLazyJson } from "./storage/lazyAssets";
-import { createReadTracker } from "./storage/lazyValue";
+import { createLazyValue, createReadTracker } from "./storage/lazyValue";
 import type { Asterism, Boundary, Catalog, Constellation, SkyObject } from "./types";
 
 /** Everything that the first frame needs besides the brightest star tier. */
@@ -35,7 +36,8 @@ export async function loadCatalog(reader: AssetReader): Promise<Catalog> {
   const mainTiers = MAIN_TIER_SPECS.map((spec) => createHipparcosTier(reader, tracker, spec, loadLabels));
   const companionTier = createHipparcosTier(reader, tracker, COMPANION_TIER_SPEC, loadLabels);
   const tychoTiers = TYCHO_TIER_SPECS.map((spec) => createTychoTier(reader, tracker, spec));
-  const loadHipparcosStar = createHipparcosStarLoader(reader, mainTiers, companionTier);
+  const lazyStarIndex = createLazyValue(() => readStarIndex(reader));
+  const loadHipparcosStar = createHipparcosStarLoader(reader, lazyStarIndex, mainTiers, companionTier);
 
   const [{ constellations, deepSkyRows }] = await Promise.all([lazyLaunchData.load(), mainTiers[0].loadColumns()]);
   const launchDeepSkyObjects = deepSkyRows.map(decodeDeepSkyRow);
@@ -58,7 +60,7 @@ export async function loadCatalog(reader: AssetReader): Promise<Catalog> {
     return deepSkyStore.loadObject(id);
   }
 
-  const { search, loadObjectByName } = createSearch(reader, loadObjectById);
+  const { search, loadObjectByName } = createSearch(reader, lazyStarIndex, loadObjectById);
 
   return {
     constellations,

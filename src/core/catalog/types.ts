@@ -133,7 +133,10 @@ export interface StarQuery {
   region: Cone<"j2000">;
   /** Tiles of the main catalogue that hold nothing this bright are omitted and not read. */
   limitingMag: number;
-  /** The same limit for the Tycho-2 tiers and the companions of double stars; −Infinity omits them. */
+  /**
+   * The same limit for the Tycho-2 tiers and the companions of double stars. −Infinity omits them, and gives each primary
+   * the combined magnitude of its pair.
+   */
   deepLimitingMag: number;
   yearsSinceJ2000: number;
 }

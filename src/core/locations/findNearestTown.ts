@@ -1,7 +1,8 @@
 import { RAD_PER_DEG, wrapSignedDegrees } from "@/core/math/scalar";
+import { findPartitionPoint } from "@/core/search/findPartitionPoint";
 
 import { readTown, type Town } from "./town";
-import { COORDINATE_UNITS_PER_DEG, findPartitionPoint, type TownRecords } from "./townTables";
+import { COORDINATE_UNITS_PER_DEG, type TownRecords } from "./townTables";
 
 export interface NearestTown {
   town: Town;

@@ -1,13 +1,14 @@
+import { findPartitionPoint } from "@/core/search/findPartitionPoint";
 import { foldText } from "@/core/search/foldText";
 
 import { readTown, type Town } from "./town";
-import { decodeString, findPartitionPoint, type TownRecords, type TownSearchTables } from "./townTables";
+import { TOKEN_FLAGS, type TownRecords, type TownSearchTables } from "./townTables";
 
-/** A query word, as the range [start, end) of indexed words that it is a prefix of. */
+/** A query word, as the range [start, end) of the ids of the words that it is a prefix of. */
 interface Term {
   start: number;
   end: number;
-  /** The index of the word equal to it, or −1. */
+  /** The id of the word equal to it, or −1. */
   exactWord: number;
 }
 
@@ -15,6 +16,8 @@ interface Match {
   townIndex: number;
   score: number;
 }
+
+const { firstWord, lastWord, primaryName } = TOKEN_FLAGS;
 
 const MAX_RESULT_COUNT = 20;
 
@@ -24,12 +27,24 @@ const INNER_WORD_WEIGHT = 0.2;
 const ALTERNATE_NAME_WEIGHT = 0.01;
 const AREA_QUALIFIER_WEIGHT = 0.01;
 
-function createTerm({ wordOffsets, wordCodeUnits }: TownSearchTables, prefix: string): Term {
-  const wordCount = wordOffsets.length - 1;
-  const readWord = (index: number) => decodeString(wordOffsets, wordCodeUnits, index);
-  const start = findPartitionPoint(wordCount, (index) => readWord(index) < prefix);
-  const end = findPartitionPoint(wordCount, (index) => readWord(index).slice(0, prefix.length) <= prefix);
-  return { start, end, exactWord: start < end && readWord(start) === prefix ? start : -1 };
+function createTerm({ wordBytes }: TownSearchTables, prefix: string): Term {
+  const prefixBytes = new TextEncoder().encode(prefix);
+
+  /** Compares the start of the word that contains `byteOffset` with the prefix. */
+  function compareWord(byteOffset: number): number {
+    const wordStart = wordBytes.lastIndexOf(0, byteOffset) + 1;
+    const index = prefixBytes.findIndex((byte, byteIndex) => byte !== wordBytes[wordStart + byteIndex]);
+    return index < 0 ? 0 : (wordBytes[wordStart + index] ?? 0) - prefixBytes[index];
+  }
+
+  const start = findPartitionPoint(wordBytes.length, (byteOffset) => compareWord(byteOffset) < 0);
+  const end = findPartitionPoint(wordBytes.length, (byteOffset) => compareWord(byteOffset) <= 0);
+  const isWholeWord = start < end && !wordBytes[start + 1 + prefixBytes.length];
+  return { start, end, exactWord: isWholeWord ? start : -1 };
+}
+
+function findFirstPosting({ postings, tokenWords }: TownSearchTables, minWord: number): number {
+  return findPartitionPoint(postings.length, (offset) => tokenWords[postings[offset]] < minWord);
 }
 
 function doesAreaMatch({ areaWordOffsets, areaWords }: TownSearchTables, areaIndex: number, term: Term): boolean {
@@ -39,21 +54,23 @@ function doesAreaMatch({ areaWordOffsets, areaWords }: TownSearchTables, areaInd
   return false;
 }
 
-/** Leading terms must match words of the name, in order, and the others words of the area. Returns 0 otherwise. */
-function getMatchWeight(tables: TownSearchTables, nameIndex: number, areaIndex: number, terms: Term[]): number {
-  const { nameWordOffsets, nameWords } = tables;
-  const startOffset = nameWordOffsets[nameIndex];
-  let weight = 1;
+/**
+ * The first term matches `startToken`. The next terms must match later words of the name, in order, and the others
+ * words of the area. Returns 0 otherwise.
+ */
+function getMatchWeight(tables: TownSearchTables, startToken: number, areaIndex: number, terms: Term[]): number {
+  const { tokenWords, tokenFlags } = tables;
+  let isExactName = (tokenFlags[startToken] & firstWord) !== 0;
+  let weight = isExactName ? 1 : INNER_WORD_WEIGHT;
   let nameTermCount = 0;
-  let isExactName = true;
 
-  for (let offset = startOffset; offset < nameWordOffsets[nameIndex + 1]; offset++) {
-    const word = nameWords[offset];
+  for (let token = startToken; ; token++) {
+    const word = tokenWords[token];
     const term = terms[nameTermCount];
     const isMatch = term !== undefined && word >= term.start && word < term.end;
     if (isMatch) nameTermCount++;
-    else if (offset === startOffset) weight *= INNER_WORD_WEIGHT;
     isExactName &&= isMatch && word === term.exactWord;
+    if (tokenFlags[token] & lastWord) break;
   }
   for (let termIndex = nameTermCount; termIndex < terms.length; termIndex++) {
     if (!doesAreaMatch(tables, areaIndex, terms[termIndex])) return 0;
@@ -80,22 +97,22 @@ export function searchTowns(records: TownRecords, tables: TownSearchTables, quer
   if (foldedQuery === "") return [];
   const terms = foldedQuery.split(" ").map((prefix) => createTerm(tables, prefix));
 
-  const { postingOffsets, postingNames, nameTowns, namePrimaryFlags } = tables;
+  const { postings, tokenTowns, tokenFlags } = tables;
   const { populations, areas } = records;
-  const endOffset = postingOffsets[terms[0].end];
-  const exactEndOffset = postingOffsets[terms[0].exactWord + 1];
+  const endOffset = findFirstPosting(tables, terms[0].end);
+  const exactEndOffset = findFirstPosting(tables, terms[0].exactWord + 1);
   const matches: Match[] = [];
   let minScore = 0;
 
-  for (let offset = postingOffsets[terms[0].start]; offset < endOffset; offset++) {
-    const nameIndex = postingNames[offset];
-    const townIndex = nameTowns[nameIndex];
+  for (let offset = findFirstPosting(tables, terms[0].start); offset < endOffset; offset++) {
+    const token = postings[offset];
+    const townIndex = tokenTowns[token];
     // Some capitals have a recorded population of 0.
-    const baseScore = (populations[townIndex] + 1) * (namePrimaryFlags[nameIndex] ? 1 : ALTERNATE_NAME_WEIGHT);
+    const baseScore = (populations[townIndex] + 1) * (tokenFlags[token] & primaryName ? 1 : ALTERNATE_NAME_WEIGHT);
     const maxScore = offset < exactEndOffset ? baseScore * EXACT_NAME_WEIGHT : baseScore;
     if (maxScore <= minScore) continue;
 
-    const score = baseScore * getMatchWeight(tables, nameIndex, areas[townIndex], terms);
+    const score = baseScore * getMatchWeight(tables, token, areas[townIndex], terms);
     if (score <= minScore) continue;
     insertMatch(matches, { townIndex, score });
     minScore = matches[MAX_RESULT_COUNT - 1]?.score ?? 0;

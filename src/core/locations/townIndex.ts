@@ -1,4 +1,5 @@
 import type { AssetReader } from "@/core/assetReader";
+import { createLazyValue } from "@/core/catalog/storage/lazyValue";
 import { findTimeZone } from "@/core/time/timeZone";
 
 import { findNearestTown, type NearestTown } from "./findNearestTown";
@@ -34,16 +35,11 @@ const TOWN_ZONE_MARGIN_KM = 15;
 
 export async function loadTownIndex(reader: AssetReader): Promise<TownIndex> {
   const records = decodeColumns(TOWN_RECORDS_LAYOUT, await reader.readBytes(TOWN_RECORDS_PATH));
-  let searchBytes: Promise<ArrayBuffer> | undefined;
+  const lazySearchBytes = createLazyValue(() => reader.readBytes(TOWN_SEARCH_PATH));
 
   return {
     async search(query) {
-      searchBytes ??= reader.readBytes(TOWN_SEARCH_PATH).catch((error: unknown) => {
-        // Clearing the cache makes the next call retry.
-        searchBytes = undefined;
-        throw error;
-      });
-      return searchTowns(records, decodeColumns(TOWN_SEARCH_LAYOUT, await searchBytes), query);
+      return searchTowns(records, decodeColumns(TOWN_SEARCH_LAYOUT, await lazySearchBytes.load()), query);
     },
     findNearestTown: (latDeg, lonDeg) => findNearestTown(records, latDeg, lonDeg),
   };

@@ -23,24 +23,26 @@ export const TOWN_RECORDS_LAYOUT = {
   stringCodeUnits: Uint16Array,
 };
 
-/**
- * An inverted index. Words are folded and sorted, so a prefix is a range of word indices. Each `…Offsets` column
- * divides the column after it into rows: row i runs from offsets[i] to offsets[i + 1].
- */
+/** An inverted index. A token is one word of one name, and the tokens of a name are consecutive. */
 export const TOWN_SEARCH_LAYOUT = {
-  wordOffsets: Uint32Array,
-  wordCodeUnits: Uint16Array,
-  /** For each word, the names that contain it. */
-  postingOffsets: Uint32Array,
-  postingNames: Uint32Array,
-  nameWordOffsets: Uint32Array,
-  nameWords: Uint32Array,
+  /** Every folded word in UTF-8, sorted, each after a zero byte. The offset of that byte is the word's id. */
+  wordBytes: Uint8Array,
+  tokenWords: Uint32Array,
+  tokenTowns: Uint16Array,
+  tokenFlags: Uint8Array,
+  /** The token indices, sorted by word id. */
+  postings: Uint32Array,
+  /** The words of area i run from areaWordOffsets[i] to areaWordOffsets[i + 1]. */
   areaWordOffsets: Uint32Array,
   areaWords: Uint32Array,
-  nameTowns: Uint16Array,
-  /** 1 for a spelling of the town's displayed name, 0 for an alternate name. */
-  namePrimaryFlags: Uint8Array,
 };
+
+export const TOKEN_FLAGS = {
+  firstWord: 1,
+  lastWord: 2,
+  /** The name is a spelling of the town's displayed name, not an alternate name. */
+  primaryName: 4,
+} as const;
 
 type Column = Uint8Array | Uint16Array | Int16Array | Uint32Array | Int32Array;
 
@@ -69,16 +71,4 @@ export function decodeColumns<Name extends string>(
 
 export function decodeString(offsets: Column, codeUnits: Column, index: number): string {
   return String.fromCharCode(...codeUnits.subarray(offsets[index], offsets[index + 1]));
-}
-
-/** Binary search: returns the first index below `length` for which `isBefore` is false, or `length` if there is none. */
-export function findPartitionPoint(length: number, isBefore: (index: number) => boolean): number {
-  let low = 0;
-  let high = length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (isBefore(middle)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }

@@ -1,10 +1,14 @@
 import type { AssetReader } from "@/core/assetReader";
+import type { StarIndex } from "@/core/catalog/stars/starIndex";
 import { CATALOG_ASSET_PATHS } from "@/core/catalog/storage/assetPaths";
 import { createLazyJson, createLazyText } from "@/core/catalog/storage/lazyAssets";
+import type { LazyValue } from "@/core/catalog/storage/lazyValue";
 import type { SkyObject } from "@/core/catalog/types";
 
+import { completeHdNumber, findHdIds, parseHdDigits } from "./hdNumbers";
 import { findBareNumberIds, findCompletionIds, findExactIds } from "./nameTable";
 import { createNameKey, parseDesignation, splitNameWords } from "./nameWords";
+import { relaxQuery } from "./relaxQuery";
 import { searchCoordinates } from "./searchCoordinates";
 import { matchesSearchFilter } from "./searchFilters";
 import { suggestSpelling, type Spelling } from "./suggestSpelling";
@@ -20,14 +24,13 @@ export interface WordIndex {
 const DEFAULT_LIMIT = 30;
 const MAX_QUERY_LENGTH = 100;
 
-export function createSearch(reader: AssetReader, loadObjectById: (id: string) => Promise<SkyObject | undefined>) {
+export function createSearch(
+  reader: AssetReader,
+  lazyStarIndex: LazyValue<StarIndex>,
+  loadObjectById: (id: string) => Promise<SkyObject | undefined>,
+) {
   const lazyNameTable = createLazyText(reader, CATALOG_ASSET_PATHS.searchNames);
-  const lazyHdTable = createLazyText(reader, CATALOG_ASSET_PATHS.searchHdNumbers);
   const lazyWordIndex = createLazyJson<WordIndex>(reader, CATALOG_ASSET_PATHS.searchWords);
-
-  function loadNameTable(words: readonly string[]): Promise<string> {
-    return (words[0] === "hd" ? lazyHdTable : lazyNameTable).load();
-  }
 
   /** Loads the first `limit` distinct objects that exist and pass `filter`. */
   async function loadObjects(ids: readonly string[], filter: SearchFilter, limit: number): Promise<SkyObject[]> {
@@ -38,6 +41,31 @@ export function createSearch(reader: AssetReader, loadObjectById: (id: string) =
       if (object) objects.push(object);
     }
     return objects;
+  }
+
+  async function findObjects(words: readonly string[], filter: SearchFilter, limit: number): Promise<SkyObject[]> {
+    const hdDigits = parseHdDigits(words);
+    if (hdDigits !== undefined)
+      return loadObjects(completeHdNumber(await lazyStarIndex.load(), hdDigits, limit), filter, limit);
+
+    const [nameTable, { wordLists }] = await Promise.all([lazyNameTable.load(), lazyWordIndex.load()]);
+    const designation = parseDesignation(words);
+    if (designation?.catalog === "hip" && filter !== "all" && filter !== "star") return [];
+    // Matched word by word, "M 31" would also find 31 Monocerotis.
+    const isCatalogNumber = designation?.suffix === "";
+    const candidateIds = findExactIds(nameTable, words).concat(
+      findBareNumberIds(nameTable, words),
+      isCatalogNumber ? [] : findIdsByWords(wordLists[filter], words, limit),
+      findCompletionIds(nameTable, words),
+    );
+    return loadObjects(candidateIds, filter, limit);
+  }
+
+  async function findRelaxedMatches(queryWords: readonly string[], filter: SearchFilter, limit: number) {
+    const { words, typeWords } = relaxQuery(queryWords);
+    if (words.length === 0 || words.join() === queryWords.join()) return [];
+    const objects = await findObjects(words, filter, limit);
+    return objects.filter(({ typeLabel }) => typeWords.every((word) => splitNameWords(typeLabel).includes(word)));
   }
 
   async function search(query: string, options: SearchOptions = {}): Promise<SearchResult> {
@@ -51,26 +79,21 @@ export function createSearch(reader: AssetReader, loadObjectById: (id: string) =
     const words = splitNameWords(trimmedQuery);
     if (words.length === 0) return { objects: [] };
 
-    const [nameTable, { wordLists, spellings }] = await Promise.all([loadNameTable(words), lazyWordIndex.load()]);
-    const designation = parseDesignation(words);
-    const isStarNumber = designation?.catalog === "hip" || designation?.catalog === "hd";
-    if (isStarNumber && filter !== "all" && filter !== "star") return { objects: [] };
-    // Matched word by word, "M 31" would also find 31 Monocerotis.
-    const isCatalogNumber = designation?.suffix === "";
-    const candidateIds = findExactIds(nameTable, words).concat(
-      findBareNumberIds(nameTable, words),
-      isCatalogNumber ? [] : findIdsByWords(wordLists[filter], words, limit),
-      findCompletionIds(nameTable, words),
-    );
-    const objects = await loadObjects(candidateIds, filter, limit);
+    let objects = await findObjects(words, filter, limit);
+    if (objects.length === 0) objects = await findRelaxedMatches(words, filter, limit);
     if (objects.length > 0) return { objects };
+    const { spellings } = await lazyWordIndex.load();
     return { objects, suggestion: suggestSpelling(spellings, createNameKey(words), filter) };
   }
 
   async function loadObjectByName(name: string): Promise<SkyObject | undefined> {
     if (name.length > MAX_QUERY_LENGTH) return undefined;
     const words = splitNameWords(name);
-    const [object] = await loadObjects(findExactIds(await loadNameTable(words), words), "all", 1);
+    const hdNumber = Number(parseHdDigits(words));
+    const ids = hdNumber
+      ? findHdIds(await lazyStarIndex.load(), hdNumber, hdNumber + 1, 1)
+      : findExactIds(await lazyNameTable.load(), words);
+    const [object] = await loadObjects(ids, "all", 1);
     return object;
   }
 

@@ -18,6 +18,8 @@ const CATALOG_ABBREVIATIONS = new Map([
   ["barnard", "b"],
   ["melotte", "mel"],
   ["collinder", "cr"],
+  ["sharpless", "sh2"],
+  ["stf", "struve"],
 ]);
 
 /** Spellings of Greek letters, as in SIMBAD, that are not a prefix of the letter's name. */

@@ -1,11 +1,13 @@
-import { applyProperMotion } from "@/core/astro/observation";
+import { applyProperMotion, convertJ2000ToGeometric, getTargetDirection } from "@/core/astro/observation";
+import { createSky } from "@/core/astro/sky";
 import { loadCatalog } from "@/core/catalog/loadCatalog";
 import { getPackedVector } from "@/core/catalog/stars/packedVectors";
 import { getTangentBasis } from "@/core/math/rotation";
-import { getDotProduct, getSeparationDeg } from "@/core/math/vector";
+import { createHorizonDirection, getDotProduct, getSeparationDeg } from "@/core/math/vector";
 import { MS_PER_DAY } from "@/core/time/units";
 
 import { fileAssetReader } from "../../../scripts/support/fileAssetReader";
+import { getRowSite } from "../../support/astronomy";
 import { readReferenceTable } from "../../support/referenceTables";
 import { createQuery, createRegion, loadStarsInRegion, WHOLE_SKY } from "./catalogTestSupport";
 
@@ -25,6 +27,7 @@ describe("against the reference positions for 1800–2200", () => {
       const toleranceDeg = (2 + 0.2 * Math.abs(yearsSinceJ2000)) / 3600;
       return {
         id: `hip${row.hip}`,
+        row,
         yearsSinceJ2000,
         expected: createRegion(row.ra_j2000_deg, row.dec_j2000_deg, toleranceDeg),
       };
@@ -34,6 +37,16 @@ describe("against the reference positions for 1800–2200", () => {
     for (const { id, yearsSinceJ2000, expected } of cases) {
       const direction = applyProperMotion((await catalog.loadObject(id)).target, yearsSinceJ2000);
       expect(getSeparationDeg(direction, expected.center)).toBeLessThan(expected.radiusDeg);
+    }
+  });
+
+  test("a star's altitude and azimuth are within 2″ plus 0.2″ a year", async () => {
+    for (const { id, row, expected } of cases) {
+      const sky = createSky(getRowSite(row), row.utc.getTime());
+      const { target } = await catalog.loadObject(id);
+      const direction = convertJ2000ToGeometric(getTargetDirection(target, sky), sky);
+      const errorDeg = getSeparationDeg(direction, createHorizonDirection(row.az_deg, row.alt_deg));
+      expect(errorDeg).toBeLessThan(expected.radiusDeg);
     }
   });
 
@@ -93,6 +106,15 @@ describe("facts", () => {
     }
   });
 
+  // Parallaxes of the 2007 Hipparcos reduction, as tabulated in the Swiss Ephemeris star file.
+  test.each([
+    ["Hadar", 8.32],
+    ["Sargas", 10.86],
+    ["Albireo", 7.51],
+  ])("the multiple star %s is at the distance of a %d mas parallax", async (name, parallaxMas) => {
+    expect((await catalog.loadObject(name)).distanceLy).toBeCloseTo(3261.56 / parallaxMas, 0);
+  });
+
   test("Mira has the range and period of the GCVS", async () => {
     expect((await catalog.loadObject("Mira")).variability).toEqual({
       brightestMag: 2,
@@ -127,11 +149,31 @@ describe("double stars", () => {
     ["Mizar", 2],
     ["Albireo", 2],
     ["Castor", 2],
+    ["Polaris", 2],
     ["Trapezium", 4],
   ])("%s splits into %d stars", async (name, expectedCount) => {
     const { target } = await catalog.loadObject(name);
     const stars = await loadStarsInRegion(catalog, createQuery({ center: target.direction, radiusDeg: 40 / 3600 }));
     expect(stars.map((star) => star.id)).toHaveLength(expectedCount);
+  });
+
+  async function loadDrawnMagnitude(name, deepLimitingMag) {
+    const { id, target } = await catalog.loadObject(name);
+    const query = createQuery({ center: target.direction, radiusDeg: 1 / 3600 }, { deepLimitingMag });
+    return (await loadStarsInRegion(catalog, query)).find((star) => star.id === id).magnitude;
+  }
+
+  // The magnitudes of component A in the IAU Catalog of Star Names.
+  test.each([
+    ["Castor", 1.98],
+    ["Acrux", 1.33],
+    ["Mizar", 2.23],
+  ])("%s is drawn at magnitude %d beside its companion", async (name, expectedMagnitude) => {
+    expect(Math.abs((await loadDrawnMagnitude(name, 12)) - expectedMagnitude)).toBeLessThan(0.1);
+  });
+
+  test("an unsplit pair is drawn at its combined magnitude", async () => {
+    expect(await loadDrawnMagnitude("Castor", -Infinity)).toBeCloseTo(1.58);
   });
 });
 

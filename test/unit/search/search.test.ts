@@ -44,6 +44,14 @@ describe.each([
   ["hip95497", ["RR Lyrae"]],
   ["moon", ["the moon"]],
   ["io", ["io"]],
+  ["hip91262", ["HR 7001", "SAO 67174", "HD 172167", "vega star"]],
+  ["hip65378", ["Struve 1744", "STF 1744", "Σ1744"]],
+  ["m44", ["Mel 88", "Collinder 189"]],
+  ["ngc7000", ["Sh2-117", "Sharpless 117"]],
+  ["m13", ["M13 cluster", "Messier object 13", "m13 hercules"]],
+  ["mars", ["planet Mars"]],
+  ["con-ori", ["Orion constellation", "the constellation of Orion"]],
+  ["lmc", ["Magellanic Clouds"]],
 ])("%s is the first result", (expectedId, queries) => {
   test.each(queries)("for %j", async (query) => {
     expect((await searchIds(query))[0]).toBe(expectedId);
@@ -67,6 +75,16 @@ test.each([
   ["ngc 700", ["ngc700", "ngc7000", "ngc7001"]],
 ])("%j completes in numeric order", async (query, expectedIds) => {
   expect(await searchIds(query, { limit: 3 })).toEqual(expectedIds);
+});
+
+test("an HD number completes in numeric order", async () => {
+  const { objects } = await catalog.search("hd 358");
+  const hdNumbers = objects.map(({ aliases }) => Number(aliases.find((alias) => alias.startsWith("HD 358")).slice(3)));
+  expect(hdNumbers).toEqual([358, ...hdNumbers.slice(1).sort((a, b) => a - b)]);
+});
+
+test("a type word excludes objects of another type", async () => {
+  expect(await searchIds("vega galaxy")).toEqual([]);
 });
 
 test("an exact name comes before a more prominent partial match", async () => {

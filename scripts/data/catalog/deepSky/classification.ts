@@ -52,6 +52,11 @@ export function getTypeLabel(kind: DeepSkyKind, morphology: string): string {
   return GALAXY_LABELS.find(([pattern]) => pattern.test(galaxyClass))?.[1] ?? KIND_LABELS[kind];
 }
 
+/** Whether `designation` is a Collinder, Melotte or Sharpless number. */
+export function isCrossReference(designation: string): boolean {
+  return /^(Cr|Mel|Sh2)[ -]\d+$/.test(designation);
+}
+
 export function hasCommonName(object: DeepSkyObject): boolean {
   return object.name !== object.designation;
 }

@@ -6,7 +6,7 @@ import { DEEP_SKY_CORRECTIONS } from "../corrections";
 import { groupBy } from "../groupBy";
 import { readOpenNgc } from "../sources/openNgc";
 import { readAttestedNames, readStellariumDeepSky, type StellariumDeepSkyObject } from "../sources/stellariumDeepSky";
-import { getDeepSkyKind, getTypeLabel, UNDRAWN_TYPE_LABELS } from "./classification";
+import { getDeepSkyKind, getTypeLabel, isCrossReference, UNDRAWN_TYPE_LABELS } from "./classification";
 import { COMMON_NAMES } from "./commonNames";
 import { mergeDuplicates, type MergedEntry } from "./mergeDuplicates";
 
@@ -68,12 +68,13 @@ function createNgcObject(entry: MergedEntry, stellarium: StellariumCatalog): Dee
   // OpenNGC gives the diameter of a cluster's core; Stellarium gives the whole cluster, as observing guides do.
   const prefersStellariumSize = kind === "openCluster" || kind === "globularCluster" || !entry.majorAxisArcmin;
   const shape = isDrawn && prefersStellariumSize && source?.majorAxisArcmin ? source : entry;
+  const crossReferences = (source?.designations ?? []).filter(isCrossReference);
   return {
     id,
     type: "deepSky",
     name: designation,
     designation,
-    aliases: numbers,
+    aliases: [...numbers, ...crossReferences.map((number) => number.replace("Sh2 ", "Sh2-"))],
     kind,
     typeLabel: undrawnLabel ?? getTypeLabel(kind, source?.morphology ?? ""),
     messierNumber,

@@ -2,7 +2,7 @@ import { SOLAR_SYSTEM_OBJECTS } from "@/core/catalog/solarSystem";
 import type { Asterism, DeepSkyObject } from "@/core/catalog/types";
 import { parseDesignation, splitNameWords } from "@/core/search/nameWords";
 
-import { isNotable } from "../deepSky/classification";
+import { isCrossReference, isNotable } from "../deepSky/classification";
 import type { CatalogContent } from "../selectCollections";
 import type { HipparcosStar } from "../stars/mainStars";
 import type { StarNames } from "../stars/starNames";
@@ -42,7 +42,7 @@ function createNamedEntries(object: { id: string; name: string; aliases: readonl
 }
 
 function createStarEntries({ id, magnitude }: HipparcosStar, names: StarNames): SearchEntry[] {
-  const { name, properName, otherNames, designations } = names;
+  const { name, properName, otherNames, designations, catalogNumbers } = names;
   // "θ¹ Ori C" is also found as "θ¹ Ori" and "θ Ori".
   const systems = designations.map((designation) => designation.replace(/ [A-D]$/, ""));
   const groups = systems.map((system) => system.replace(/[⁰¹²³⁴-⁹]/g, ""));
@@ -50,7 +50,7 @@ function createStarEntries({ id, magnitude }: HipparcosStar, names: StarNames): 
     ["name", properName ? [properName] : []],
     ["alias", otherNames],
     ["designation", designations.filter((designation) => !/^(V\d|[A-Z]{2})/.test(designation))],
-    ["key", [...designations, ...systems, ...groups, ...(name.startsWith("HIP ") ? [] : [name])]],
+    ["key", [...designations, ...systems, ...groups, ...catalogNumbers, ...(name.startsWith("HIP ") ? [] : [name])]],
   ]);
 }
 
@@ -61,7 +61,8 @@ function createDeepSkyEntries(object: DeepSkyObject): SearchEntry[] {
     text === object.designation || parseDesignation(splitNameWords(text)) !== undefined;
   return createEntries(object.id, prominence, [
     ["name", isNumber(object.name) ? [] : [object.name]],
-    ["alias", object.aliases.filter((alias) => !isNumber(alias))],
+    ["alias", object.aliases.filter((alias) => !isNumber(alias) && !isCrossReference(alias))],
+    ["key", object.aliases.filter(isCrossReference)],
     [isNotable(object) ? "designation" : "key", [object.name, ...object.aliases].filter(isNumber)],
     ["designation", object.messierNumber ? ["Messier"] : []],
     ["designation", object.caldwellNumber ? ["Caldwell"] : []],

@@ -8,7 +8,6 @@ import type { SearchFilter } from "@/core/search/types";
 
 import { writeAsset } from "../../buildContext";
 import { encodeJson, encodeLineTable } from "../fileFormats";
-import type { MainStar } from "../stars/mainStars";
 import type { SearchEntry } from "./searchEntries";
 
 interface IndexedEntry extends SearchEntry {
@@ -52,7 +51,6 @@ function createSpellings(entries: readonly SearchEntry[]): Spelling[] {
 export function writeSearchAssets(
   searchEntries: readonly SearchEntry[],
   constellations: readonly Constellation[],
-  mainStars: readonly MainStar[],
 ): void {
   const entries = searchEntries.map((entry) => ({ ...entry, variants: getVariants(entry.text, constellations) }));
 
@@ -60,11 +58,6 @@ export function writeSearchAssets(
     variants.map((words): [string, string] => [createNameKey(words), objectId]),
   );
   writeAsset(CATALOG_ASSET_PATHS.searchNames, encodeLineTable(removeDuplicates(nameRows)));
-
-  const hdRows = mainStars
-    .filter(({ hdNumber }) => hdNumber > 0)
-    .map(({ id, hdNumber }): [string, string] => [createNameKey(["hd", String(hdNumber)]), id]);
-  writeAsset(CATALOG_ASSET_PATHS.searchHdNumbers, encodeLineTable(hdRows));
 
   const wordIndex: WordIndex = {
     wordLists: {

@@ -9,7 +9,7 @@ import { COMPANION_CORRECTIONS } from "../corrections";
 import { createNeighborIndex, createTangentVector, getSeparationArcsec } from "../geometry";
 import type { StellariumStar } from "../sources/stellariumStars";
 import { readHipTable } from "../sources/textSources";
-import type { HipparcosStar } from "./mainStars";
+import type { HipparcosStar, MainStar } from "./mainStars";
 
 const HIPPARCOS_EPOCH_YEAR = 1991;
 const CATALOG_EPOCH_YEAR = 2000;
@@ -84,6 +84,29 @@ export function readCompanionStars(
     .sort((a, b) => a.magnitude - b.magnitude);
 }
 
+/** Returns the magnitude of the brightest component together with those that are too close to it to be split. */
+function getPrimaryMagnitude(components: readonly StellariumStar[]): number {
+  const [brightest] = [...components].sort((a, b) => a.magnitude - b.magnitude);
+  const flux = components
+    .filter(({ direction }) => getSeparationArcsec(direction, brightest.direction) < MIN_SEPARATION_ARCSEC)
+    .reduce((sum, { magnitude }) => sum + 10 ** (-0.4 * magnitude), 0);
+  return -2.5 * Math.log10(flux);
+}
+
+/** XHIP's magnitude includes the companion for some pairs only, so a primary's own comes from Stellarium's components. */
+export function addSplitMagnitudes(
+  mainStars: readonly MainStar[],
+  companionStars: readonly CompanionStar[],
+  componentsByHip: Map<number, StellariumStar[]>,
+): MainStar[] {
+  const primaryHips = new Set(companionStars.map(({ hip }) => hip));
+  return mainStars.map((star) => {
+    const components = componentsByHip.get(star.hip) ?? [];
+    if (!primaryHips.has(star.hip) || components.length < 2) return star;
+    return { ...star, splitMagnitude: Math.max(star.magnitude, getPrimaryMagnitude(components)) };
+  });
+}
+
 /** Returns a function that lists the stars that a telescope shows close beside one of `stars`, brightest first. */
 export function createCompanionFinder(stars: readonly (HipparcosStar | CompanionStar)[]) {
   const { findNeighbors } = createNeighborIndex(stars);
@@ -91,7 +114,7 @@ export function createCompanionFinder(stars: readonly (HipparcosStar | Companion
   return function findCompanions(star: HipparcosStar | CompanionStar): Omit<Companion, "name">[] {
     return findNeighbors(star.direction, MAX_SEPARATION_ARCSEC)
       .map((neighbor) => {
-        const secondary = [neighbor, star].find((member) => "epochYear" in member);
+        const secondary = [neighbor, star].find((member): member is CompanionStar => "epochYear" in member);
         return {
           id: neighbor.id,
           magnitude: neighbor.magnitude,

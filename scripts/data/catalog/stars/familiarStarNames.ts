@@ -24,5 +24,6 @@ export const FAMILIAR_STAR_NAMES: Record<number, string[] | undefined> = {
   78322: ["Blaze Star"],
   91919: ["Double Double"],
   95951: ["Albireo B"],
+  100044: ["P Cygni"],
   107259: ["Garnet Star", "Herschel’s Garnet Star"],
 };

@@ -4,7 +4,7 @@ import type { Star } from "@/core/catalog/types";
 import { createDirection, type Vector } from "@/core/math/vector";
 
 import type { BuildContext } from "../../buildContext";
-import { STAR_CORRECTIONS } from "../corrections";
+import { PARALLAX_CORRECTIONS_MAS, STAR_CORRECTIONS } from "../corrections";
 import { createTangentVector } from "../geometry";
 import { LY_PER_PARSEC } from "../sources/stellariumDeepSky";
 import type { StellariumStar } from "../sources/stellariumStars";
@@ -23,6 +23,8 @@ export interface HipparcosStar {
   direction: Vector<"j2000">;
   properMotion: Vector<"j2000">;
   magnitude: number;
+  /** The magnitude without the light of its companions, if it has any. */
+  splitMagnitude?: number;
   /** NaN when unknown. */
   colorIndexBV: number;
 }
@@ -30,7 +32,7 @@ export interface HipparcosStar {
 export interface MainStar extends HipparcosStar {
   /** 0 when there is none. */
   hdNumber: number;
-  /** 0 when unknown. */
+  /** To three significant digits. 0 when unknown. */
   distanceLy: number;
   spectralType: string;
   variability: Star["variability"];
@@ -62,10 +64,12 @@ export function readMainStars(context: BuildContext, componentsByHip: Map<number
     const properMotion = createTangentVector(direction, eastMas / 1000, northMas / 1000);
     const yearsToJ2000 = correction.isAtHipparcosEpoch ? -HIPPARCOS_YEARS_SINCE_J2000 : 0;
     const components = componentsByHip.get(hip) ?? [];
-    const parallaxMas = components.find((component) => component.parallaxMas > 0)?.parallaxMas ?? 0;
+    const parallaxMas =
+      PARALLAX_CORRECTIONS_MAS[hip] ?? components.find((component) => component.parallaxMas > 0)?.parallaxMas ?? 0;
     const parallaxErrorMas = Number(parallaxErrors.get(hip)?.[0][0]) || Infinity;
     const isParallaxGood = parallaxMas > MIN_PARALLAX_TO_ERROR_RATIO * parallaxErrorMas;
     const variableRow = variables.get(hip)?.[0];
+    const variability = variableRow ? parseVariability(variableRow) : null;
     const starKey = createStarKey(hip, 0);
     return {
       id: formatStarId(starKey),
@@ -77,10 +81,10 @@ export function readMainStars(context: BuildContext, componentsByHip: Map<number
       magnitude: correction.magnitude ?? properties.mag,
       colorIndexBV: parseFloat(properties.bv),
       hdNumber: Number(crossIds.get(hip)?.[0][2]) || Number(d3Names[hip]?.hd?.replace("HD ", "")) || 0,
-      distanceLy: correction.distanceLy ?? (isParallaxGood ? (1000 * LY_PER_PARSEC) / parallaxMas : 0),
+      distanceLy: isParallaxGood ? Number(((1000 * LY_PER_PARSEC) / parallaxMas).toPrecision(3)) : 0,
       spectralType:
         correction.spectralType ?? components.find((component) => component.spectralType)?.spectralType ?? "",
-      variability: variableRow ? parseVariability(variableRow) : null,
+      variability: correction.variability === undefined ? variability : correction.variability,
     };
   });
   return stars.sort((a, b) => a.magnitude - b.magnitude);

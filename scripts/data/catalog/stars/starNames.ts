@@ -16,10 +16,14 @@ export interface StarNames {
   otherNames: string[];
   /** Such as "α¹ Cen", "61 Cyg A" and "R Leo", most familiar first. */
   designations: string[];
+  /** Struve, HR and SAO numbers, for Search. */
+  catalogNumbers: string[];
 }
 
 /** The entries of Stellarium's reference list that are IAU publications. */
 const IAU_REFERENCES = ["6", "12", "36"];
+/** SAO numbers are kept for the stars that a telescope mount aligns on, which limits the size of the name table. */
+const MAX_SAO_MAG = 6.5;
 const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 
 /** Turns "θ1_Ori_C" into "θ¹ Ori C". */
@@ -61,11 +65,19 @@ function readTraditionalNames(context: BuildContext): Map<number, { properName?:
   );
 }
 
+/** Each of `crossIdRows` is one component: its letter, then its SAO, HD and HR numbers. */
+function listBrightStarNumbers(crossIdRows: readonly string[][], magnitude: number): string[] {
+  return crossIdRows.flatMap(([, saoNumber, , hrNumber]) => [
+    ...(Number(hrNumber) > 0 ? [`HR ${hrNumber}`] : []),
+    ...(Number(saoNumber) > 0 && magnitude <= MAX_SAO_MAG ? [`SAO ${saoNumber}`] : []),
+  ]);
+}
+
 /** A companion is "Mizar B", or "HIP 96901 B" when the primary's own name already ends in a later letter. */
 function nameCompanion(companion: HipparcosStar, primary: StarNames): StarNames {
   const letter = companion.id.slice(-1).toUpperCase();
   const systemName = / [B-D]$/.test(primary.name) ? `HIP ${companion.hip}` : primary.name.replace(/ A$/, "");
-  return { name: `${systemName} ${letter}`, aliases: [], otherNames: [], designations: [] };
+  return { name: `${systemName} ${letter}`, aliases: [], otherNames: [], designations: [], catalogNumbers: [] };
 }
 
 /** Returns the names of `mainStars` and `companions` by object id. */
@@ -78,11 +90,13 @@ export function readStarNames(
   const genitives = new Map(constellations.map(({ abbreviation, genitive }) => [abbreviation, genitive]));
   const letterRows = readHipTable(context, "stars/default/name.fab", "|");
   const variableRows = readHipTable(context, "stars/default/gcvs_hip_part.dat");
+  const crossIdRows = readHipTable(context, "stars/default/cross-id.dat");
+  const doubleStarRows = readHipTable(context, "stars/default/extra_name.fab", "|");
   const traditionalNames = readTraditionalNames(context);
   const properNames = new Set([...traditionalNames.values()].map(({ properName }) => properName));
 
   const namesById: Record<string, StarNames> = {};
-  for (const { id, hip } of mainStars) {
+  for (const { id, hip, magnitude } of mainStars) {
     const readDesignations = (table: Map<number, string[][]>) =>
       (table.get(hip) ?? [])
         .map(([source]) => formatDesignation(source))
@@ -96,8 +110,15 @@ export function readStarNames(
     const spelled = designations.slice(0, 1).map((designation) => spellDesignation(designation, genitives));
     const [name = `HIP ${hip}`, ...formalAliases] = [...(properName ? [properName] : []), ...spelled, ...designations];
     const shortDesignation = letters[0]?.split(" ")[0];
-    const aliases = [...otherNames, ...formalAliases];
-    namesById[id] = { name, aliases, properName, shortDesignation, otherNames, designations };
+    const struveNumbers = (doubleStarRows.get(hip) ?? []).flatMap(([source]) => /^Σ_(\d+)$/.exec(source)?.[1] ?? []);
+    const struveNames = struveNumbers.map((number) => `Struve ${number}`);
+    const aliases = [...otherNames, ...formalAliases, ...struveNames];
+    const catalogNumbers = [
+      ...struveNames,
+      ...struveNumbers.map((number) => `Σ ${number}`),
+      ...listBrightStarNumbers(crossIdRows.get(hip) ?? [], magnitude),
+    ];
+    namesById[id] = { name, aliases, properName, shortDesignation, otherNames, designations, catalogNumbers };
   }
   for (const companion of companions)
     namesById[companion.id] = nameCompanion(companion, namesById[`hip${companion.hip}`]);

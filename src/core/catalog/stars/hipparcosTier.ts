@@ -6,7 +6,8 @@ import { createLazyValue, type ReadTracker } from "../storage/lazyValue";
 import { createSectionReader } from "../storage/sectionFile";
 import type { StarTile } from "../types";
 import { formatStarId } from "./starKeys";
-import type { StarTier, StarTierSpec } from "./starTiers";
+import { splitPairs } from "./splitPairs";
+import type { StarTier, StarTierSpec, TierQuery } from "./starTiers";
 
 /** The unit of `StarColumns.motions`: 0.5 milliarcseconds a year. */
 export const MOTION_UNIT_RAD = (0.0005 / 3600) * RAD_PER_DEG;
@@ -28,6 +29,8 @@ export interface StarColumns {
   motions: Int16Array;
   magnitudes: Float32Array;
   colorIndexes: Float32Array;
+  /** How much fainter a star is without its companions, in steps of 1 / SPLIT_DIMMING_STEPS_PER_MAG. */
+  splitDimmings: Uint8Array;
 }
 
 /** The text that the sky shows beside stars, by star key. */
@@ -42,6 +45,7 @@ export interface HipparcosTier extends StarTier {
 
 interface CachedTile {
   tile: StarTile;
+  splitTile?: StarTile;
   minYears: number;
   maxYears: number;
 }
@@ -56,6 +60,7 @@ function decodeColumns(buffer: ArrayBuffer): StarColumns {
     motions: readSection(Int16Array),
     magnitudes: readSection(Float32Array),
     colorIndexes: readSection(Float32Array),
+    splitDimmings: readSection(Uint8Array),
   };
 }
 
@@ -109,22 +114,29 @@ export function createHipparcosTier(
   });
   const cachedTiles: (CachedTile | undefined)[] = [];
 
-  function getTiles(gridTiles: readonly GridTile[], limitingMag: number, years: number): StarTile[] {
+  function getTiles(gridTiles: readonly GridTile[], query: TierQuery): StarTile[] {
+    const { limitingMag, yearsSinceJ2000: years, arePairsSplit } = query;
     const data = lazyData.get(tracker);
     if (!data) return [];
     const { columns, labels } = data;
-    const { tileStarts, magnitudes } = columns;
+    const { tileStarts, magnitudes, splitDimmings } = columns;
     const tiles: StarTile[] = [];
     for (const gridTile of gridTiles) {
       const { tileIndex } = gridTile;
       const startRow = tileStarts[tileIndex];
-      if (startRow === tileStarts[tileIndex + 1] || magnitudes[startRow] > limitingMag) continue;
+      const endRow = tileStarts[tileIndex + 1];
+      if (startRow === endRow || magnitudes[startRow] > limitingMag) continue;
       let cached = cachedTiles[tileIndex];
       if (!cached || years < cached.minYears || years > cached.maxYears) {
         cached = createCachedTile(columns, labels, gridTile, years);
         cachedTiles[tileIndex] = cached;
       }
-      tiles.push(cached.tile);
+      if (arePairsSplit) {
+        cached.splitTile ??= splitPairs(cached.tile, splitDimmings.subarray(startRow, endRow));
+        tiles.push(cached.splitTile);
+      } else {
+        tiles.push(cached.tile);
+      }
     }
     return tiles;
   }
@@ -133,9 +145,9 @@ export function createHipparcosTier(
     spec,
     marginDeg: MOTION_MARGIN_DEG,
     getTiles,
-    async loadTiles(gridTiles, limitingMag, years) {
+    async loadTiles(gridTiles, query) {
       await lazyData.load();
-      return getTiles(gridTiles, limitingMag, years);
+      return getTiles(gridTiles, query);
     },
     loadColumns: async () => (await lazyData.load()).columns,
   };

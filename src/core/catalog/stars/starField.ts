@@ -1,6 +1,6 @@
 import { findGridTiles, type GridTile } from "../skyGrid";
 import type { Catalog, StarQuery, StarTile } from "../types";
-import type { StarTier } from "./starTiers";
+import type { StarTier, TierQuery } from "./starTiers";
 
 /** Returns the tiers that can hold a star as bright as `limitingMag`, each with its grid tiles in the queried region. */
 function cullTiers(tiers: readonly StarTier[], query: StarQuery, limitingMag: number) {
@@ -16,17 +16,21 @@ function cullTiers(tiers: readonly StarTier[], query: StarQuery, limitingMag: nu
   return culledTiers;
 }
 
+function createTierQuery({ deepLimitingMag, yearsSinceJ2000 }: StarQuery, limitingMag: number): TierQuery {
+  return { limitingMag, yearsSinceJ2000, arePairsSplit: deepLimitingMag > -Infinity };
+}
+
 function getTiles(tiers: readonly StarTier[], query: StarQuery, limitingMag: number): StarTile[] {
   const tiles: StarTile[] = [];
   for (const { tier, gridTiles } of cullTiers(tiers, query, limitingMag)) {
-    tiles.push(...tier.getTiles(gridTiles, limitingMag, query.yearsSinceJ2000));
+    tiles.push(...tier.getTiles(gridTiles, createTierQuery(query, limitingMag)));
   }
   return tiles;
 }
 
 async function loadTiles(tiers: readonly StarTier[], query: StarQuery, limitingMag: number): Promise<StarTile[]> {
   const reads = cullTiers(tiers, query, limitingMag).map(({ tier, gridTiles }) =>
-    tier.loadTiles(gridTiles, limitingMag, query.yearsSinceJ2000),
+    tier.loadTiles(gridTiles, createTierQuery(query, limitingMag)),
   );
   return (await Promise.all(reads)).flat();
 }

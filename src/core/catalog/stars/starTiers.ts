@@ -9,13 +9,24 @@ export interface StarTierSpec {
   maxMag: number;
 }
 
+export interface TychoTierSpec extends StarTierSpec {
+  hasColors: boolean;
+}
+
+export interface TierQuery {
+  limitingMag: number;
+  yearsSinceJ2000: number;
+  /** Whether companions are drawn too, so that a primary's magnitude must exclude their light. */
+  arePairsSplit: boolean;
+}
+
 export interface StarTier {
   spec: StarTierSpec;
   /** How far a star can lie outside the bounds of its grid tile. */
   marginDeg: number;
   /** Returns the tiles in memory that hold a star as bright as `limitingMag`, and starts reading the missing ones. */
-  getTiles(gridTiles: readonly GridTile[], limitingMag: number, yearsSinceJ2000: number): StarTile[];
-  loadTiles(gridTiles: readonly GridTile[], limitingMag: number, yearsSinceJ2000: number): Promise<StarTile[]>;
+  getTiles(gridTiles: readonly GridTile[], query: TierQuery): StarTile[];
+  loadTiles(gridTiles: readonly GridTile[], query: TierQuery): Promise<StarTile[]>;
 }
 
 /** The first tier is read at launch. */
@@ -33,7 +44,7 @@ export const COMPANION_TIER_SPEC: StarTierSpec = {
   maxMag: Infinity,
 };
 
-export const TYCHO_TIER_SPECS: readonly StarTierSpec[] = [
-  { assetPath: "catalog/tycho_bright.bin", gridLevel: 5, minMag: -Infinity, maxMag: 10.5 },
-  { assetPath: "catalog/tycho_faint.bin", gridLevel: 5, minMag: 10.5, maxMag: 12 },
+export const TYCHO_TIER_SPECS: readonly TychoTierSpec[] = [
+  { assetPath: "catalog/tycho_bright.bin", gridLevel: 5, minMag: -Infinity, maxMag: 10.5, hasColors: true },
+  { assetPath: "catalog/tycho_faint.bin", gridLevel: 5, minMag: 10.5, maxMag: 12, hasColors: false },
 ];
