@@ -106,7 +106,7 @@ describe("Time Control", () => {
     pressLabel(/^Set date and time/);
     pressLabel("Hour 8 pm");
     pressText("2 am");
-    expect(screen.getByText(/skip this time. The sky will show 3:30 am/)).toBeOnTheScreen();
+    expect(screen.getByText(/skip this time. It becomes 3:30 am/)).toBeOnTheScreen();
   });
 
   test("the system picker's value is a wall time at the active location", async () => {

@@ -1,8 +1,7 @@
 import { getBodyOrientation, getSubObserverPoint } from "@/core/astro/bodyOrientation";
 import { createSky } from "@/core/astro/sky";
-import { applyRotation, getTangentBasis } from "@/core/math/rotation";
-import { DEG_PER_RAD, wrapDegrees } from "@/core/math/scalar";
-import { getDotProduct, getSphericalAngles } from "@/core/math/vector";
+import { applyRotation, getPositionAngleDeg } from "@/core/math/rotation";
+import { getSphericalAngles } from "@/core/math/vector";
 
 import { SITES } from "../../support/astronomy";
 
@@ -32,10 +31,9 @@ test.each([
   ["saturn", "45.a", "1992-12-16", 6.741],
 ])("the position angle of the pole of %s matches example %s", (bodyId, _example, date, expectedAngleDeg) => {
   const sky = createGeocentricSky(date);
-  const { east, north } = getTangentBasis(applyRotation(sky.j2000ToOfDate, sky.getBody(bodyId).direction));
+  const direction = applyRotation(sky.j2000ToOfDate, sky.getBody(bodyId).direction);
   const pole = applyRotation(sky.j2000ToOfDate, getBodyOrientation(bodyId, sky)[2]);
-  const angleDeg = wrapDegrees(Math.atan2(getDotProduct(pole, east), getDotProduct(pole, north)) * DEG_PER_RAD);
-  expect(angleDeg).toBeCloseTo(expectedAngleDeg, 1);
+  expect(getPositionAngleDeg(direction, pole)).toBeCloseTo(expectedAngleDeg, 1);
 });
 
 test("the centre of the disk of Mars matches example 42.a", () => {

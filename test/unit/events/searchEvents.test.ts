@@ -13,14 +13,12 @@ import {
   REFERENCE_STARS,
   SITES,
 } from "../../support/astronomy";
+import { runToCompletion } from "../tonight/tonightTestSupport";
 
 const STARS = REFERENCE_STARS.filter(({ id }) => EVENT_STAR_IDS.includes(id));
 
 function collectEvents(site, interval) {
-  const search = searchEvents(site, interval, STARS);
-  let step = search.next();
-  while (!step.done) step = search.next();
-  return step.value;
+  return runToCompletion(searchEvents(site, interval, STARS));
 }
 
 describe("the year 2025 in London", () => {

@@ -11,16 +11,13 @@ import { buildGuideArrow } from "@/core/pointing/guideArrow";
 import { getViewOrientation } from "@/core/pointing/heading";
 import { listReferenceObjects } from "@/core/pointing/referenceObjects";
 import { getReticleContent } from "@/core/pointing/reticle";
-import { displaySettingsRecord } from "@/core/records/displaySettings";
-import { sessionRecord } from "@/core/records/session";
 import { buildScene } from "@/core/scene/buildScene";
 import { PATH_UNITS_PER_POINT } from "@/core/scene/pathData";
-import { NORMAL_SKY_PALETTE } from "@/theme/skyPalettes";
 
 import { fileAssetReader } from "../../../scripts/support/fileAssetReader";
+import { createSceneInput, LONDON } from "../../support/scenes";
 import { createPose } from "./pointingTestSupport";
 
-const LONDON = { latDeg: 51.5074, lonDeg: -0.1278, elevationM: 0 };
 const JUPITER = getSolarSystemObject("jupiter");
 const sky = createSky(LONDON, Date.UTC(2027, 0, 15, 23));
 const jupiter = observeTarget(JUPITER.target, sky);
@@ -32,16 +29,7 @@ function createCamera(azDeg, altDeg, overrides) {
 }
 
 function createScene(camera, selectedObject = null) {
-  return buildScene({
-    sky,
-    catalog,
-    camera,
-    selectedObject,
-    settings: displaySettingsRecord.defaultValue,
-    palette: NORMAL_SKY_PALETTE,
-    viewport: { width: 390, height: 844 },
-    lightPollution: sessionRecord.defaultValue.autoConditions.lightPollution,
-  });
+  return buildScene(createSceneInput(catalog, { sky, camera, selectedObject }));
 }
 
 beforeAll(async () => {
