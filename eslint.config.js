@@ -6,6 +6,11 @@ const developmentImports = {
   message: "Application source must not import from dev/, test/ or scripts/.",
 };
 
+const featureImports = {
+  group: ["@/features/*", "@/screens/*"],
+  message: "Shared code must not import from features or screens.",
+};
+
 const systemSurfaceImports = {
   name: "react-native",
   importNames: ["Alert", "Modal", "Switch", "ToastAndroid", "ActionSheetIOS"],
@@ -35,19 +40,44 @@ module.exports = defineConfig([
     files: ["**/*.{ts,tsx}"],
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [
+            { pattern: "@assets/**", group: "internal", position: "before" },
+            { pattern: "@/**", group: "internal" },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          "newlines-between": "always",
+        },
+      ],
       // The compiler checks these, and each rule parses every imported package.
       "import/namespace": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
     },
   },
-  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["src/**", "App.tsx", "index.ts"],
     rules: {
       "no-restricted-imports": ["error", { paths: [systemSurfaceImports], patterns: [developmentImports] }],
       "no-restricted-globals": ["error", "Intl", "Temporal", "WebAssembly"],
       "no-restricted-syntax": ["error", ...hermesRestrictions, colorLiteralRestriction],
+    },
+  },
+  {
+    files: ["{src,dev,scripts}/**/*.{ts,tsx}"],
+    rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
+  },
+  {
+    files: ["src/{components,hooks,services,state,theme}/**"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { paths: [systemSurfaceImports], patterns: [developmentImports, featureImports] },
+      ],
     },
   },
   { files: ["src/**/*.web.{ts,tsx}"], rules: { "no-restricted-globals": "off" } },

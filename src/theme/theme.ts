@@ -1,19 +1,19 @@
 import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
 
-import type { SkyPalette } from "@/core/scene/skyPalette";
+import type { ScenePalette } from "@/core/scene/scenePalette";
 
 import { NIGHT_COLORS, NORMAL_COLORS, type Colors } from "./palettes";
-import { NIGHT_SKY_PALETTE, NORMAL_SKY_PALETTE } from "./skyPalettes";
+import { NIGHT_SCENE_PALETTE, NORMAL_SCENE_PALETTE } from "./scenePalettes";
 
 export interface Theme {
   isNight: boolean;
   colors: Colors;
-  sky: SkyPalette;
+  sky: ScenePalette;
 }
 
-export const NORMAL_THEME: Theme = { isNight: false, colors: NORMAL_COLORS, sky: NORMAL_SKY_PALETTE };
-export const NIGHT_THEME: Theme = { isNight: true, colors: NIGHT_COLORS, sky: NIGHT_SKY_PALETTE };
+export const NORMAL_THEME: Theme = { isNight: false, colors: NORMAL_COLORS, sky: NORMAL_SCENE_PALETTE };
+export const NIGHT_THEME: Theme = { isNight: true, colors: NIGHT_COLORS, sky: NIGHT_SCENE_PALETTE };
 
 export const ThemeContext = createContext(NORMAL_THEME);
 

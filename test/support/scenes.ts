@@ -2,7 +2,7 @@ import { observeTarget } from "@/core/astro/observation";
 import { createSky } from "@/core/astro/sky";
 import { DEFAULT_DISPLAY_SETTINGS } from "@/core/records/displaySettings";
 import { loadScene } from "@/core/scene/loadScene";
-import { NORMAL_SKY_PALETTE } from "@/theme/skyPalettes";
+import { NORMAL_SCENE_PALETTE } from "@/theme/scenePalettes";
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const VIEWPORT_CENTER = { x: 195, y: 422 };
@@ -24,7 +24,7 @@ export function createSceneInput(catalog, { sky = LONDON_EVENING_SKY, centerOn, 
     camera: createCamera({ azDeg, altDeg, ...camera }),
     settings: { ...DEFAULT_DISPLAY_SETTINGS, ...settings },
     viewport: PHONE_VIEWPORT,
-    palette: NORMAL_SKY_PALETTE,
+    palette: NORMAL_SCENE_PALETTE,
     lightPollution: "suburb",
     selectedObject: null,
     ...overrides,

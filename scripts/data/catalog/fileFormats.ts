@@ -33,7 +33,10 @@ export function encodeJson(value: unknown): string {
 }
 
 /** Sorts `items` by grid tile, keeping their order within a tile. `tileStarts` ends with the item count. */
-export function sortIntoTiles<T extends { direction: Vector<"j2000"> }>(items: readonly T[], gridLevel: number) {
+export function sortIntoTiles<T extends { direction: Vector<"j2000"> }>(
+  items: readonly T[],
+  gridLevel: number,
+): { tiles: T[][]; tileStarts: Uint32Array; rows: T[] } {
   const tiles: T[][] = Array.from({ length: getTileCount(gridLevel) }, () => []);
   for (const item of items) tiles[getGridPosition(item.direction, gridLevel).tileIndex].push(item);
   const tileStarts = new Uint32Array(tiles.length + 1);

@@ -44,7 +44,9 @@ function getCellKeys(direction: Direction, radiusRad: number): number[] {
 }
 
 /** A spatial hash for cross-matching at radii of up to a few degrees. */
-export function createNeighborIndex<T extends { direction: Direction }>(items: readonly T[]) {
+export function createNeighborIndex<T extends { direction: Direction }>(
+  items: readonly T[],
+): { addItem(item: T): void; findNeighbors(direction: Direction, radiusArcsec: number): T[] } {
   const cells = new Map<number, T[]>();
 
   function addItem(item: T): void {

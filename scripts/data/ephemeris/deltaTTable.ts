@@ -7,7 +7,7 @@ import Papa from "papaparse";
 const SOURCE_PATH = path.resolve(__dirname, "../../../test/reference/deltat.csv");
 
 /** Returns ΔT on 1 January of each year. */
-export function buildDeltaTTable() {
+export function buildDeltaTTable(): { firstYear: number; seconds: number[] } {
   const { data: rows } = Papa.parse<{ year: number; swiss_s: number }>(readFileSync(SOURCE_PATH, "utf8"), {
     header: true,
     dynamicTyping: true,

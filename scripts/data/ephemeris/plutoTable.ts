@@ -7,7 +7,7 @@ const STEP_DAYS = 512;
 const NODES_PER_SIDE = 150;
 
 /** Tabulates Pluto's heliocentric J2000 position, because the library's orbit integration is too slow for a frame. */
-export function buildPlutoTable() {
+export function buildPlutoTable(): { firstTtDays: number; stepDays: number; positionsAu: number[][] } {
   const positionsAu = Array.from({ length: 2 * NODES_PER_SIDE + 1 }, (_, index) => {
     const ttDays = (index - NODES_PER_SIDE) * STEP_DAYS;
     const time = MakeTime(ttDays);

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { formatClockTime, formatDate } from "@/core/time/formatTime";
+import { formatTimeOfDay, formatDate } from "@/core/time/formatTime";
 import { getZoneAbbreviation } from "@/core/time/timeZone";
 import { getWallClock, resolveWallClock, type WallClock } from "@/core/time/wallClock";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
@@ -38,7 +38,7 @@ export function DateTimeEditorSheet(props: DateTimeEditorSheetProps): ReactEleme
     <>
       {resolved.kind === "skipped" && (
         <AppText role="status" variant="caption" color="warning">
-          The clocks go forward and skip this time. It becomes {formatClockTime(utcMs, format)} on{" "}
+          The clocks go forward and skip this time. It becomes {formatTimeOfDay(utcMs, format)} on{" "}
           {formatDate(utcMs, timeZone)}.
         </AppText>
       )}

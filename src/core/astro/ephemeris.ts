@@ -1,10 +1,11 @@
 import { C_AUDAY, JupiterMoons, MakeTime } from "astronomy-engine";
 
-import { applyRotation, type Rotation } from "@/core/math/rotation";
-import { addVectors, getCrossProduct, getLength, scaleVector, subtractVectors, type Vector } from "@/core/math/vector";
 import moonSeries from "@assets/ephemeris/moon.json";
 import planetSeries from "@assets/ephemeris/planets.json";
 import plutoTable from "@assets/ephemeris/pluto.json";
+
+import { addVectors, getCrossProduct, getLength, scaleVector, subtractVectors, type Vector } from "@/core/math/vector";
+import { applyRotation, type Rotation } from "@/core/math/rotation";
 
 import { createInterpolator, memoizeByNumber } from "./interpolation";
 import { evaluateOrbit, evaluatePolynomial } from "./series";

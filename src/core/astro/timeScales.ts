@@ -1,8 +1,9 @@
 import { MakeTime, SetDeltaTFunction, type AstroTime } from "astronomy-engine";
 
+import deltaTTable from "@assets/ephemeris/delta_t.json";
+
 import { clampNumber, interpolateNumber } from "@/core/math/scalar";
 import { MS_PER_DAY } from "@/core/time/units";
-import deltaTTable from "@assets/ephemeris/delta_t.json";
 
 export const DAYS_PER_YEAR = 365.25;
 

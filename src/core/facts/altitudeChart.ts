@@ -13,7 +13,7 @@ import { findTwilightBands, type DaylightPhase, type TwilightBand } from "@/core
 import type { Site, TimeInterval } from "@/core/astro/types";
 import { formatNumber } from "@/core/format/formatNumber";
 import { findNightEpochDay, getNightInterval } from "@/core/planning/night/nightDate";
-import { formatRoundedClockTime, type TimeFormat } from "@/core/time/formatTime";
+import { formatRoundedTimeOfDay, type TimeFormat } from "@/core/time/formatTime";
 import { MS_PER_HOUR } from "@/core/time/units";
 
 export interface AltitudeChart {
@@ -49,7 +49,7 @@ function findPlottedNight(site: Site, timeZone: string, utcMs: number): TimeInte
 }
 
 function formatPeak({ utcMs, altDeg }: AltitudeSample, format: TimeFormat): string {
-  return `at ${formatRoundedClockTime(utcMs, format)}, ${formatNumber(altDeg)}° up`;
+  return `at ${formatRoundedTimeOfDay(utcMs, format)}, ${formatNumber(altDeg)}° up`;
 }
 
 function summarizeNight(track: Track, bands: readonly TwilightBand[], format: TimeFormat): string {

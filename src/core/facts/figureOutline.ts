@@ -1,4 +1,4 @@
-import type { Asterism, Constellation, Figure, SkyObject } from "@/core/catalog/types";
+import type { Figure } from "@/core/catalog/types";
 import { getTangentBasis } from "@/core/math/rotation";
 import { DEG_PER_RAD } from "@/core/math/scalar";
 import { addVectors, getDotProduct, normalizeVector, scaleVector, type Vector } from "@/core/math/vector";
@@ -14,10 +14,6 @@ interface FigureFrame {
 interface Extent {
   middle: number;
   length: number;
-}
-
-export function hasFigure(object: SkyObject): object is Constellation | Asterism {
-  return object.type === "constellation" || object.type === "asterism";
 }
 
 function getExtent(values: readonly number[]): Extent {

@@ -2,6 +2,7 @@ import { ARTWORK_FIGURES } from "@assets/artwork/figures";
 
 import { getTargetDirection } from "@/core/astro/observation";
 import type { Sky } from "@/core/astro/types";
+import { hasFigure } from "@/core/catalog/hasFigure";
 import type { Constellation, SkyObject } from "@/core/catalog/types";
 import { getTangentBasis } from "@/core/math/rotation";
 import { clampNumber } from "@/core/math/scalar";
@@ -12,7 +13,7 @@ import { getFramingFovDeg } from "@/core/scene/framing";
 import { loadScene } from "@/core/scene/loadScene";
 import type { ArtworkStyle } from "@/core/scene/patches/artworkRecord";
 
-import { getFigureFrame, hasFigure } from "./figureOutline";
+import { getFigureFrame } from "./figureOutline";
 
 interface FinderChartOptions extends Pick<SceneInput, "sky" | "catalog" | "palette" | "viewport"> {
   artworkStyle: ArtworkStyle;

@@ -4,7 +4,7 @@ import { findRiseAndSet, getHorizonHeightDeg } from "@/core/astro/riseSet";
 import type { Track } from "@/core/astro/track";
 import type { Sky, TimeInterval } from "@/core/astro/types";
 import { describeDirection, getCompassWord, MIN_OVERHEAD_ALT_DEG } from "@/core/format/formatDirection";
-import { formatClockTime, formatRelativeDay, roundToMinute, type TimeFormat } from "@/core/time/formatTime";
+import { formatTimeOfDay, formatRelativeDay, roundToMinute, type TimeFormat } from "@/core/time/formatTime";
 import { getWallClock, resolveWallClock } from "@/core/time/wallClock";
 
 interface PassEventText {
@@ -35,7 +35,7 @@ const STATE_NOTES: Partial<Record<Pass["state"], string>> = {
 function formatEvent(eventUtcMs: number, nowUtcMs: number, format: TimeFormat): PassEventText {
   const roundedUtcMs = roundToMinute(eventUtcMs, format.timeZone);
   const day = formatRelativeDay(roundedUtcMs, nowUtcMs, format.timeZone);
-  return { value: formatClockTime(roundedUtcMs, format), isTime: true, day: day === "today" ? undefined : day };
+  return { value: formatTimeOfDay(roundedUtcMs, format), isTime: true, day: day === "today" ? undefined : day };
 }
 
 /** Returns "21:05", "00:20 tomorrow" or "11:35 Sat 15 Jan". */

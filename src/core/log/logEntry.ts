@@ -2,7 +2,7 @@ import type { SkyObject } from "@/core/catalog/types";
 import { formatNumber } from "@/core/format/formatNumber";
 import type { ActiveLocation } from "@/core/locations/activeLocation";
 import { MAX_LOG_LABEL_LENGTH, MAX_NOTES_LENGTH, type LogEntry } from "@/core/records/log";
-import { formatClockTime, formatDate } from "@/core/time/formatTime";
+import { formatTimeOfDay, formatDate } from "@/core/time/formatTime";
 
 const EDITABLE_FIELDS = ["observedAt", "placeName", "equipment", "rating", "notes"] as const;
 
@@ -75,7 +75,7 @@ export function validateLogDraft(entry: LogEntry, draft: LogEntry, nowUtcMs: num
 /** Returns "Fri 15 Jan 2027, 21:05" on the wall clock of the place where the entry was made. */
 export function formatEntryTime({ observedAt, timeZone }: LogEntry, uses24HourClock: boolean): string {
   const utcMs = Date.parse(observedAt);
-  return `${formatDate(utcMs, timeZone)}, ${formatClockTime(utcMs, { timeZone, uses24HourClock })}`;
+  return `${formatDate(utcMs, timeZone)}, ${formatTimeOfDay(utcMs, { timeZone, uses24HourClock })}`;
 }
 
 /** Returns the place and the equipment, or an empty string when the entry has neither. */

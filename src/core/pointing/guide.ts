@@ -1,7 +1,7 @@
 import { observeTarget } from "@/core/astro/observation";
 import type { Sky } from "@/core/astro/types";
+import { hasFigure } from "@/core/catalog/hasFigure";
 import type { SkyObject } from "@/core/catalog/types";
-import { hasFigure } from "@/core/facts/figureOutline";
 import { applyRotation } from "@/core/math/rotation";
 import { clampNumber, DEG_PER_RAD, wrapDegrees, wrapSignedDegrees } from "@/core/math/scalar";
 import { createHorizonDirection, getSeparationDeg } from "@/core/math/vector";

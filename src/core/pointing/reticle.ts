@@ -2,7 +2,7 @@ import { convertApparentToJ2000 } from "@/core/astro/observation";
 import type { Constellation } from "@/core/catalog/types";
 import { findConstellationAt } from "@/core/facts/objectSummary";
 import { clampNumber } from "@/core/math/scalar";
-import { getViewCenter } from "@/core/overlays/overlayShapes";
+import { getViewCenter } from "@/core/scene/overlayShapes";
 import type { Scene } from "@/core/scene/buildScene";
 import { formatCircle, formatCrosshair } from "@/core/scene/pathData";
 import { findNearbyTargets } from "@/core/scene/picking";

@@ -1,11 +1,10 @@
-import { convertApparentToJ2000 } from "@/core/astro/observation";
 import { clampNumber } from "@/core/math/scalar";
 
 import type { Scene } from "./buildScene";
 import { isPointInRect } from "./labels/placeLabels";
 import { isObjectHidden } from "./occlusion";
 import { getStarRadius } from "./stars/starScale";
-import { visitVisibleStars } from "./stars/visibleStars";
+import { findStarsNearPoint } from "./stars/visibleStars";
 import type { PickTarget } from "./types";
 import { getScreenDistance, type ScreenPoint } from "./viewProjection";
 
@@ -23,23 +22,11 @@ export function findNearbyTargets(
   radius: number,
 ): (PickTarget & { distance: number })[] {
   const { context } = scene;
-  const { projection, sky, starScale } = context;
-  const targets = [...scene.pickTargets];
-  const region = {
-    center: convertApparentToJ2000(projection.unprojectPoint(point), sky),
-    radiusDeg: (1.25 * radius) / projection.pointsPerDeg,
-  };
-  visitVisibleStars(context, region, (x, y, magnitude, tile, starIndex) => {
-    if (getScreenDistance({ x, y }, point) > radius) return;
-    targets.push({
-      objectId: tile.getObjectId(starIndex),
-      x,
-      y,
-      magnitude,
-      radius: getStarRadius(magnitude, starScale),
-    });
-  });
-
+  const starTargets = findStarsNearPoint(context, point, radius).map((star) => ({
+    ...star,
+    radius: getStarRadius(star.magnitude, context.starScale),
+  }));
+  const targets: PickTarget[] = [...scene.pickTargets, ...starTargets];
   const opaqueTargets = scene.pickTargets.filter((target) => target.isOpaque);
   return targets
     .map((target) => ({

@@ -3,7 +3,7 @@ import type { Catalog, SkyObject } from "@/core/catalog/types";
 import type { DisplaySettings } from "@/core/records/displaySettings";
 
 import type { LabelKind } from "./labels/labelStyles";
-import type { SkyPalette } from "./skyPalette";
+import type { ScenePalette } from "./scenePalette";
 import type { SkyProjection } from "./skyProjection";
 import type { StarScale } from "./stars/starScale";
 import type { ScreenPoint } from "./viewProjection";
@@ -24,7 +24,7 @@ export interface SceneContext {
   projection: SkyProjection;
   catalog: Catalog;
   settings: DisplaySettings;
-  palette: SkyPalette;
+  palette: ScenePalette;
   dimming: SkyDimming;
   starScale: StarScale;
   /** 0 with no ground. At 1 the ground hides what is below the horizon, which layers may then skip. */
@@ -50,7 +50,7 @@ export interface PathShape {
 /** A bright point of light: a white core in a halo. */
 export interface Glow extends ScreenPoint {
   radius: number;
-  /** An index into `SkyPalette.starColors`, or `WHITE_COLOR_CLASS`. */
+  /** An index into `ScenePalette.starColors`, or `WHITE_COLOR_CLASS`. */
   colorClass: number;
 }
 

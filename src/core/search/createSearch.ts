@@ -3,7 +3,7 @@ import type { StarIndex } from "@/core/catalog/stars/starIndex";
 import { CATALOG_ASSET_PATHS } from "@/core/catalog/storage/assetPaths";
 import { createLazyJson, createLazyText } from "@/core/catalog/storage/lazyAssets";
 import type { LazyValue } from "@/core/catalog/storage/lazyValue";
-import type { SkyObject } from "@/core/catalog/types";
+import type { Catalog, SkyObject } from "@/core/catalog/types";
 
 import { completeHdNumber, findHdIds, parseHdDigits } from "./hdNumbers";
 import { findBareNumberIds, findCompletionIds, findExactIds } from "./nameTable";
@@ -28,7 +28,7 @@ export function createSearch(
   reader: AssetReader,
   lazyStarIndex: LazyValue<StarIndex>,
   loadObjectById: (id: string) => Promise<SkyObject | undefined>,
-) {
+): { search: Catalog["search"]; loadObjectByName: Catalog["loadObject"] } {
   const lazyNameTable = createLazyText(reader, CATALOG_ASSET_PATHS.searchNames);
   const lazyWordIndex = createLazyJson<WordIndex>(reader, CATALOG_ASSET_PATHS.searchWords);
 

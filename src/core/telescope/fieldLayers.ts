@@ -1,7 +1,7 @@
 import { applyRotation } from "@/core/math/rotation";
 import { RAD_PER_DEG } from "@/core/math/scalar";
 import { normalizeVector } from "@/core/math/vector";
-import { formatArrow, getViewCenter, offsetPoint } from "@/core/overlays/overlayShapes";
+import { formatArrow, getViewCenter, offsetPoint } from "@/core/scene/overlayShapes";
 import { formatCircle, formatPolygon, formatSegment } from "@/core/scene/pathData";
 import type { LabelCandidate, LayerContent, SceneContext, SceneLayer } from "@/core/scene/types";
 import type { ScreenPoint, ViewProjection } from "@/core/scene/viewProjection";

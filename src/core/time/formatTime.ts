@@ -27,12 +27,12 @@ function getClockPattern(format: TimeFormat): string {
 }
 
 /** Returns "21:05" or "9:05 pm". Seconds are truncated, as on a clock. */
-export function formatClockTime(utcMs: number, format: TimeFormat): string {
+export function formatTimeOfDay(utcMs: number, format: TimeFormat): string {
   return createWallMoment(utcMs, format.timeZone).format(getClockPattern(format));
 }
 
 /** Returns "21:05:09" or "9:05:09 pm". */
-export function formatClockTimeWithSeconds(utcMs: number, format: TimeFormat): string {
+export function formatTimeOfDayWithSeconds(utcMs: number, format: TimeFormat): string {
   return createWallMoment(utcMs, format.timeZone).format(format.uses24HourClock ? "HH:mm:ss" : "h:mm:ss a");
 }
 
@@ -42,8 +42,8 @@ export function roundToMinute(utcMs: number, timeZone: string): number {
 }
 
 /** Formats to the nearest minute. 23:59:45 becomes "00:00", so take a date shown beside it from `roundToMinute`. */
-export function formatRoundedClockTime(utcMs: number, format: TimeFormat): string {
-  return formatClockTime(roundToMinute(utcMs, format.timeZone), format);
+export function formatRoundedTimeOfDay(utcMs: number, format: TimeFormat): string {
+  return formatTimeOfDay(roundToMinute(utcMs, format.timeZone), format);
 }
 
 /** Returns "Fri 8 Jan 2027". */
@@ -106,5 +106,5 @@ export function formatShortMonth(month: number): string {
 
 /** Returns "21:05 to 23:40". */
 export function formatTimeRange({ startUtcMs, endUtcMs }: TimeInterval, format: TimeFormat): string {
-  return `${formatRoundedClockTime(startUtcMs, format)} to ${formatRoundedClockTime(endUtcMs, format)}`;
+  return `${formatRoundedTimeOfDay(startUtcMs, format)} to ${formatRoundedTimeOfDay(endUtcMs, format)}`;
 }

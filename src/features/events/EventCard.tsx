@@ -6,7 +6,7 @@ import { Icon } from "@/components/Icon";
 import { describeEventVisibility, listContactRows } from "@/core/planning/events/eventTimes";
 import { describeEvent, SOLAR_ECLIPSE_WARNING } from "@/core/planning/events/eventWording";
 import type { SkyEvent } from "@/core/planning/events/types";
-import { formatClockTime, formatDate, roundToMinute } from "@/core/time/formatTime";
+import { formatTimeOfDay, formatDate, roundToMinute } from "@/core/time/formatTime";
 import { getZoneAbbreviation } from "@/core/time/timeZone";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
@@ -41,7 +41,7 @@ export const EventCard = memo(function EventCard({ event, onShow }: EventCardPro
           <EventEmblem event={event} />
           <View accessible style={styles.text}>
             <AppText variant="tag" color="accent">
-              {formatDate(utcMs, timeZone)} · {formatClockTime(utcMs, timeFormat)}{" "}
+              {formatDate(utcMs, timeZone)} · {formatTimeOfDay(utcMs, timeFormat)}{" "}
               {getZoneAbbreviation(utcMs, timeZone)}
             </AppText>
             <AppText variant="rowTitle" style={styles.title}>

@@ -6,7 +6,7 @@ import { AppText } from "@/components/AppText";
 import { getDurationMs, isInInterval } from "@/core/astro/timeInterval";
 import type { AltitudeSample } from "@/core/astro/track";
 import type { AltitudeChart } from "@/core/facts/altitudeChart";
-import { formatClockTime, type TimeFormat } from "@/core/time/formatTime";
+import { formatTimeOfDay, type TimeFormat } from "@/core/time/formatTime";
 import { getLabelStepHours, listHourTicks } from "@/core/time/hourTicks";
 import { DAYLIGHT_PHASE_COLORS } from "@/theme/daylightPhaseColors";
 import type { ColorName } from "@/theme/palettes";
@@ -95,7 +95,7 @@ export function AltitudePlot({ chart, now, timeFormat, width }: AltitudePlotProp
       {ticks.map(({ utcMs }) => (
         <AxisLabel
           key={utcMs}
-          text={formatClockTime(utcMs, timeFormat)}
+          text={formatTimeOfDay(utcMs, timeFormat)}
           x={getX(utcMs)}
           y={AREA_HEIGHT + MARGIN.bottom - LABEL_HEIGHT / 2}
         />

@@ -8,7 +8,7 @@ import type { Track } from "@/core/astro/track";
 import type { Target } from "@/core/astro/types";
 import { describePass, describeSkyPosition } from "@/core/facts/passWording";
 import { formatAzimuth, formatSignedAngle } from "@/core/format/formatAngle";
-import { formatClockTime, formatDate } from "@/core/time/formatTime";
+import { formatTimeOfDay, formatDate } from "@/core/time/formatTime";
 import { getZoneAbbreviation } from "@/core/time/timeZone";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { useSky, useTimeFormat } from "@/state/clock/useSkyTime";
@@ -48,7 +48,7 @@ export function PositionPane({ track, isFigure }: PositionPaneProps): ReactEleme
   const timeFormat = useTimeFormat();
   const { name: locationName, timeZone } = useActiveLocation();
   const pass = useMemo(() => describePass(track, sky.utcMs, timeFormat), [track, sky, timeFormat]);
-  const clockTime = `${formatClockTime(sky.utcMs, timeFormat)} ${getZoneAbbreviation(sky.utcMs, timeZone)}`;
+  const clockTime = `${formatTimeOfDay(sky.utcMs, timeFormat)} ${getZoneAbbreviation(sky.utcMs, timeZone)}`;
 
   return (
     <Pane isLeading style={styles.pane}>

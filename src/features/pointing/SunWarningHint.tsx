@@ -7,8 +7,8 @@ import type { Vector } from "@/core/math/vector";
 import { isNearVisibleSun } from "@/core/pointing/sunSafety";
 import type { Scene } from "@/core/scene/buildScene";
 import { useDeviceSite } from "@/state/pointing/useDeviceSite";
+import { useSceneSample } from "@/state/useSceneSample";
 
-import { useSceneSample } from "../sky/useSceneSample";
 import { SpokenHint } from "./SpokenHint";
 
 const UPDATE_INTERVAL_MS = 200;

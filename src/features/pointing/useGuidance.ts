@@ -4,8 +4,7 @@ import type { SkyObject } from "@/core/catalog/types";
 import { getGuidance, type Guidance } from "@/core/pointing/guide";
 import type { Scene } from "@/core/scene/buildScene";
 import { useCameraController } from "@/state/camera/CameraProvider";
-
-import { useSceneSample } from "../sky/useSceneSample";
+import { useSceneSample } from "@/state/useSceneSample";
 
 const UPDATE_INTERVAL_MS = 150;
 

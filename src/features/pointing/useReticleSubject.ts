@@ -4,8 +4,7 @@ import type { Constellation, SkyObject } from "@/core/catalog/types";
 import { getReticleContent, hasReticleRing, type ReticleContent } from "@/core/pointing/reticle";
 import type { Scene } from "@/core/scene/buildScene";
 import { useCatalog } from "@/state/catalog";
-
-import { useSceneSample } from "../sky/useSceneSample";
+import { useSceneSample } from "@/state/useSceneSample";
 
 interface ReticleSubject {
   object: SkyObject;

@@ -6,10 +6,9 @@ import { formatNumber } from "@/core/format/formatNumber";
 import type { Scene } from "@/core/scene/buildScene";
 import { RADII } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
+import { useSceneSample } from "@/state/useSceneSample";
 
-import { useSceneSample } from "./useSceneSample";
-
-const UPDATE_INTERVAL_MS = 150;
+const UPDATE_INTERVAL_MS = 200;
 
 function formatBearing({ context }: Scene): string {
   const { azDeg, altDeg, fovDeg } = context.projection.camera;

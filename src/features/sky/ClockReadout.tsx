@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { formatClockTime, formatDate } from "@/core/time/formatTime";
+import { formatTimeOfDay, formatDate } from "@/core/time/formatTime";
 import { getZoneAbbreviation } from "@/core/time/timeZone";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
@@ -18,7 +18,7 @@ export function ClockReadout(): ReactElement {
   const format = useTimeFormat();
   const { width, fontScale } = useWindowDimensions();
   const separator = width / fontScale < SINGLE_LINE_MIN_WIDTH ? "\n" : " · ";
-  const time = `${formatClockTime(utcMs, format)} ${getZoneAbbreviation(utcMs, format.timeZone)}`;
+  const time = `${formatTimeOfDay(utcMs, format)} ${getZoneAbbreviation(utcMs, format.timeZone)}`;
   return (
     <AppText variant="caption" color="textBody" maxFontSizeMultiplier={1.3} style={styles.readout} testID="clock">
       {`${formatDate(utcMs, format.timeZone)}${separator}${time} · `}

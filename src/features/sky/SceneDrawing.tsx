@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
 import type { Scene } from "@/core/scene/buildScene";
@@ -49,5 +49,11 @@ export function SceneDrawing({ scene }: SceneDrawingProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  drawing: { ...StyleSheet.absoluteFill, overflow: "hidden", pointerEvents: "none" },
+  drawing: {
+    ...StyleSheet.absoluteFill,
+    overflow: "hidden",
+    pointerEvents: "none",
+    // In a layer of its own, so that a browser does not rasterise the bars over it on every frame.
+    ...Platform.select({ web: { willChange: "transform" } }),
+  },
 });

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { describeScene } from "@/core/scene/describeScene";
-
-import { useSceneSample } from "./useSceneSample";
+import { useSceneSample } from "@/state/useSceneSample";
 
 const UPDATE_INTERVAL_MS = 1000;
 

@@ -4,7 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { Easing, ReduceMotion, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { getKeyProps } from "@/components/keyProps";
-import { formatClockTime } from "@/core/time/formatTime";
+import { formatTimeOfDay } from "@/core/time/formatTime";
 import { MS_PER_DAY, MS_PER_MINUTE } from "@/core/time/units";
 import { getWallClock, roundToWallInterval } from "@/core/time/wallClock";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
@@ -54,7 +54,7 @@ export function TimeRail({ onOutOfRange }: TimeRailProps): ReactElement {
         aria-valuemin={0}
         aria-valuemax={MS_PER_DAY / MS_PER_MINUTE}
         aria-valuenow={hour * 60 + minute}
-        aria-valuetext={formatClockTime(utcMs, format)}
+        aria-valuetext={formatTimeOfDay(utcMs, format)}
         accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
         onAccessibilityAction={({ nativeEvent }) => moveByTicks(nativeEvent.actionName === "increment" ? 1 : -1)}
         {...getKeyProps({ ArrowLeft: () => moveByTicks(-1), ArrowRight: () => moveByTicks(1) })}

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 
 import { AppText } from "@/components/AppText";
 import { findTwilightBands } from "@/core/astro/twilight";
-import { formatClockTime } from "@/core/time/formatTime";
+import { formatTimeOfDay } from "@/core/time/formatTime";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "@/core/time/units";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
@@ -67,7 +67,7 @@ export const TimeRailScale = memo(function TimeRailScale({
           maxFontSizeMultiplier={1.1}
           style={[styles.hourLabel, { left: getX(utcMs) - HOUR_WIDTH / 2 }]}
         >
-          {formatClockTime(utcMs, format)}
+          {formatTimeOfDay(utcMs, format)}
         </AppText>
       ))}
     </Animated.View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
-import { formatClockTime, formatDate } from "@/core/time/formatTime";
+import { formatTimeOfDay, formatDate } from "@/core/time/formatTime";
 import { getZoneAbbreviation } from "@/core/time/timeZone";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { useSkyTime, useTimeFormat } from "@/state/clock/useSkyTime";
@@ -17,12 +17,12 @@ interface TimeReadoutProps {
 export function TimeReadout({ onPress }: TimeReadoutProps): ReactElement {
   const utcMs = useSkyTime(MS_PER_MINUTE);
   const format = useTimeFormat();
-  const [digits, meridiem] = formatClockTime(utcMs, format).split(" ");
+  const [digits, meridiem] = formatTimeOfDay(utcMs, format).split(" ");
   const date = formatDate(utcMs, format.timeZone);
   const zone = getZoneAbbreviation(utcMs, format.timeZone);
   return (
     <Touchable
-      aria-label={`Set date and time. ${formatClockTime(utcMs, format)} ${zone}, ${date}`}
+      aria-label={`Set date and time. ${formatTimeOfDay(utcMs, format)} ${zone}, ${date}`}
       onPress={onPress}
       style={styles.button}
     >

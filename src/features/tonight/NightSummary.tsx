@@ -5,7 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
 import { getTotalDurationMs } from "@/core/astro/timeInterval";
 import { getPhaseBoundaries, type Night } from "@/core/planning/night/night";
-import { formatDuration, formatRoundedClockTime, roundToMinute } from "@/core/time/formatTime";
+import { formatDuration, formatRoundedTimeOfDay, roundToMinute } from "@/core/time/formatTime";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
 
@@ -50,7 +50,7 @@ export function NightSummary({ night }: NightSummaryProps): ReactElement {
           >
             <AppText variant="caption">{label}</AppText>
             <AppText variant="readout" color={value ? "accent" : "textPrimary"} style={styles.value}>
-              {value ?? formatRoundedClockTime(utcMs, timeFormat)}
+              {value ?? formatRoundedTimeOfDay(utcMs, timeFormat)}
             </AppText>
           </Touchable>
         ),

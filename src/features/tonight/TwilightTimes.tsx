@@ -6,7 +6,7 @@ import { DataRow } from "@/components/DataRow";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { getPhaseBoundaries, type Night } from "@/core/planning/night/night";
-import { formatRoundedClockTime, formatTimeRange, type TimeFormat } from "@/core/time/formatTime";
+import { formatRoundedTimeOfDay, formatTimeRange, type TimeFormat } from "@/core/time/formatTime";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
@@ -23,7 +23,7 @@ const TWILIGHTS = [
 
 function listRows(night: Night, timeFormat: TimeFormat): { label: string; value: string; utcMs: number }[] {
   const createRow = (label: string, utcMs: number | null) =>
-    utcMs === null ? [] : [{ label, utcMs, value: formatRoundedClockTime(utcMs, timeFormat) }];
+    utcMs === null ? [] : [{ label, utcMs, value: formatRoundedTimeOfDay(utcMs, timeFormat) }];
   const twilightRows = TWILIGHTS.flatMap(({ phase, name }) => {
     const { duskUtcMs, dawnUtcMs } = getPhaseBoundaries(night, phase);
     return [...createRow(`${name} twilight ends`, duskUtcMs), ...createRow(`${name} twilight begins`, dawnUtcMs)];

@@ -1,11 +1,11 @@
-import createICalendar from "ical-generator";
+import { ICalCalendar } from "ical-generator";
 
 import type { Calendar } from "../calendar";
 import { documents } from "./documents";
 
 export const calendar: Calendar = {
   async addEntry({ id, title, notes, locationName, startUtcMs, endUtcMs }) {
-    const iCalendar = createICalendar({ prodId: { company: "Alidade", product: "Alidade" } });
+    const iCalendar = new ICalCalendar({ prodId: { company: "Alidade", product: "Alidade" } });
     iCalendar.createEvent({
       id: `${id}@alidade`,
       summary: title,

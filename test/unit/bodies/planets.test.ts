@@ -4,7 +4,7 @@ import fc from "fast-check";
 
 import { getSolarSystemObject, SOLAR_SYSTEM_OBJECTS } from "@/core/catalog/solarSystem";
 import { pickObjectId } from "@/core/scene/picking";
-import { NIGHT_SKY_PALETTE, NORMAL_SKY_PALETTE } from "@/theme/skyPalettes";
+import { NIGHT_SCENE_PALETTE, NORMAL_SCENE_PALETTE } from "@/theme/scenePalettes";
 
 import { findDisc, findLabel, findShape, findTarget, loadBodyScene, parseOutline } from "../../support/bodyScenes";
 
@@ -110,13 +110,13 @@ async function loadImageIds(palette) {
 }
 
 test("every picture that a scene names is bundled", async () => {
-  const imageIds = [...(await loadImageIds(NORMAL_SKY_PALETTE)), ...(await loadImageIds(NIGHT_SKY_PALETTE))];
+  const imageIds = [...(await loadImageIds(NORMAL_SCENE_PALETTE)), ...(await loadImageIds(NIGHT_SCENE_PALETTE))];
   expect(imageIds.filter((imageId) => !existsSync(`assets/bodies/sky/${imageId}.webp`))).toEqual([]);
 });
 
 test.each([
-  ["normal", false, NORMAL_SKY_PALETTE],
-  ["night", true, NIGHT_SKY_PALETTE],
+  ["normal", false, NORMAL_SCENE_PALETTE],
+  ["night", true, NIGHT_SCENE_PALETTE],
 ])("the %s palette uses the red pictures: %s", async (_name, isExpected, palette) => {
   const imageIds = await loadImageIds(palette);
   expect(new Set(imageIds.map((imageId) => imageId.endsWith("_night")))).toEqual(new Set([isExpected]));

@@ -1,12 +1,12 @@
 import { projectFigure } from "@/core/facts/figureOutline";
 import { loadFinderChart } from "@/core/facts/finderChart";
-import { NORMAL_SKY_PALETTE } from "@/theme/skyPalettes";
+import { NORMAL_SCENE_PALETTE } from "@/theme/scenePalettes";
 
 import { catalogPromise, loadScenario } from "./factsTestSupport";
 
 const CHART_OPTIONS = {
   viewport: { width: 350, height: 280 },
-  palette: NORMAL_SKY_PALETTE,
+  palette: NORMAL_SCENE_PALETTE,
   artworkStyle: "historical",
 };
 

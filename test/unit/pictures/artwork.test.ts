@@ -1,5 +1,6 @@
-import { ARTWORK_FIGURES } from "@assets/artwork/figures";
 import fc from "fast-check";
+
+import { ARTWORK_FIGURES } from "@assets/artwork/figures";
 
 import { loadCatalog } from "@/core/catalog/loadCatalog";
 import { createDirection, getSeparationDeg } from "@/core/math/vector";

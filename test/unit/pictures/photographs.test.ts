@@ -1,6 +1,7 @@
-import { PHOTOGRAPH_PATCHES } from "@assets/photographs/patches";
 import fc from "fast-check";
 import sharp from "sharp";
+
+import { PHOTOGRAPH_PATCHES } from "@assets/photographs/patches";
 
 import { loadCatalog } from "@/core/catalog/loadCatalog";
 import { buildPhotographs } from "@/core/scene/layers/photographs";

@@ -4,7 +4,7 @@ import { createSky } from "@/core/astro/sky";
 import { loadCatalog } from "@/core/catalog/loadCatalog";
 import { DEFAULT_DISPLAY_SETTINGS, DISPLAY_OPTIONS } from "@/core/records/displaySettings";
 import { buildScene } from "@/core/scene/buildScene";
-import { NIGHT_SKY_PALETTE } from "@/theme/skyPalettes";
+import { NIGHT_SCENE_PALETTE } from "@/theme/scenePalettes";
 
 import { fileAssetReader } from "../../../scripts/support/fileAssetReader";
 import { cameraArbitrary, siteArbitrary, utcMsArbitrary } from "../../support/arbitraries";
@@ -61,7 +61,7 @@ test("every path starts with a move and holds only commands and plain numbers", 
     fc.property(optionsArbitrary, (options) => {
       const { gradients, skyPaths, foregroundPaths } = buildRandomScene(options);
       const malformed = [...gradients, ...skyPaths, ...foregroundPaths].filter(
-        ({ pathData }) => !/^M[-\d MLQAZhv]+$/.test(pathData),
+        ({ pathData }) => !/^M[-\d MLQAZchlsv]+$/.test(pathData),
       );
       expect(malformed).toEqual([]);
     }),
@@ -71,7 +71,7 @@ test("every path starts with a move and holds only commands and plain numbers", 
 test("a scene in the night palette has no green or blue", () => {
   fc.assert(
     fc.property(optionsArbitrary, (options) => {
-      const colors = serializeDrawing(buildRandomScene({ ...options, palette: NIGHT_SKY_PALETTE })).match(
+      const colors = serializeDrawing(buildRandomScene({ ...options, palette: NIGHT_SCENE_PALETTE })).match(
         /#[0-9a-f]{6}/gi,
       );
       expect(colors.filter((color) => !color.endsWith("0000"))).toEqual([]);

@@ -1,11 +1,11 @@
 import {
-  formatClockTime,
-  formatClockTimeWithSeconds,
+  formatTimeOfDay,
+  formatTimeOfDayWithSeconds,
   formatDate,
   formatDuration,
   formatMonth,
   formatRelativeDay,
-  formatRoundedClockTime,
+  formatRoundedTimeOfDay,
 } from "@/core/time/formatTime";
 
 const FORMAT_24_HOUR = { timeZone: "Europe/London", uses24HourClock: true };
@@ -15,15 +15,15 @@ test.each([
   ["2027-01-08T21:05:59Z", "21:05", "9:05 pm"],
   ["2027-01-08T00:00Z", "00:00", "12:00 am"],
   ["2027-07-08T11:00Z", "12:00", "12:00 pm"],
-])("formatClockTime shows %s in London as %s or %s", (time, expected24Hour, expected12Hour) => {
-  expect(formatClockTime(Date.parse(time), FORMAT_24_HOUR)).toBe(expected24Hour);
-  expect(formatClockTime(Date.parse(time), FORMAT_12_HOUR)).toBe(expected12Hour);
+])("formatTimeOfDay shows %s in London as %s or %s", (time, expected24Hour, expected12Hour) => {
+  expect(formatTimeOfDay(Date.parse(time), FORMAT_24_HOUR)).toBe(expected24Hour);
+  expect(formatTimeOfDay(Date.parse(time), FORMAT_12_HOUR)).toBe(expected12Hour);
 });
 
-test("formatClockTimeWithSeconds follows the clock convention", () => {
+test("formatTimeOfDayWithSeconds follows the clock convention", () => {
   const utcMs = Date.parse("2027-01-08T21:05:09Z");
-  expect(formatClockTimeWithSeconds(utcMs, FORMAT_24_HOUR)).toBe("21:05:09");
-  expect(formatClockTimeWithSeconds(utcMs, FORMAT_12_HOUR)).toBe("9:05:09 pm");
+  expect(formatTimeOfDayWithSeconds(utcMs, FORMAT_24_HOUR)).toBe("21:05:09");
+  expect(formatTimeOfDayWithSeconds(utcMs, FORMAT_12_HOUR)).toBe("9:05:09 pm");
 });
 
 test.each([
@@ -33,8 +33,8 @@ test.each([
   ["2027-03-28T00:59:45Z", "02:00"],
   // London mean time is 75 s behind UTC, so the wall clock shows 11:59:25.
   ["1800-06-01T12:00:40Z", "11:59"],
-])("formatRoundedClockTime shows %s in London as %s", (time, expected) => {
-  expect(formatRoundedClockTime(Date.parse(time), FORMAT_24_HOUR)).toBe(expected);
+])("formatRoundedTimeOfDay shows %s in London as %s", (time, expected) => {
+  expect(formatRoundedTimeOfDay(Date.parse(time), FORMAT_24_HOUR)).toBe(expected);
 });
 
 test.each([

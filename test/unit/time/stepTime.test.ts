@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import moment from "moment-timezone";
 
-import { formatClockTime } from "@/core/time/formatTime";
+import { formatTimeOfDay } from "@/core/time/formatTime";
 import { stepTime } from "@/core/time/stepTime";
 import { getZoneAbbreviation } from "@/core/time/timeZone";
 
@@ -11,7 +11,7 @@ const LONDON = "Europe/London";
 
 test("London 01:59 BST on 31 October 2027 plus a minute is 01:00 GMT", () => {
   const utcMs = stepTime(Date.parse("2027-10-31T01:59+01:00"), "minute", 1, LONDON);
-  expect(formatClockTime(utcMs, { timeZone: LONDON, uses24HourClock: true })).toBe("01:00");
+  expect(formatTimeOfDay(utcMs, { timeZone: LONDON, uses24HourClock: true })).toBe("01:00");
   expect(getZoneAbbreviation(utcMs, LONDON)).toBe("GMT");
 });
 

@@ -9,7 +9,7 @@ import { computeMonthNights, listMonthWeeks } from "@/core/planning/night/nightM
 import { computeNightTimeline } from "@/core/planning/night/nightTimeline";
 import { describeNightTimeline, describeNightVerdict } from "@/core/planning/night/nightWording";
 import { listStarTransits } from "@/core/planning/night/starTransits";
-import { formatRoundedClockTime } from "@/core/time/formatTime";
+import { formatRoundedTimeOfDay } from "@/core/time/formatTime";
 import { listHourTicks } from "@/core/time/hourTicks";
 import { MS_PER_DAY } from "@/core/time/units";
 
@@ -27,8 +27,8 @@ test.each([
 ])("on 2027-01-15 the Sun rises and sets in %s at the almanac's times", (_, location, expectedRise, expectedSet) => {
   const { dawnUtcMs } = getPhaseBoundaries(createNight(location, "2027-01-14"), "day");
   const { duskUtcMs } = getPhaseBoundaries(createNight(location, "2027-01-15"), "day");
-  expect(formatRoundedClockTime(dawnUtcMs, location)).toBe(expectedRise);
-  expect(formatRoundedClockTime(duskUtcMs, location)).toBe(expectedSet);
+  expect(formatRoundedTimeOfDay(dawnUtcMs, location)).toBe(expectedRise);
+  expect(formatRoundedTimeOfDay(duskUtcMs, location)).toBe(expectedSet);
 });
 
 test.each(["civil", "nautical", "astronomical"])("%s twilight ends within 10 s of the reference table", (phase) => {

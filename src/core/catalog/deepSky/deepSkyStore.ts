@@ -8,7 +8,7 @@ import { createLazyText } from "../storage/lazyAssets";
 import { createLazyValue, type ReadTracker } from "../storage/lazyValue";
 import { findValue, getValueAtOffset } from "../storage/lineTable";
 import { createSectionReader } from "../storage/sectionFile";
-import type { DeepSkyObject } from "../types";
+import type { Catalog, DeepSkyObject } from "../types";
 import { decodeDeepSkyRow } from "./deepSkyRow";
 
 /**
@@ -42,7 +42,11 @@ function appendVisibleObjects(
 }
 
 /** `launchObjects` must be sorted by descending `maxFovDeg`. */
-export function createDeepSkyStore(reader: AssetReader, tracker: ReadTracker, launchObjects: readonly DeepSkyObject[]) {
+export function createDeepSkyStore(
+  reader: AssetReader,
+  tracker: ReadTracker,
+  launchObjects: readonly DeepSkyObject[],
+): { getObjects: Catalog["getDeepSkyObjects"]; loadObject(id: string): Promise<DeepSkyObject | undefined> } {
   const lazyRowTable = createLazyText(reader, CATALOG_ASSET_PATHS.deepSkyRows);
 
   /** For each tier, a function that decodes a tile on first use. */

@@ -3,8 +3,8 @@ import type { AltitudeSample } from "@/core/astro/track";
 import { describeDirection } from "@/core/format/formatDirection";
 import { formatNumber } from "@/core/format/formatNumber";
 import {
-  formatClockTimeWithSeconds,
-  formatRoundedClockTime,
+  formatTimeOfDayWithSeconds,
+  formatRoundedTimeOfDay,
   formatShortWeekday,
   formatTimeRange,
   roundToMinute,
@@ -60,7 +60,7 @@ export function describeEventVisibility(event: SkyEvent, format: TimeFormat): Vi
   const passesMidnight = getWeekday(startUtcMs) !== getWeekday(endUtcMs);
   const needsStartDay = passesMidnight || getWeekday(startUtcMs) !== getWeekday(event.utcMs);
   const formatTime = (utcMs: number, hasDay: boolean) =>
-    (hasDay ? `${getWeekday(utcMs)} ` : "") + formatRoundedClockTime(utcMs, format);
+    (hasDay ? `${getWeekday(utcMs)} ` : "") + formatRoundedTimeOfDay(utcMs, format);
   return {
     verdict: `Visible ${formatTime(startUtcMs, needsStartDay)} to ${formatTime(endUtcMs, passesMidnight)}`,
     detail: `Best ${formatTime(view.utcMs, passesMidnight)}, ${describeDirection(view)}.`,
@@ -106,7 +106,7 @@ export function listContactRows(event: SkyEvent, format: TimeFormat): ContactRow
   // The edge of Earth's shadow is too soft to time to the second.
   const hasSeconds =
     event.kind !== "lunarEclipse" && getWallClock(event.utcMs, format.timeZone).year <= LAST_YEAR_WITH_SECONDS;
-  const formatTime = hasSeconds ? formatClockTimeWithSeconds : formatRoundedClockTime;
+  const formatTime = hasSeconds ? formatTimeOfDayWithSeconds : formatRoundedTimeOfDay;
   return listContacts(event)
     .sort(([, a], [, b]) => a.utcMs - b.utcMs)
     .map(([label, { utcMs, altDeg }]) => ({

@@ -1,6 +1,6 @@
 import { memoizeByNumber } from "@/core/astro/interpolation";
 import { getDotProduct } from "@/core/math/vector";
-import { offsetPoint } from "@/core/overlays/overlayShapes";
+import { offsetPoint } from "@/core/scene/overlayShapes";
 import { formatSegment } from "@/core/scene/pathData";
 import type { LayerContent, SceneContext } from "@/core/scene/types";
 import type { ScreenPoint } from "@/core/scene/viewProjection";

@@ -4,7 +4,7 @@ import { getSolarSystemObject } from "@/core/catalog/solarSystem";
 import { formatPercent } from "@/core/format/formatNumber";
 import {
   formatDate,
-  formatRoundedClockTime,
+  formatRoundedTimeOfDay,
   formatTimeRange,
   formatWeekday,
   type TimeFormat,
@@ -47,8 +47,8 @@ function describeTrueNight({ bands, moonlessIntervals, moonPhase }: Night, forma
   const longest = moonlessIntervals.reduce((a, b) => (getDurationMs(b) > getDurationMs(a) ? b : a));
   const startsAtDusk = darkBands.some(({ startUtcMs }) => startUtcMs === longest.startUtcMs);
   return startsAtDusk
-    ? `Dark from the end of twilight until the Moon rises at ${formatRoundedClockTime(longest.endUtcMs, format)}.`
-    : `Moonlit at first, then dark once the Moon sets at ${formatRoundedClockTime(longest.startUtcMs, format)}.`;
+    ? `Dark from the end of twilight until the Moon rises at ${formatRoundedTimeOfDay(longest.endUtcMs, format)}.`
+    : `Moonlit at first, then dark once the Moon sets at ${formatRoundedTimeOfDay(longest.startUtcMs, format)}.`;
 }
 
 function describeDarkness(night: Night, format: TimeFormat): string {
@@ -81,8 +81,8 @@ export function describeUpIntervals(
   if (upIntervals.length === 0) return "not up at night";
   const phrases: string[] = [];
   for (const { startUtcMs, endUtcMs } of upIntervals) {
-    if (startUtcMs > nighttime.startUtcMs) phrases.push(`rises ${formatRoundedClockTime(startUtcMs, format)}`);
-    if (endUtcMs < nighttime.endUtcMs) phrases.push(`sets ${formatRoundedClockTime(endUtcMs, format)}`);
+    if (startUtcMs > nighttime.startUtcMs) phrases.push(`rises ${formatRoundedTimeOfDay(startUtcMs, format)}`);
+    if (endUtcMs < nighttime.endUtcMs) phrases.push(`sets ${formatRoundedTimeOfDay(endUtcMs, format)}`);
   }
   return phrases.length === 0 ? "up all night" : phrases.join(", ");
 }
@@ -92,7 +92,7 @@ export function describeNightTimeline(night: Night, timeline: NightTimeline, for
   const daylight = getPhaseBoundaries(night, "day");
   const twilight = getPhaseBoundaries(night, "astronomical");
   const describeMoment = (name: string, utcMs: number | null) =>
-    utcMs === null ? [] : [`${name} at ${formatRoundedClockTime(utcMs, format)}`];
+    utcMs === null ? [] : [`${name} at ${formatRoundedTimeOfDay(utcMs, format)}`];
   const sentences = [
     "Chart of the night",
     ...describeMoment("Sunset", daylight.duskUtcMs),

@@ -2,7 +2,7 @@ import { getTargetDirection } from "@/core/astro/observation";
 import type { Sky, Target } from "@/core/astro/types";
 import { interpolateDirection } from "@/core/math/rotation";
 import { getSeparationDeg } from "@/core/math/vector";
-import { formatArrow } from "@/core/overlays/overlayShapes";
+import { formatArrow } from "@/core/scene/overlayShapes";
 import { DEFAULT_DISPLAY_SETTINGS, type DisplaySettings } from "@/core/records/displaySettings";
 import type { Viewport } from "@/core/scene/camera";
 import { formatCircle } from "@/core/scene/pathData";

@@ -2,8 +2,8 @@ import { getTargetDirection, observeTarget } from "@/core/astro/observation";
 import { getExtinctionMag } from "@/core/astro/skyBrightness";
 import type { Track } from "@/core/astro/track";
 import type { Sky } from "@/core/astro/types";
+import { hasFigure } from "@/core/catalog/hasFigure";
 import type { Catalog, SkyObject } from "@/core/catalog/types";
-import { hasFigure } from "@/core/facts/figureOutline";
 import { getObjectMagnitude } from "@/core/facts/objectSummary";
 import { isSunVisible } from "@/core/pointing/sunSafety";
 

@@ -10,8 +10,8 @@ const PATH_RADIUS = 512;
 /** The same radius in path units. */
 export const DISC_RADIUS_UNITS = PATH_RADIUS * PATH_UNITS_PER_POINT;
 
-export const DISC_CENTER: ScreenPoint = { x: 0, y: 0 };
-export const DISC_PATH_DATA = formatCircle(DISC_CENTER, PATH_RADIUS);
+const DISC_CENTER: ScreenPoint = { x: 0, y: 0 };
+const DISC_PATH_DATA = formatCircle(DISC_CENTER, PATH_RADIUS);
 
 /** In the order of an SVG matrix: x′ = a·x + c·y + e and y′ = b·x + d·y + f. */
 export type AffineTransform = [a: number, b: number, c: number, d: number, e: number, f: number];

@@ -1,7 +1,7 @@
 import type { BodyId } from "@/core/astro/types";
 import { createDirection, getDotProduct, type Vector } from "@/core/math/vector";
 
-import type { BodyPalette } from "../skyPalette";
+import type { BodyPalette } from "../scenePalette";
 import type { FaceShape } from "./discShapes";
 
 /** A fully lit globe, north up, as seen from above one point. The data build renders it. */

@@ -4,7 +4,7 @@ import { getSphericalAngles } from "@/core/math/vector";
 
 import { interpolateColor } from "../color";
 import type { Atmosphere } from "../layers/atmosphere";
-import type { BodyPalette } from "../skyPalette";
+import type { BodyPalette } from "../scenePalette";
 import type { SceneContext } from "../types";
 import { getDiscTransform, type BodyView } from "./bodyView";
 import { createDiscFill, type BodyDisc, type DiscShape } from "./discShapes";

@@ -1,5 +1,5 @@
 import { isBehindBody } from "../occlusion";
-import { visitVisibleStars } from "../stars/visibleStars";
+import { findStarsNearPoint } from "../stars/visibleStars";
 import type { SceneContext } from "../types";
 import { getScreenDistance, type ScreenPoint } from "../viewProjection";
 import type { PlacedBody } from "./placeBodies";
@@ -12,13 +12,9 @@ const SEARCH_RADIUS = 22;
 export function findNeighborStars(moon: PlacedBody, context: SceneContext): ScreenPoint[] {
   const { starScale, projection, selectedObject } = context;
   const limitingMag = Math.min(starScale.limitingMag, starScale.referenceMag - PROMINENCE_MAG);
-  const region = { center: moon.state.direction, radiusDeg: SEARCH_RADIUS / projection.pointsPerDeg };
-  const stars: ScreenPoint[] = selectedObject?.type === "star" ? [projection.projectTarget(selectedObject.target)] : [];
-  visitVisibleStars(
-    { ...context, starScale: { ...starScale, limitingMag, deepLimitingMag: -Infinity } },
-    region,
-    (x, y) => stars.push({ x, y }),
-  );
+  const prominentContext = { ...context, starScale: { ...starScale, limitingMag, deepLimitingMag: -Infinity } };
+  const stars: ScreenPoint[] = findStarsNearPoint(prominentContext, moon, SEARCH_RADIUS);
+  if (selectedObject?.type === "star") stars.push(projection.projectTarget(selectedObject.target));
   return stars.filter(
     (star) => getScreenDistance(star, moon) < SEARCH_RADIUS && !isBehindBody(star, moon.state, context),
   );

@@ -4,7 +4,7 @@ import { getRampFraction, interpolateNumber } from "@/core/math/scalar";
 
 import { interpolateColor } from "../color";
 import type { Atmosphere } from "../layers/atmosphere";
-import type { BodyPalette } from "../skyPalette";
+import type { BodyPalette } from "../scenePalette";
 import type { SceneContext } from "../types";
 import type { ScreenPoint } from "../viewProjection";
 import { getBodyView, getDiscTransform } from "./bodyView";

@@ -1,7 +1,7 @@
 import { BODY_CONSTANTS } from "@/core/astro/bodies";
 import { getDotProduct } from "@/core/math/vector";
 
-import type { BodyPalette } from "../skyPalette";
+import type { BodyPalette } from "../scenePalette";
 import type { BodyView } from "./bodyView";
 import { formatOutline, type Arc, type FillShape } from "./discShapes";
 import type { PlacedBody } from "./placeBodies";

@@ -11,6 +11,7 @@ import type { ImagePatch, SceneContext } from "../types";
 interface ArtworkFigure {
   constellations: readonly string[];
   planes: readonly PatchPlane[];
+  maxOpacity: number;
 }
 
 /** The fields at which a figure is gone and whole. It makes way for the photographs, unless it is selected. */
@@ -23,12 +24,16 @@ const FADE_WIDTH_DEG = 12;
 /** The typical radius of a figure's body, as a fraction of the radius of its patch. */
 const BODY_RADIUS_FRACTION = 0.25;
 
+/** Al-Sufi’s river is a broad, featureless stroke that would outshine the figures beside it. */
+const SUFI_ERIDANUS_OPACITY = 0.3;
+
 const figuresByStyle: Partial<Record<ArtworkStyle, readonly ArtworkFigure[]>> = {};
 
 function getFigures(style: ArtworkStyle): readonly ArtworkFigure[] {
   figuresByStyle[style] ??= ARTWORK_FIGURES.filter((record) => record.styles.includes(style)).map((record) => ({
     constellations: record.constellations,
     planes: record.patches.map(createPatchPlane),
+    maxOpacity: record.origin === "sufi" && record.constellations.includes("Eri") ? SUFI_ERIDANUS_OPACITY : 1,
   }));
   return figuresByStyle[style];
 }
@@ -62,7 +67,7 @@ export function buildArtwork({ projection, settings, selectedObject }: SceneCont
     const fadeOpacity = isSelected
       ? getRampFraction(fovDeg, ...SELECTED_FADE_FOVS_DEG)
       : getRampFraction(fovDeg, ...FADE_FOVS_DEG) * getRampFraction(distancesDeg[index], fadeEndDeg, fadeStartDeg);
-    const opacity = (fadeOpacity * settings.artworkOpacity) / 100;
+    const opacity = (figure.maxOpacity * fadeOpacity * settings.artworkOpacity) / 100;
     if (opacity === 0) return;
     for (const plane of figure.planes) {
       const patch = doConesOverlap(plane, projection.region) && placePatch(plane, projection, opacity);

@@ -7,7 +7,7 @@ import { createHorizonDirection, doConesOverlap } from "@/core/math/vector";
 import { interpolateColor } from "../color";
 import { getAltitudeOffset, getLevelPoint } from "../horizonGeometry";
 import { formatCircle } from "../pathData";
-import type { AtmosphereColors } from "../skyPalette";
+import type { AtmosphereColors } from "../scenePalette";
 import type { GradientShape, SceneContext } from "../types";
 import type { ViewProjection } from "../viewProjection";
 

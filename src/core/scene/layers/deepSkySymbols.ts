@@ -7,14 +7,15 @@ import { formatCircle, formatCrosshair, formatEllipse, formatPolygon } from "../
 import type { SkyProjection } from "../skyProjection";
 import type { LabelCandidate, LayerContent, PathShape, PickTarget, SceneContext } from "../types";
 import type { ProjectedPoint } from "../viewProjection";
+import { isPhotographShown } from "./photographs";
 
 const MIN_SYMBOL_RADIUS = 4;
-/** A larger symbol is drawn fainter, so that it does not compete with the stars or the photograph inside it. */
+/** A larger symbol is drawn fainter, so that it does not compete with the stars, and gives way to a photograph. */
 const LARGE_SYMBOL_RADIUS = 22;
 const DASHED_KINDS: readonly DeepSkyKind[] = ["openCluster", "starGroup", "galaxyGroup", "darkNebula"];
 const ASSUMED_MAGNITUDE = 11;
 
-export function getSymbolRadius(object: DeepSkyObject, center: ProjectedPoint): number {
+function getSymbolRadius(object: DeepSkyObject, center: ProjectedPoint): number {
   return Math.max(MIN_SYMBOL_RADIUS, ((object.majorAxisArcmin ?? 0) / 120) * center.pointsPerDeg);
 }
 
@@ -89,13 +90,10 @@ export function buildDeepSkySymbols(context: SceneContext): LayerContent {
     const center = projection.projectJ2000(object.target.direction);
     const radius = getSymbolRadius(object, center);
     if (!projection.isOnScreen(center, radius)) continue;
-    const paths = radius < LARGE_SYMBOL_RADIUS ? smallPaths : largePaths;
-    (DASHED_KINDS.includes(object.kind) ? paths.dashed : paths.solid).pathData += formatSymbol(
-      object,
-      center,
-      radius,
-      projection,
-    );
+    const isLarge = radius >= LARGE_SYMBOL_RADIUS;
+    const path = (isLarge ? largePaths : smallPaths)[DASHED_KINDS.includes(object.kind) ? "dashed" : "solid"];
+    if (!(isLarge && isPhotographShown(object.id, context)))
+      path.pathData += formatSymbol(object, center, radius, projection);
 
     const { x, y } = center;
     const objectId = object.id;

@@ -1,18 +1,24 @@
+import { hasFigure } from "@/core/catalog/hasFigure";
 import type { Asterism, Constellation, Figure } from "@/core/catalog/types";
 import { getRampFraction, interpolateNumber } from "@/core/math/scalar";
 
 import { getZoomFactor } from "../camera";
 import { DENSITY_OFFSETS_MAG } from "../labels/labelStyles";
 import { formatSegment } from "../pathData";
-import type { SkyProjection } from "../skyProjection";
 import type { LabelCandidate, LayerContent, SceneContext } from "../types";
 
 /** Lines stop this many points short of their stars. */
 const LINE_GAP = 4.5;
+/** That of the fastest star in any figure. */
+const MAX_PROPER_MOTION_DEG_PER_YEAR = 4.1 / 3600;
 
-function formatFigure({ vertices, segments }: Figure, projection: SkyProjection): string {
+function formatFigure({ vertices, segments }: Figure, { projection, sky }: SceneContext): string {
   const { width, height } = projection.viewport;
-  const points = vertices.map(projection.projectTarget);
+  const showsProperMotion =
+    Math.abs(sky.yearsSinceJ2000) * MAX_PROPER_MOTION_DEG_PER_YEAR * projection.pointsPerDeg > 1;
+  const points = vertices.map((vertex) =>
+    showsProperMotion ? projection.projectTarget(vertex) : projection.projectJ2000(vertex.direction),
+  );
   let pathData = "";
   for (let index = 0; index < segments.length; index++) {
     const from = points[segments[index][0]];
@@ -65,7 +71,7 @@ function buildFigures(
   const visibleObjects = objects.filter((object) => projection.isConeVisible(object.figure.bounds));
   const labels = visibleObjects.flatMap((object) => getFigureLabels(object, context));
   if (lineColor === null) return { labels };
-  const pathData = visibleObjects.map((object) => formatFigure(object.figure, projection)).join("");
+  const pathData = visibleObjects.map((object) => formatFigure(object.figure, context)).join("");
   // In a telescopic field a line no longer outlines anything, so it recedes.
   const opacity = interpolateNumber(0.3, 0.8, getRampFraction(projection.camera.fovDeg, 5, 25));
   return { labels, paths: [{ key, pathData, stroke: lineColor, strokeWidth: 0.5, opacity }] };
@@ -86,9 +92,10 @@ export function buildAsterisms(context: SceneContext): LayerContent {
   return buildFigures("asterisms", context.catalog.getAsterisms(), context.palette.asterismLine, context);
 }
 
-export function buildSelectedFigure({ selectedObject, projection, palette }: SceneContext): LayerContent {
-  if (selectedObject?.type !== "constellation" && selectedObject?.type !== "asterism") return {};
-  const pathData = formatFigure(selectedObject.figure, projection);
+export function buildSelectedFigure(context: SceneContext): LayerContent {
+  const { selectedObject, palette } = context;
+  if (!selectedObject || !hasFigure(selectedObject)) return {};
+  const pathData = formatFigure(selectedObject.figure, context);
   return {
     paths: [{ key: "selectedFigure", pathData, stroke: palette.annotation, strokeWidth: 1.4, lineCap: "round" }],
   };

@@ -1,13 +1,13 @@
 import { getCompassPoint } from "@/core/format/formatDirection";
 import { getRampFraction, interpolateNumber, RAD_PER_DEG } from "@/core/math/scalar";
-import { createHorizonDirection, type Vector } from "@/core/math/vector";
+import { createHorizonDirection } from "@/core/math/vector";
 
 import type { Camera } from "../camera";
 import { interpolateColor } from "../color";
 import { formatParallel } from "../grid/gridLines";
 import { getLevelPoint } from "../horizonGeometry";
 import { formatPolygon } from "../pathData";
-import type { AtmosphereColors } from "../skyPalette";
+import type { AtmosphereColors } from "../scenePalette";
 import type { SkyProjection } from "../skyProjection";
 import type { LabelCandidate, LayerContent, SceneContext } from "../types";
 import type { ScreenPoint } from "../viewProjection";
@@ -31,6 +31,7 @@ function createRidge(maxAltDeg: number, phase: number): Float64Array {
   });
 }
 
+const HORIZON_DIRECTIONS = Array.from({ length: 360 }, (_, azDeg) => createHorizonDirection(azDeg, 0));
 const FAR_RIDGE = createRidge(MAX_RIDGE_ALT_DEG, 0.9);
 const NEAR_RIDGE = createRidge(1.4, 3.7);
 
@@ -49,12 +50,13 @@ function getRidgeScale(fovDeg: number): number {
 function projectRidge(ridge: Float64Array, projection: SkyProjection): ScreenPoint[] {
   const { camera, horizonRegion } = projection;
   const reachDeg = Math.min(88, 1.1 * horizonRegion.radiusDeg);
-  const ridgeScale = getRidgeScale(camera.fovDeg);
+  const heightScale = getRidgeScale(camera.fovDeg) * RAD_PER_DEG;
   const points: ScreenPoint[] = [];
   const lastAzDeg = Math.ceil(camera.azDeg + reachDeg);
   for (let azDeg = Math.floor(camera.azDeg - reachDeg); ;) {
-    const direction: Vector<"horizon"> = createHorizonDirection(azDeg, ridge[(azDeg + 360) % 360] * ridgeScale);
-    const point = projection.projectHorizon(direction);
+    const azIndex = (azDeg + 360) % 360;
+    const foot = HORIZON_DIRECTIONS[azIndex];
+    const point = projection.projectHorizon([foot[0], foot[1], ridge[azIndex] * heightScale]);
     points.push(point);
     if (azDeg >= lastAzDeg) return points;
     // The outline needs no detail where it is far off screen.

@@ -1,3 +1,4 @@
+import { PHOTOGRAPH_CREDITS } from "@assets/photographs/credits";
 import { PHOTOGRAPH_PATCHES } from "@assets/photographs/patches";
 
 import { getRampFraction } from "@/core/math/scalar";
@@ -15,12 +16,25 @@ const HIDDEN_RADIUS = 8;
 const OPAQUE_RADIUS = 30;
 
 let planes: readonly PatchPlane[] | undefined;
+let photographedObjectIds: ReadonlySet<string> | undefined;
 
-export function buildPhotographs({ projection, settings, dimming }: SceneContext): { patches: ImagePatch[] } {
+function getLayerOpacity({ projection, settings, dimming }: SceneContext): number {
+  if (!settings.showPhotographs) return 0;
+  return dimming.diffuseOpacity * getRampFraction(projection.camera.fovDeg, HIDDEN_FOV_DEG, OPAQUE_FOV_DEG);
+}
+
+/** Whether the object has a photograph, and photographs are at least half opaque in this view. */
+export function isPhotographShown(objectId: string, context: SceneContext): boolean {
+  if (getLayerOpacity(context) < 0.5) return false;
+  photographedObjectIds ??= new Set(PHOTOGRAPH_CREDITS.flatMap((credit) => credit.objectIds));
+  return photographedObjectIds.has(objectId);
+}
+
+export function buildPhotographs(context: SceneContext): { patches: ImagePatch[] } {
+  const { projection } = context;
   const patches: ImagePatch[] = [];
-  const layerOpacity =
-    dimming.diffuseOpacity * getRampFraction(projection.camera.fovDeg, HIDDEN_FOV_DEG, OPAQUE_FOV_DEG);
-  if (!settings.showPhotographs || layerOpacity === 0) return { patches };
+  const layerOpacity = getLayerOpacity(context);
+  if (layerOpacity === 0) return { patches };
 
   planes ??= PHOTOGRAPH_PATCHES.map(createPatchPlane);
   for (const plane of planes) {

@@ -1,25 +1,21 @@
+import { hasFigure } from "@/core/catalog/hasFigure";
+
 import { formatCircle, formatCrosshair } from "../pathData";
 import type { LayerContent, PickTarget, SceneContext } from "../types";
 
 const MIN_MARKER_RADIUS = 15;
-/** An object larger than this needs no marker to be found. */
-const MAX_MARKER_RADIUS = 70;
-/** Round a larger disc, the ring would look like an annular eclipse. */
-const MAX_DISC_MARKER_RADIUS = 30;
+/** A larger object needs no marker to be found, and round the Sun the ring would look like an annular eclipse. */
+const MAX_MARKER_RADIUS = 32;
 const TICK_LENGTH = 5;
 
 /** Rings the selected object and names it. `pickTargets` supply its drawn size. */
 export function buildSelectionMarker(context: SceneContext, pickTargets: readonly PickTarget[]): LayerContent {
   const { selectedObject: object, projection, palette, starScale } = context;
-  if (!object || object.type === "constellation" || object.type === "asterism") return {};
+  if (!object || hasFigure(object)) return {};
   const center = projection.projectTarget(object.target);
   const drawnTarget = pickTargets.find((target) => target.objectId === object.id);
   const radius = Math.max(MIN_MARKER_RADIUS, (drawnTarget?.radius ?? 0) + 7);
-  if (
-    radius > (drawnTarget?.isOpaque ? MAX_DISC_MARKER_RADIUS : MAX_MARKER_RADIUS) ||
-    !projection.isOnScreen(center, radius)
-  )
-    return {};
+  if (radius > MAX_MARKER_RADIUS || !projection.isOnScreen(center, radius)) return {};
 
   const isBelowLimit = object.type === "star" && (object.magnitude ?? 0) > starScale.limitingMag - 1;
   const ringPathData = formatCircle(center, radius) + formatCrosshair(center, radius, radius + TICK_LENGTH);

@@ -1,5 +1,6 @@
 import { getZoomFactor } from "../camera";
 import { DENSITY_OFFSETS_MAG } from "../labels/labelStyles";
+import { PATH_UNITS_PER_POINT } from "../pathData";
 import { createStarBatch } from "../stars/starBatch";
 import { getStarRadius } from "../stars/starScale";
 import { visitVisibleStars } from "../stars/visibleStars";
@@ -24,9 +25,9 @@ export function buildStars(context: SceneContext): LayerContent & { starCount: n
   const labels: LabelCandidate[] = [];
   let starCount = 0;
 
-  visitVisibleStars(context, projection.region, (x, y, magnitude, tile, starIndex) => {
+  visitVisibleStars(context, projection.region, (column, row, magnitude, tile, starIndex) => {
     starCount++;
-    addStar(x, y, magnitude, tile, starIndex);
+    addStar(column, row, magnitude, tile, starIndex);
     if (magnitude > nameLimitMag) return;
     const properName = tile.getProperName(starIndex);
     const text = properName ?? (magnitude <= designationLimitMag ? tile.getShortDesignation(starIndex) : undefined);
@@ -37,8 +38,8 @@ export function buildStars(context: SceneContext): LayerContent & { starCount: n
       objectId,
       text,
       kind: properName ? "star" : "designation",
-      x,
-      y,
+      x: column / PATH_UNITS_PER_POINT,
+      y: row / PATH_UNITS_PER_POINT,
       clearance: getStarRadius(magnitude, starScale),
       rank: properName ? magnitude : magnitude + 3,
     });

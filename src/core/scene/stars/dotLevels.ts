@@ -18,6 +18,14 @@ function createSquareDot(side: number, opacityIndex: number): DotLevel {
   return { offsetX: offset, offsetY: offset, outline: `h${side}v${side}h-${side}`, opacityIndex };
 }
 
+/** Under 2.5 points it cannot be told from a circle, and it costs two thirds as much. `diameter` is even. */
+function createHexagonalDot(diameter: number): DotLevel {
+  const side = diameter / 2;
+  const [run, rise] = [Math.round(0.55 * side), Math.round(0.93 * side)];
+  const outline = `h${side}l${run} ${rise}-${run} ${rise}h-${side}l-${run}-${rise}`;
+  return { offsetX: -Math.floor(side / 2), offsetY: -rise, outline, opacityIndex: undefined };
+}
+
 /** Two cubic curves, which are within 2% of a circle. */
 function createRoundDot(diameter: number): DotLevel {
   const handle = Math.round((2 * diameter) / 3);
@@ -29,5 +37,6 @@ function createRoundDot(diameter: number): DotLevel {
 export const DOT_LEVELS: readonly DotLevel[] = [
   ...[3, 4, 5, 6, 7, 8, 9, 10].map((side) => createSquareDot(side, 0)),
   ...[9, 10].map((side) => createSquareDot(side, 1)),
-  ...[12, 14, 16, 18, 22, 24, 28, 30].map(createRoundDot),
+  ...[12, 14, 16, 18].map(createHexagonalDot),
+  ...[22, 24, 28, 30].map(createRoundDot),
 ];

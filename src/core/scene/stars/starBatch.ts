@@ -1,7 +1,7 @@
 import { PATH_UNITS_PER_POINT, toPathUnits } from "../pathData";
 import type { Glow, PathShape, SceneContext } from "../types";
 import { DOT_LEVELS, WHITE_DOT_OPACITIES } from "./dotLevels";
-import { getColorClass, getGlowRadius, getStarLevel, GLOW_LEVEL, WHITE_COLOR_CLASS } from "./starScale";
+import { getColorClass, getGlowRadius, GLOW_LEVEL, WHITE_COLOR_CLASS } from "./starScale";
 import type { StarVisitor } from "./visibleStars";
 
 /** Collects stars into as few shapes as their colours allow. */
@@ -24,17 +24,16 @@ const columnTexts = new Array<string | undefined>(PREALLOCATED_COORDINATE_COUNT)
 const rowTexts = new Array<string | undefined>(PREALLOCATED_COORDINATE_COUNT);
 
 /** A four-pointed star. */
-function formatSpikes(x: number, y: number, radius: number): string {
+function formatSpikes(column: number, row: number, radius: number): string {
   const waist = toPathUnits(0.45 + radius / 70);
   const ray = toPathUnits(radius);
   const edges = [ray, -waist, waist, -ray, waist, ray, ray, waist, -ray, waist, -waist, ray, -waist, -ray];
-  return `M${toPathUnits(x) - ray - waist} ${toPathUnits(y)}l${edges.join(" ")}Z`;
+  return `M${column - ray - waist} ${row}l${edges.join(" ")}Z`;
 }
 
 export function createStarBatch({ starScale, settings, palette }: SceneContext): StarBatch {
   const { starColors, spikes } = settings;
-  // Local copies, because with inline requires every use of an import is a function call.
-  const [unitsPerPoint, dotLevels, getLevel] = [PATH_UNITS_PER_POINT, DOT_LEVELS, getStarLevel];
+  const { levelLimitsMag } = starScale;
   const createBucket = (fill: string, opacity: number) => ({
     fill,
     opacity,
@@ -46,33 +45,37 @@ export function createStarBatch({ starScale, settings, palette }: SceneContext):
   const colorBuckets = [...palette.starColors, palette.starWhite].map((color) => createBucket(color, 1));
   const glows: Glow[] = [];
   let spikePathData = "";
+  let level = 0;
 
   const getShownColorClass = (colorIndexBV: number): number =>
     starColors ? getColorClass(colorIndexBV) : WHITE_COLOR_CLASS;
 
   return {
-    addStar(x, y, magnitude, tile, starIndex) {
-      const level = getLevel(magnitude, starScale);
+    addStar(starColumn, starRow, magnitude, tile, starIndex) {
+      // Each tile's stars arrive brightest first, so the level is nearly always that of the previous star.
+      while (magnitude > levelLimitsMag[level]) level--;
+      while (level < GLOW_LEVEL && magnitude <= levelLimitsMag[level + 1]) level++;
+
       if (magnitude < SPIKE_LIMIT_MAG && spikes) {
         spikePathData += formatSpikes(
-          x,
-          y,
+          starColumn,
+          starRow,
           0.9 * getGlowRadius(magnitude, starScale) * Math.min(1, level / GLOW_LEVEL),
         );
       }
-      if (level >= dotLevels.length) {
+      if (level === GLOW_LEVEL) {
         glows.push({
-          x,
-          y,
+          x: starColumn / PATH_UNITS_PER_POINT,
+          y: starRow / PATH_UNITS_PER_POINT,
           radius: getGlowRadius(magnitude, starScale),
           colorClass: getShownColorClass(tile.colorIndexes[starIndex]),
         });
         return;
       }
 
-      const { offsetX, offsetY, outline, opacityIndex } = dotLevels[level];
-      const column = ((x * unitsPerPoint) | 0) + offsetX;
-      const row = ((y * unitsPerPoint) | 0) + offsetY;
+      const { offsetX, offsetY, outline, opacityIndex } = DOT_LEVELS[level];
+      const column = starColumn + offsetX;
+      const row = starRow + offsetY;
       if (column < 0 || row < 0) return;
       const bucket =
         opacityIndex === undefined

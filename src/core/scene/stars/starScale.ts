@@ -12,6 +12,8 @@ export interface StarScale {
   deepLimitingMag: number;
   /** Stars fade as they approach this. It is `limitingMag` before the cap of 12 is applied. */
   fadeOutMag: number;
+  /** The faintest magnitude drawn at each level, from 0 to `GLOW_LEVEL`. */
+  levelLimitsMag: readonly number[];
   /** A star of this magnitude is drawn at `REFERENCE_LEVEL`. */
   referenceMag: number;
   minGlowRadius: number;
@@ -26,7 +28,7 @@ const MAG_PER_LEVEL = 0.3;
 const FADE_MAG_PER_LEVEL = 0.05;
 
 /** The upper B−V limit of each colour class but the last. */
-export const STAR_COLOR_CLASS_LIMITS = [-0.02, 0.4, 0.9, 1.45] as const;
+const STAR_COLOR_CLASS_LIMITS = [-0.02, 0.4, 0.9, 1.45] as const;
 export const WHITE_COLOR_CLASS = STAR_COLOR_CLASS_LIMITS.length + 1;
 
 const MAX_LIMITING_MAG = DISPLAY_OPTIONS.limitingMag.max;
@@ -40,28 +42,34 @@ function getDeepTierLimitMag(fovDeg: number): number {
   return interpolateNumber(7, MAX_LIMITING_MAG, getRampFraction(fovDeg, DEEP_TIER_MAX_FOV_DEG, DEEP_TIER_FULL_FOV_DEG));
 }
 
+/** A star drops through the levels as it nears `fadeOutMag`, so that it fades in on zoom rather than popping. */
+function listLevelLimits(referenceMag: number, fadeOutMag: number): number[] {
+  const limitsMag = [Infinity];
+  for (let level = 1; level <= GLOW_LEVEL; level++) {
+    limitsMag.push(
+      Math.min(referenceMag - (level - REFERENCE_LEVEL) * MAG_PER_LEVEL, fadeOutMag - level * FADE_MAG_PER_LEVEL),
+    );
+  }
+  return limitsMag;
+}
+
 /** `baseLimitingMag` is the limit at 1× zoom. It rises by one magnitude for each doubling of the zoom, up to 12. */
 export function createStarScale(baseLimitingMag: number, fovDeg: number): StarScale {
   const zoomDoublings = Math.log2(getZoomFactor(fovDeg));
-  const limitingMag = Math.min(MAX_LIMITING_MAG, baseLimitingMag + zoomDoublings);
+  const fadeOutMag = baseLimitingMag + zoomDoublings;
+  const limitingMag = Math.min(MAX_LIMITING_MAG, fadeOutMag);
+  const referenceMag = Math.min(13, DISPLAY_OPTIONS.limitingMag.defaultValue + 0.92 * zoomDoublings);
   // Glows shrink in the narrowest fields so that close double stars separate.
   const closeUpFraction = getRampFraction(fovDeg, 1.5, MIN_FOV_DEG);
   return {
     limitingMag,
     deepLimitingMag: Math.min(limitingMag, getDeepTierLimitMag(fovDeg)),
-    fadeOutMag: baseLimitingMag + zoomDoublings,
-    referenceMag: Math.min(13, DISPLAY_OPTIONS.limitingMag.defaultValue + 0.92 * zoomDoublings),
+    fadeOutMag,
+    levelLimitsMag: listLevelLimits(referenceMag, fadeOutMag),
+    referenceMag,
     minGlowRadius: interpolateNumber(9.5, 8, closeUpFraction),
     maxGlowRadius: interpolateNumber(30, 8.5, closeUpFraction),
   };
-}
-
-/** Returns an index into `DOT_LEVELS`, or `GLOW_LEVEL` or more. It never rises as `magnitude` does. */
-export function getStarLevel(magnitude: number, scale: StarScale): number {
-  const brightnessLevel = REFERENCE_LEVEL + (scale.referenceMag - magnitude) / MAG_PER_LEVEL;
-  const fadeLevel = (scale.fadeOutMag - magnitude) / FADE_MAG_PER_LEVEL;
-  const level = brightnessLevel < fadeLevel ? brightnessLevel : fadeLevel;
-  return level > 0 ? level | 0 : 0;
 }
 
 export function getGlowRadius(magnitude: number, scale: StarScale): number {
@@ -71,7 +79,7 @@ export function getGlowRadius(magnitude: number, scale: StarScale): number {
 
 /** Returns the radius of the visibly bright part of a star. */
 export function getStarRadius(magnitude: number, scale: StarScale): number {
-  return getStarLevel(magnitude, scale) >= GLOW_LEVEL ? 0.4 * getGlowRadius(magnitude, scale) : 2;
+  return magnitude <= scale.levelLimitsMag[GLOW_LEVEL] ? 0.4 * getGlowRadius(magnitude, scale) : 2;
 }
 
 /** `colorIndexBV` is NaN when unknown. */

@@ -9,7 +9,7 @@ import { resyncTelescope } from "@/core/pointing/telescopeAlignment";
 import { findSyncReference } from "@/core/pointing/telescopeReferences";
 import type { Scene } from "@/core/scene/buildScene";
 import { MS_PER_MINUTE } from "@/core/time/units";
-import { useSceneSample } from "@/features/sky/useSceneSample";
+import { useSceneSample } from "@/state/useSceneSample";
 import { useSkyGetter, useSkyTime } from "@/state/clock/useSkyTime";
 import { useNotices } from "@/state/NoticeProvider";
 import { usePointingStores, type TelescopeSync } from "@/state/pointing/PointingProvider";

@@ -8,8 +8,8 @@ import { PATH_UNITS_PER_POINT, toPathUnits } from "@/core/scene/pathData";
 import type { BackdropProps } from "./Backdrop";
 import { getPatchBitmap, patchBitmapCount } from "./patchBitmaps.web";
 
-/** Canvas pixels for each layout point in motion, once frames have run late. It exceeds the Milky Way's own detail. */
-const REDUCED_RESOLUTION = 0.75;
+/** Canvas pixels for each layout point in motion, once frames have run late. */
+const REDUCED_RESOLUTION = 0.4;
 const LATE_FRAME_LIMIT = 3;
 
 function drawBackdrop(canvas: HTMLCanvasElement, props: BackdropProps, resolution: number): void {

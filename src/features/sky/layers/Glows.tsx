@@ -2,15 +2,21 @@ import { memo, useId, type ReactElement } from "react";
 import { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 
 import { toPathUnits } from "@/core/scene/pathData";
-import type { SkyPalette } from "@/core/scene/skyPalette";
+import type { ScenePalette } from "@/core/scene/scenePalette";
 import type { Glow } from "@/core/scene/types";
 
 interface GlowsProps {
   glows: readonly Glow[];
-  palette: SkyPalette;
+  palette: ScenePalette;
 }
 
-const GlowGradients = memo(function GlowGradients({ idPrefix, palette }: { idPrefix: string; palette: SkyPalette }) {
+const GlowGradients = memo(function GlowGradients({
+  idPrefix,
+  palette,
+}: {
+  idPrefix: string;
+  palette: ScenePalette;
+}): ReactElement {
   return (
     <Defs>
       {[...palette.starColors, palette.starWhite].map((color, colorClass) => (

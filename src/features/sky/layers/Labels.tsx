@@ -4,15 +4,15 @@ import { StyleSheet, Text, View } from "react-native";
 import { addAlphaChannel } from "@/core/scene/color";
 import { getLabelStyle } from "@/core/scene/labels/labelStyles";
 import type { PlacedLabel } from "@/core/scene/labels/placeLabels";
-import type { SkyPalette } from "@/core/scene/skyPalette";
+import type { ScenePalette } from "@/core/scene/scenePalette";
 import { FONT_FAMILIES } from "@/theme/typography";
 
 interface LabelsProps {
   labels: readonly PlacedLabel[];
-  palette: SkyPalette;
+  palette: ScenePalette;
 }
 
-type LabelTextProps = Pick<PlacedLabel, "text" | "kind" | "size" | "side" | "width"> & { palette: SkyPalette };
+type LabelTextProps = Pick<PlacedLabel, "text" | "kind" | "size" | "side" | "width"> & { palette: ScenePalette };
 
 /** Extra width beyond the estimate, so that a wider font is not truncated. */
 const OVERFLOW_WIDTH = 40;
@@ -20,7 +20,7 @@ const OVERFLOW_WIDTH = 40;
 /** Names on the bright face of the Moon need a backing to be read. */
 const BACKING_OPACITY = 0.6;
 
-const LabelText = memo(function LabelText({ text, kind, size, side, width, palette }: LabelTextProps) {
+const LabelText = memo(function LabelText({ text, kind, size, side, width, palette }: LabelTextProps): ReactElement {
   const { isDisplayFace, ...font } = getLabelStyle(kind, size);
   const alignment = side === "right" ? styles.alignStart : side === "left" ? styles.alignEnd : styles.alignCenter;
   return (
@@ -44,10 +44,16 @@ const LabelText = memo(function LabelText({ text, kind, size, side, width, palet
   );
 });
 
+/** Finer than a device pixel, and short to write. */
+const roundPosition = (points: number): number => Math.round(4 * points) / 4;
+
 /** Each label is laid out once and then moved by a transform, which needs no text layout. */
 export function Labels({ labels, palette }: LabelsProps): ReactElement[] {
   return labels.map(({ key, left, top, text, kind, size, side, width }) => (
-    <View key={key} style={[styles.label, { transform: [{ translateX: left }, { translateY: top }] }]}>
+    <View
+      key={key}
+      style={[styles.label, { transform: [{ translateX: roundPosition(left) }, { translateY: roundPosition(top) }] }]}
+    >
       <LabelText text={text} kind={kind} size={size} side={side} width={width} palette={palette} />
     </View>
   ));

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useMemo } from "react";
+import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ImagePatch } from "@/core/scene/types";
@@ -15,7 +15,7 @@ interface PatchProps {
 /** A patch is laid out once at this size, centred on the origin. A frame changes only its transform and opacity. */
 const LAYOUT_SIZE = 512;
 
-export function Patch({ patch, tintColor }: PatchProps) {
+export function Patch({ patch, tintColor }: PatchProps): ReactElement {
   const image = useMemo(
     () => (
       <Image

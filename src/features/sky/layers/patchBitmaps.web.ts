@@ -11,6 +11,8 @@ const BYTES_PER_PIXEL = 4;
 /** Least recently used first. Null while the image loads, and after it has failed to. */
 const bitmapsByKey = new Map<string, ImageBitmap | null>();
 let cachedBytes = 0;
+/** Three images load at a time, so that two dozen requests do not compete with the first frame. */
+const loadQueues = [Promise.resolve(), Promise.resolve(), Promise.resolve()];
 const loadCount = createStore(0);
 
 /** Increases whenever a bitmap has loaded. */
@@ -52,10 +54,13 @@ export function getPatchBitmap(imageId: string, tintColor: string | undefined): 
   bitmapsByKey.delete(key);
   bitmapsByKey.set(key, bitmap ?? null);
   if (bitmap === undefined) {
-    loadBitmap(imageId, tintColor).then(
-      (loadedBitmap) => cacheBitmap(key, loadedBitmap),
-      (error: unknown) => console.warn(`Could not load the patch image "${imageId}".`, error),
-    );
+    const queueIndex = bitmapsByKey.size % loadQueues.length;
+    loadQueues[queueIndex] = loadQueues[queueIndex]
+      .then(() => loadBitmap(imageId, tintColor))
+      .then(
+        (loadedBitmap) => cacheBitmap(key, loadedBitmap),
+        (error: unknown) => console.warn(`Could not load the patch image "${imageId}".`, error),
+      );
   }
   return bitmap ?? null;
 }

@@ -5,7 +5,7 @@ import type { Sky } from "@/core/astro/types";
 import type { SkyObject } from "@/core/catalog/types";
 import { describeSkyPosition } from "@/core/facts/passWording";
 import { findHopObstacle, findNextHopUtcMs } from "@/core/planning/starHops/planStarHop";
-import { formatClockTime, formatRelativeDay } from "@/core/time/formatTime";
+import { formatTimeOfDay, formatRelativeDay } from "@/core/time/formatTime";
 import { useShowInSky } from "@/navigation/useShowInSky";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useTrack } from "@/state/location/useTrack";
@@ -35,7 +35,7 @@ export function NoRouteAdvice({ target, sky }: NoRouteAdviceProps): ReactElement
       {utcMs !== undefined && (
         <Button
           icon="time-outline"
-          label={`Plan for ${formatClockTime(utcMs, timeFormat)} ${formatRelativeDay(utcMs, sky.utcMs, timeFormat.timeZone)}`}
+          label={`Plan for ${formatTimeOfDay(utcMs, timeFormat)} ${formatRelativeDay(utcMs, sky.utcMs, timeFormat.timeZone)}`}
           onPress={() => showInSky({ utcMs })}
         />
       )}

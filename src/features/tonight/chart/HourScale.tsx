@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import type { Night } from "@/core/planning/night/night";
-import { formatClockTime } from "@/core/time/formatTime";
+import { formatTimeOfDay } from "@/core/time/formatTime";
 import { getLabelStepHours, listHourTicks } from "@/core/time/hourTicks";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { createThemedStyles } from "@/theme/theme";
@@ -24,7 +24,7 @@ export const HourScale = memo(function HourScale({ night, scale }: HourScaleProp
   const labelStepHours = getLabelStepHours(scale.axis, scale.width, LABEL_WIDTH);
 
   function formatTickLabel(utcMs: number): string {
-    const time = formatClockTime(utcMs, timeFormat);
+    const time = formatTimeOfDay(utcMs, timeFormat);
     return timeFormat.uses24HourClock ? time : time.replace(":00", "");
   }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { clampNumber } from "@/core/math/scalar";
-import { formatClockTime } from "@/core/time/formatTime";
+import { formatTimeOfDay } from "@/core/time/formatTime";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { RADII } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
@@ -28,7 +28,7 @@ export function TimeCursor({ utcMs, isTouched, scale }: TimeCursorProps): ReactE
       <View style={[styles.labelFrame, { left: labelLeft }]}>
         <View style={styles.label}>
           <AppText variant="tag" color="accentLight" allowFontScaling={false} numberOfLines={1}>
-            {formatClockTime(utcMs, useTimeFormat())}
+            {formatTimeOfDay(utcMs, useTimeFormat())}
           </AppText>
         </View>
       </View>

@@ -6,7 +6,7 @@ import { Touchable } from "@/components/Touchable";
 import type { SkyObject } from "@/core/catalog/types";
 import { describeDirection } from "@/core/format/formatDirection";
 import type { BestView } from "@/core/planning/targets/types";
-import { formatClockTime } from "@/core/time/formatTime";
+import { formatTimeOfDay } from "@/core/time/formatTime";
 import { useShowInSky } from "@/navigation/useShowInSky";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
@@ -25,7 +25,7 @@ export function BestViewButton({ object, view, isNow }: BestViewButtonProps): Re
   const clock = useSkyClock();
   const timeFormat = useTimeFormat();
   const showInSky = useShowInSky();
-  const time = `Best ${isNow ? "now" : formatClockTime(view.utcMs, timeFormat)}`;
+  const time = `Best ${isNow ? "now" : formatTimeOfDay(view.utcMs, timeFormat)}`;
   const direction = describeDirection(view);
 
   function showBestView(): void {

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, type ReactElement } from "react";
 import { Image } from "react-native-svg";
 
 import { BODY_SKY_IMAGES } from "@assets/bodies/sky/images";
@@ -12,7 +12,7 @@ interface DiscImageProps {
 }
 
 /** Fills the square that encloses the disc. */
-export const DiscImage = memo(function DiscImage({ imageId, elementId }: DiscImageProps) {
+export const DiscImage = memo(function DiscImage({ imageId, elementId }: DiscImageProps): ReactElement {
   // On iOS a node whose `href` changes keeps showing, and never releases, its old bitmap. The key replaces the node.
   return (
     <Image

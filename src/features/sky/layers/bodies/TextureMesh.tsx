@@ -1,4 +1,4 @@
-import { memo, useId } from "react";
+import { memo, useId, type ReactElement } from "react";
 import { Circle, ClipPath, Defs, G, Path, Use } from "react-native-svg";
 
 import { DISC_RADIUS_UNITS, type MeshShape } from "@/core/scene/bodies/discShapes";
@@ -8,7 +8,7 @@ import { DiscImage } from "./DiscImage";
 type TextureMeshProps = Pick<MeshShape, "imageId" | "pieces">;
 
 /** The pieces share one image through `Use`, because on iOS each `Image` node requests a bitmap of its own. */
-export const TextureMesh = memo(function TextureMesh({ imageId, pieces }: TextureMeshProps) {
+export const TextureMesh = memo(function TextureMesh({ imageId, pieces }: TextureMeshProps): ReactElement {
   const idPrefix = useId();
   return (
     <>

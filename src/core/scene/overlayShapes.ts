@@ -1,5 +1,5 @@
-import { formatPolyline, formatSegment } from "@/core/scene/pathData";
-import { getScreenDistance, type ScreenPoint, type ViewProjection } from "@/core/scene/viewProjection";
+import { formatPolyline, formatSegment } from "./pathData";
+import { getScreenDistance, type ScreenPoint, type ViewProjection } from "./viewProjection";
 
 const ARROWHEAD_LENGTH = 7;
 const ARROWHEAD_HALF_ANGLE_RAD = 0.5;

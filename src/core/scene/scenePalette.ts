@@ -29,7 +29,7 @@ export interface BodyPalette {
 }
 
 /** The colours of the drawing, each as "#RRGGBB". The theme supplies them. */
-export interface SkyPalette {
+export interface ScenePalette {
   /** In ascending order of `sunAltDeg`. Colours between entries are interpolated. */
   atmosphere: readonly AtmosphereColors[];
   starWhite: string;

@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 
 import type { Scene } from "@/core/scene/buildScene";
-import { useSkyViewStores } from "@/state/SkyViewProvider";
+
+import { useSkyViewStores } from "./SkyViewProvider";
 
 /**
  * Returns a value derived from the frame on screen, updated at most once each `intervalMs` and always after the last

@@ -1,6 +1,6 @@
-import type { SkyPalette } from "@/core/scene/skyPalette";
+import type { ScenePalette } from "@/core/scene/scenePalette";
 
-export const NORMAL_SKY_PALETTE: SkyPalette = {
+export const NORMAL_SCENE_PALETTE: ScenePalette = {
   atmosphere: [
     { sunAltDeg: -18, zenith: "#03071A", horizon: "#1F3566", sunGlow: "#1F3566", ground: "#02040B" },
     { sunAltDeg: -12, zenith: "#060E26", horizon: "#27406F", sunGlow: "#5B5878", ground: "#02050D" },
@@ -62,7 +62,7 @@ export const NORMAL_SKY_PALETTE: SkyPalette = {
   },
 };
 
-export const NIGHT_SKY_PALETTE: SkyPalette = {
+export const NIGHT_SCENE_PALETTE: ScenePalette = {
   atmosphere: [
     { sunAltDeg: -18, zenith: "#000000", horizon: "#2A0000", sunGlow: "#2A0000", ground: "#000000" },
     { sunAltDeg: 0, zenith: "#140000", horizon: "#400000", sunGlow: "#600000", ground: "#000000" },
