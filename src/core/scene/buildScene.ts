@@ -53,6 +53,8 @@ export interface Scene {
   discs: BodyDisc[];
   foregroundPaths: PathShape[];
   labels: PlacedLabel[];
+  /** Whether a photograph or a large disc could be behind a label, which then needs a dark backing to be read. */
+  hasBrightPictures: boolean;
   /** Everything selectable except stars, which picking finds in the catalogue. */
   pickTargets: PickTarget[];
   starCount: number;
@@ -77,6 +79,9 @@ const BACKGROUND_LAYERS: readonly SceneLayer[] = [
 
 /** The "Labels" option hides names, but not the lettering of the compass, grids and overlays. */
 const GUIDE_LABEL_KINDS: readonly LabelKind[] = ["compass", "horizontalGrid", "equatorialGrid", "annotation"];
+
+const CLOSE_UP_FOV_DEG = 10;
+const LARGE_DISC_RADIUS = 60;
 
 export function createSceneContext(input: SceneInput): SceneContext {
   const { sky, catalog, settings, palette, selectedObject, camera } = input;
@@ -106,6 +111,7 @@ export function buildScene(input: SceneInput): Scene {
   const stars = buildStars(context);
   const bodies = buildBodies(context);
   const skyLayers: LayerContent[] = [...BACKGROUND_LAYERS.map((buildLayer) => buildLayer(context)), stars, bodies];
+  const patches = skyLayers.flatMap((layer) => layer.patches ?? []);
   const glows = skyLayers.flatMap((layer) => layer.glows ?? []);
   const pickTargets = skyLayers.flatMap((layer) => layer.pickTargets ?? []);
   const foregroundLayers = [
@@ -134,7 +140,7 @@ export function buildScene(input: SceneInput): Scene {
 
   return {
     backgroundColor: atmosphere.backgroundColor,
-    patches: skyLayers.flatMap((layer) => layer.patches ?? []),
+    patches,
     gradients: atmosphere.gradients,
     skyPaths: collectPaths(skyLayers),
     glows,
@@ -146,6 +152,10 @@ export function buildScene(input: SceneInput): Scene {
       previousLabels,
       settings,
     }),
+    hasBrightPictures:
+      input.camera.fovDeg < CLOSE_UP_FOV_DEG &&
+      (opaqueTargets.some((target) => target.radius > LARGE_DISC_RADIUS) ||
+        patches.some((patch) => patch.opacity > 0.5)),
     pickTargets,
     starCount: stars.starCount,
     context,

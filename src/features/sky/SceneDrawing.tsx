@@ -43,7 +43,7 @@ export function SceneDrawing({ scene }: SceneDrawingProps): ReactElement {
         <Bodies discs={scene.discs} />
         <Paths paths={scene.foregroundPaths} />
       </Svg>
-      <Labels labels={scene.labels} palette={palette} />
+      <Labels labels={scene.labels} palette={palette} isBacked={scene.hasBrightPictures} />
     </View>
   );
 }

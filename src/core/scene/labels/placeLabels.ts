@@ -32,7 +32,7 @@ export interface LabelConstraints {
 }
 
 const POINT_SIDES: readonly LabelSide[] = ["right", "left", "below", "above"];
-const AREA_SIDES: readonly LabelSide[] = ["center", "below", "above"];
+const AREA_SIDES: readonly LabelSide[] = ["center", "below", "above", "right", "left"];
 
 /** The screen area, in square points, that each label needs at each density. */
 const AREA_PER_LABEL: Record<DisplaySettings["labelDensity"], number> = { low: 10_000, medium: 6000, high: 3500 };

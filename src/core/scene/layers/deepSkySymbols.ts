@@ -11,7 +11,7 @@ import { isPhotographShown } from "./photographs";
 
 const MIN_SYMBOL_RADIUS = 4;
 /** A larger symbol is drawn fainter, so that it does not compete with the stars, and gives way to a photograph. */
-const LARGE_SYMBOL_RADIUS = 22;
+const LARGE_SYMBOL_RADIUS = 11;
 const DASHED_KINDS: readonly DeepSkyKind[] = ["openCluster", "starGroup", "galaxyGroup", "darkNebula"];
 const ASSUMED_MAGNITUDE = 11;
 
@@ -82,7 +82,7 @@ export function buildDeepSkySymbols(context: SceneContext): LayerContent {
     return { key, pathData: "", stroke: palette.deepSkySymbol, strokeWidth: 0.5, opacity, dashLength };
   };
   const smallPaths = { solid: createPath("deepSky", 0.9), dashed: createPath("deepSkyDashed", 1, 2) };
-  const largePaths = { solid: createPath("deepSkyLarge", 0.3), dashed: createPath("deepSkyLargeDashed", 0.4, 6) };
+  const largePaths = { solid: createPath("deepSkyLarge", 0.4), dashed: createPath("deepSkyLargeDashed", 0.55, 4) };
   const labels: LabelCandidate[] = [];
   const pickTargets: PickTarget[] = [];
 

@@ -10,17 +10,25 @@ import { FONT_FAMILIES } from "@/theme/typography";
 interface LabelsProps {
   labels: readonly PlacedLabel[];
   palette: ScenePalette;
+  isBacked: boolean;
 }
 
-type LabelTextProps = Pick<PlacedLabel, "text" | "kind" | "size" | "side" | "width"> & { palette: ScenePalette };
+type LabelTextProps = Pick<PlacedLabel, "text" | "kind" | "size" | "side" | "width"> & Omit<LabelsProps, "labels">;
 
 /** Extra width beyond the estimate, so that a wider font is not truncated. */
 const OVERFLOW_WIDTH = 40;
 
-/** Names on the bright face of the Moon need a backing to be read. */
-const BACKING_OPACITY = 0.6;
+const BACKING_OPACITY = 0.55;
 
-const LabelText = memo(function LabelText({ text, kind, size, side, width, palette }: LabelTextProps): ReactElement {
+const LabelText = memo(function LabelText({
+  text,
+  kind,
+  size,
+  side,
+  width,
+  palette,
+  isBacked,
+}: LabelTextProps): ReactElement {
   const { isDisplayFace, ...font } = getLabelStyle(kind, size);
   const alignment = side === "right" ? styles.alignStart : side === "left" ? styles.alignEnd : styles.alignCenter;
   return (
@@ -31,10 +39,7 @@ const LabelText = memo(function LabelText({ text, kind, size, side, width, palet
           styles.text,
           font,
           isDisplayFace && styles.displayFace,
-          kind === "surfaceFeature" && [
-            styles.backed,
-            { backgroundColor: addAlphaChannel(palette.labelShadow, BACKING_OPACITY) },
-          ],
+          isBacked && [styles.backed, { backgroundColor: addAlphaChannel(palette.labelShadow, BACKING_OPACITY) }],
           { color: palette.labels[kind], textShadowColor: palette.labelShadow },
         ]}
       >
@@ -48,13 +53,13 @@ const LabelText = memo(function LabelText({ text, kind, size, side, width, palet
 const roundPosition = (points: number): number => Math.round(4 * points) / 4;
 
 /** Each label is laid out once and then moved by a transform, which needs no text layout. */
-export function Labels({ labels, palette }: LabelsProps): ReactElement[] {
+export function Labels({ labels, palette, isBacked }: LabelsProps): ReactElement[] {
   return labels.map(({ key, left, top, text, kind, size, side, width }) => (
     <View
       key={key}
       style={[styles.label, { transform: [{ translateX: roundPosition(left) }, { translateY: roundPosition(top) }] }]}
     >
-      <LabelText text={text} kind={kind} size={size} side={side} width={width} palette={palette} />
+      <LabelText text={text} kind={kind} size={size} side={side} width={width} palette={palette} isBacked={isBacked} />
     </View>
   ));
 }
