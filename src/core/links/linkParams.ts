@@ -47,9 +47,8 @@ export function parseLinkSite(params: LinkParams, reportProblem: ProblemReporter
   const elevationM = parseNumberParam(params, "elev", SITE_RULES.elevation, reportProblem);
   if (latDeg !== undefined && lonDeg !== undefined) return { latDeg, lonDeg, elevationM: elevationM ?? 0 };
   const hasValidPart = (latDeg ?? lonDeg ?? elevationM) !== undefined;
-  if (hasValidPart && (params.lat === undefined || params.lon === undefined)) {
-    reportProblem(formatIgnoredValue("a place needs both lat and lon"));
-  }
+  const isIncomplete = getLinkText(params, "lat") === undefined || getLinkText(params, "lon") === undefined;
+  if (hasValidPart && isIncomplete) reportProblem(formatIgnoredValue("a place needs both lat and lon"));
   return undefined;
 }
 

@@ -4,6 +4,7 @@ import { clampCamera, type Camera, type CameraOrientation } from "@/core/scene/c
 import { getFlightDurationMs, interpolateFlight } from "@/core/scene/motion/flight";
 
 import { createStore, type ReadableStore } from "../store";
+import { createTemporaryChanges, type TemporaryChanges } from "../temporaryChanges";
 
 /** How an instrument turns its image. It does not apply while the motion sensors drive the view. */
 export type ImageOrientation = Pick<Camera, "rollDeg" | "isMirrored">;
@@ -27,7 +28,7 @@ export interface CameraState {
 /** Animates from 0 to 1, replacing any animation in progress. */
 export type ProgressAnimator = (durationMs: number, onProgress: (progress: number) => void) => void;
 
-export interface CameraController extends ReadableStore<CameraState> {
+export interface CameraController extends ReadableStore<CameraState>, TemporaryChanges {
   /** Returns the view at the time of `sky`, by default the present one. */
   getCamera(sky?: Sky): Camera;
   /** Whatever `destination` omits keeps its present value. A destination with only `fovDeg` keeps tracking. */
@@ -39,8 +40,6 @@ export interface CameraController extends ReadableStore<CameraState> {
   setImageOrientation(orientation: ImageOrientation): void;
   /** The view to store, which is the one from before any temporary changes. */
   getPersistentCamera(): Camera;
-  /** Calling the returned function restores the present view. */
-  beginTemporaryChanges(): () => void;
 }
 
 function resolveCamera({ base, trackedTarget, flight, sensorOrientation }: CameraState, getSky: () => Sky): Camera {
@@ -64,10 +63,13 @@ export function createCameraController(
     flight: null,
     sensorOrientation: null,
   });
-  let persistentCamera: Camera | null = null;
 
   const patchState = (changes: Partial<CameraState>): void => store.setValue({ ...store.getValue(), ...changes });
   const getCamera = (sky?: Sky): Camera => resolveCamera(store.getValue(), sky ? () => sky : getSky);
+  const { getSnapshot, ...temporaryChanges } = createTemporaryChanges(
+    () => ({ camera: getCamera(), target: store.getValue().trackedTarget ?? undefined }),
+    ({ camera, target }) => store.setValue(getStateAt({ ...camera, target })),
+  );
 
   function getStateAt({ target, azDeg, altDeg, fovDeg }: CameraDestination): CameraState {
     const state = store.getValue();
@@ -108,15 +110,7 @@ export function createCameraController(
       patchState({ sensorOrientation, trackedTarget: null, base: { ...store.getValue().base, azDeg, altDeg } });
     },
     setImageOrientation: (orientation) => patchState({ base: { ...store.getValue().base, ...orientation } }),
-    getPersistentCamera: () => persistentCamera ?? getCamera(),
-    beginTemporaryChanges() {
-      const camera = getCamera();
-      const target = store.getValue().trackedTarget ?? undefined;
-      persistentCamera = camera;
-      return () => {
-        persistentCamera = null;
-        store.setValue(getStateAt({ ...camera, target }));
-      };
-    },
+    getPersistentCamera: () => getSnapshot()?.camera ?? getCamera(),
+    ...temporaryChanges,
   };
 }

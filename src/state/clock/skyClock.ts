@@ -3,6 +3,7 @@ import type { PlayRate, SessionState, TimeMode } from "@/core/records/session";
 import { getSupportedRange, isInSupportedRange } from "@/core/time/supportedRange";
 
 import { createStore, type ReadableStore } from "../store";
+import { createTemporaryChanges, type TemporaryChanges } from "../temporaryChanges";
 
 export interface SkyClockState {
   timeMode: TimeMode;
@@ -16,7 +17,7 @@ export interface SkyClockState {
 type StoredClock = Pick<SessionState, "timeMode" | "fixedTime" | "rate">;
 
 /** The time that the sky shows. Subscribers are notified of changes of mode and jumps, not of time passing. */
-export interface SkyClock extends ReadableStore<SkyClockState> {
+export interface SkyClock extends ReadableStore<SkyClockState>, TemporaryChanges {
   getUtcMs(): number;
   /** Sky milliseconds for each device millisecond: 0 while paused. */
   getSpeed(): number;
@@ -25,8 +26,6 @@ export interface SkyClock extends ReadableStore<SkyClockState> {
   playAtRate(rate: PlayRate): void;
   returnToNow(): void;
   saveState(): void;
-  /** Stops saving until the returned function is called, which also restores the present state. */
-  beginTemporaryChanges(): () => void;
 }
 
 export function createSkyClock(
@@ -41,7 +40,10 @@ export function createSkyClock(
     anchorDeviceMs: Date.now(),
   });
   let range = { timeZone: getTimeZone(), ...getSupportedRange(getTimeZone()) };
-  let isTemporary = false;
+  const { getSnapshot, ...temporaryChanges } = createTemporaryChanges(
+    () => ({ ...store.getValue(), utcMs: getUtcMs() }),
+    ({ timeMode, utcMs, rate }) => setState(timeMode, utcMs, rate),
+  );
 
   function getSpeed(): number {
     const { timeMode, rate } = store.getValue();
@@ -56,7 +58,7 @@ export function createSkyClock(
   }
 
   function saveState(): void {
-    if (isTemporary) return;
+    if (getSnapshot()) return;
     const { timeMode, rate } = store.getValue();
     saveClock({ timeMode, rate, fixedTime: timeMode === "live" ? null : new Date(getUtcMs()).toISOString() });
   }
@@ -85,14 +87,6 @@ export function createSkyClock(
       setState("live", Date.now(), 1);
       saveState();
     },
-    beginTemporaryChanges() {
-      const { timeMode, rate } = store.getValue();
-      const utcMs = getUtcMs();
-      isTemporary = true;
-      return () => {
-        isTemporary = false;
-        setState(timeMode, utcMs, rate);
-      };
-    },
+    ...temporaryChanges,
   };
 }

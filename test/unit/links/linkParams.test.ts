@@ -26,8 +26,8 @@ test("a latitude out of range discards the site with one notice", () => {
   expect([site, notices]).toEqual([undefined, ["Ignored in the link: lat must be between −90 and 90"]]);
 });
 
-test("a latitude without a longitude is reported", () => {
-  parseLinkSite({ lat: "45" }, reportProblem);
+test.each([{ lat: "45" }, { lat: "45", lon: "" }])("a latitude without a longitude is reported: %j", (params) => {
+  parseLinkSite(params, reportProblem);
   expect(notices).toEqual(["Ignored in the link: a place needs both lat and lon"]);
 });
 
