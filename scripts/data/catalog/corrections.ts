@@ -25,6 +25,7 @@ type DeepSkyCorrection = Partial<
     | "kind"
     | "typeLabel"
     | "caldwellNumber"
+    | "maxFovDeg"
   >
 >;
 
@@ -202,6 +203,8 @@ export const DEEP_SKY_CORRECTIONS: Record<string, DeepSkyCorrection | undefined>
   ngc7217: { magnitude: 10.1 },
   ic10: { magnitude: 10.4 },
   ic356: { magnitude: 10.6 },
+  // The position is the empty centre of the arc, so a symbol of its size would enclose most of Orion.
+  "sh2-276": { maxFovDeg: 0 },
 };
 
 export const STAR_CORRECTIONS: Record<number, StarCorrection | undefined> = {

@@ -8,7 +8,7 @@ import type { BuildContext } from "../buildContext";
 import { CONSTELLATION_CORRECTIONS } from "./corrections";
 import { createNeighborIndex, getEnclosingCone } from "./geometry";
 import { groupBy } from "./groupBy";
-import { readD3Features, type Feature, type LonLat } from "./sources/textSources";
+import { readD3Features, readStellariumText, type Feature, type LonLat } from "./sources/textSources";
 import type { HipparcosStar } from "./stars/mainStars";
 
 type ConstellationFeature = Feature<string, { name: string; gen: string; en: string; rank: string }, LonLat>;
@@ -18,6 +18,7 @@ type AsterismFeature = Feature<string, { n: string; loc: LonLat; p: number }, Lo
 const VERTEX_MATCH_RADIUS_ARCSEC = 60;
 /** Covers the proper motion of every figure star over 1800–2200. */
 const BOUNDS_MARGIN_DEG = 0.3;
+const MINOR_ASTERISM_PRIORITY = 4;
 const GUIDE_LINE_PRIORITY = 6;
 
 /** Display name and aliases, by the source's name. The id derives from the display name, so that must not change. */
@@ -100,13 +101,29 @@ function getAsterismNames(sourceName: string, constellations: readonly Constella
   return ASTERISM_NAMES[sourceName] ?? [name.replaceAll("'", "’")];
 }
 
+/** Stellarium's row is an id, a type and a segment count, then the RA in hours and the Dec of each segment's ends. */
+function readKemblesCascade(context: BuildContext): AsterismFeature {
+  const row = /^TA1 .*/m.exec(readStellariumText(context, "skycultures/western/asterism_lines.fab"));
+  if (!row) throw new Error(`Stellarium's asterism_lines.fab has no row "TA1".`);
+  const ends = [...row[0].matchAll(/(\d+\.\d+) (\d+\.\d+)/g)].map(([, raHours, decDeg]): LonLat => [
+    Number(raHours) * 15,
+    Number(decDeg),
+  ]);
+  const segments = Array.from({ length: ends.length / 2 }, (_, index) => ends.slice(2 * index, 2 * index + 2));
+  return {
+    id: "TA1",
+    properties: { n: "Kemble's Cascade", loc: [0, 0], p: MINOR_ASTERISM_PRIORITY },
+    geometry: { coordinates: segments },
+  };
+}
+
 export function readAsterisms(
   context: BuildContext,
   stars: readonly HipparcosStar[],
   constellations: readonly Constellation[],
 ): Asterism[] {
   const buildFigure = createFigureBuilder(stars);
-  const features = readD3Features<AsterismFeature>(context, "asterisms.json");
+  const features = [...readD3Features<AsterismFeature>(context, "asterisms.json"), readKemblesCascade(context)];
 
   return [...groupBy(features, (feature) => feature.properties.n)].map(([sourceName, parts]) => {
     const [name, ...aliases] = getAsterismNames(sourceName, constellations);

@@ -1,5 +1,6 @@
 import { createDirection, getSphericalAngles, type Vector } from "@/core/math/vector";
 
+import { NAMED_POSITIONS } from "./namedPositions";
 import type { SkyPoint } from "./types";
 
 type PositionIdPrefix = "star" | "point";
@@ -50,8 +51,9 @@ export function formatPositionDesignation(direction: Vector<"j2000">): string {
 
 export function createSkyPoint(direction: Vector<"j2000">): SkyPoint {
   const { ra, raTenths, dec, isSouth } = getPositionFields(direction);
+  const id = createPositionId("point", direction);
   return {
-    id: createPositionId("point", direction),
+    id,
     type: "point",
     name: `${ra[0]}h ${ra[1]}m ${ra[2]}.${raTenths}s, ${isSouth ? "−" : "+"}${dec[0]}° ${dec[1]}′ ${dec[2]}″`,
     aliases: [],
@@ -59,5 +61,6 @@ export function createSkyPoint(direction: Vector<"j2000">): SkyPoint {
     magnitude: null,
     distanceLy: null,
     target: { kind: "fixed", direction },
+    ...NAMED_POSITIONS.get(id),
   };
 }

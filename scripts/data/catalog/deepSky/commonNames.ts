@@ -135,6 +135,7 @@ export const COMMON_NAMES: Record<string, string[] | undefined> = {
   ic4756: ["Graff’s Cluster"],
   ic5070: ["Pelican Nebula"],
   ic5146: ["Cocoon Nebula"],
+  "3c273": ["Quasar 3C 273"],
   b33: ["Horsehead Nebula"],
   b72: ["Snake Nebula"],
   b78: ["Pipe Nebula"],
@@ -147,5 +148,6 @@ export const COMMON_NAMES: Record<string, string[] | undefined> = {
   mel20: ["Alpha Persei Cluster"],
   mel111: ["Coma Star Cluster", "Coma Berenices Cluster"],
   "sh2-155": ["Cave Nebula"],
+  "sh2-276": ["Barnard’s Loop"],
   smc: ["Small Magellanic Cloud", "SMC"],
 };

@@ -1,4 +1,5 @@
 import type { DeepSkyKind, DeepSkyObject } from "@/core/catalog/types";
+import { createDirection } from "@/core/math/vector";
 import { createNameKey, splitNameWords } from "@/core/search/nameWords";
 
 import type { BuildContext } from "../../buildContext";
@@ -24,6 +25,7 @@ const ADDITIONAL_OBJECTS: [id: string, designation: string, stellariumDesignatio
   ["mel111", "Mel 111", "Mel 111", "openCluster"],
   ["cr399", "Cr 399", "Cr 399", "starGroup"],
   ["sh2-155", "Sh2-155", "Sh2 155", "nebula"],
+  ["sh2-276", "Sh2-276", "Sh2 276", "nebula"],
   ["coalsack", "Caldwell 99", "C 99", "darkNebula"],
   ["b33", "Barnard 33", "B 33", "darkNebula"],
   ["b72", "Barnard 72", "B 72", "darkNebula"],
@@ -31,6 +33,26 @@ const ADDITIONAL_OBJECTS: [id: string, designation: string, stellariumDesignatio
   ["b86", "Barnard 86", "B 86", "darkNebula"],
   ["b142", "Barnard 142", "B 142", "darkNebula"],
 ];
+
+/** The sources list it only as the star HIP 60936. The distance is from Astronomy Now, "Seek out 3C 273" (2019). */
+const QUASAR_3C273: DeepSkyObject = {
+  id: "3c273",
+  type: "deepSky",
+  name: "3C 273",
+  designation: "3C 273",
+  aliases: [],
+  kind: "galaxy",
+  typeLabel: "Quasar",
+  messierNumber: null,
+  caldwellNumber: null,
+  target: { kind: "fixed", direction: createDirection(187.2779, 2.0524) },
+  magnitude: 12.9,
+  distanceLy: 2.4e9,
+  majorAxisArcmin: null,
+  minorAxisArcmin: null,
+  positionAngleDeg: null,
+  maxFovDeg: Infinity,
+};
 
 function createObjectId(designation: string): string {
   return designation === "NGC 292" ? "smc" : designation.toLowerCase().replaceAll(" ", "");
@@ -140,7 +162,7 @@ export async function readDeepSkyObjects(context: BuildContext): Promise<DeepSky
   const stellarium = readStellariumDeepSky(context);
   const attestedNames = groupBy(readAttestedNames(context), ({ designation }) => designation);
   const ngcObjects = mergeDuplicates(await readOpenNgc(context)).map((entry) => createNgcObject(entry, stellarium));
-  const objects = [...ngcObjects, ...createAdditionalObjects(stellarium)];
+  const objects = [...ngcObjects, ...createAdditionalObjects(stellarium), QUASAR_3C273];
 
   const ids = new Set(objects.map(({ id }) => id));
   const unknownIds = Object.keys({ ...COMMON_NAMES, ...DEEP_SKY_CORRECTIONS }).filter((id) => !ids.has(id));

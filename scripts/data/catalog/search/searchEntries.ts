@@ -1,3 +1,4 @@
+import { NAMED_POSITIONS } from "@/core/catalog/namedPositions";
 import { SOLAR_SYSTEM_OBJECTS } from "@/core/catalog/solarSystem";
 import type { Asterism, DeepSkyObject } from "@/core/catalog/types";
 import { parseDesignation, splitNameWords } from "@/core/search/nameWords";
@@ -82,6 +83,7 @@ export function createSearchEntries(
       createEntries(id, rank, [["key", [abbreviation, genitive]]]),
     ),
     ...asterisms.flatMap((asterism) => createNamedEntries(asterism, asterism.rank * 2 - 0.5)),
+    ...[...NAMED_POSITIONS].flatMap(([id, names]) => createNamedEntries({ id, ...names }, 0)),
     ...deepSkyObjects.flatMap(createDeepSkyEntries),
     ...[...mainStars, ...companionStars].flatMap((star) => createStarEntries(star, namesById[star.id])),
   ].sort((a, b) => a.score - b.score);

@@ -45,6 +45,6 @@ export function describeObject(object: SkyObject, constellationName: string | un
       return findText(texts, object) ?? describeDeepSkyObject(object, constellationName);
     }
     case "point":
-      return describePoint(constellationName);
+      return findText(showpieceTexts, object) ?? describePoint(constellationName);
   }
 }

@@ -1,5 +1,6 @@
 import { getSeparationDeg, normalizeVector, type Vector } from "@/core/math/vector";
 
+import { NAMED_POSITIONS } from "../namedPositions";
 import { formatPositionDesignation } from "../positionIds";
 import { findGridTiles } from "../skyGrid";
 import type { Star } from "../types";
@@ -21,13 +22,14 @@ export async function loadTychoStar(tiers: readonly StarTier[], position: Vector
       );
       if (starIndex < 0) continue;
       const direction = getPackedVector(tile.directions, starIndex);
-      return createStar({
+      const star = createStar({
         id: tile.getObjectId(starIndex),
         name: `Star ${formatPositionDesignation(direction)}`,
         target: { kind: "fixed", direction: normalizeVector(direction) },
         magnitude: tile.magnitudes[starIndex],
         colorIndexBV: tile.colorIndexes[starIndex],
       });
+      return { ...star, ...NAMED_POSITIONS.get(star.id) };
     }
   }
   return undefined;
