@@ -1,4 +1,3 @@
-import { setStringAsync } from "expo-clipboard";
 import { createURL } from "expo-linking";
 
 import type { LinkSharing } from "../linkSharing";
@@ -6,8 +5,8 @@ import type { LinkSharing } from "../linkSharing";
 export const linkSharing: LinkSharing = {
   async shareLink({ title, path }) {
     const url = createURL(path);
-    if (!("share" in navigator)) {
-      if (!(await setStringAsync(url))) throw new Error(`The clipboard rejected the URL "${url}".`);
+    if (!navigator.share) {
+      await navigator.clipboard.writeText(url);
       return "copied";
     }
     try {
