@@ -19,7 +19,8 @@ const SEPTEMBER_EQUINOX_UTC_MS = Date.UTC(2026, 8, 22);
 const SOLAR_SYSTEM_QUERY = "lat=30&lon=0&time=2027-01-16T22:00:00Z";
 
 /** Hides the bars and panels. The sky then gives their room to its labels. */
-const SKY_ONLY_STYLE = '[data-testid="sky"] ~ *, [role="navigation"], [role="status"] { display: none !important; }';
+const SKY_ONLY_STYLE =
+  ':has(> [data-testid="sky"]) ~ *, [role="navigation"], [role="status"] { display: none !important; }';
 
 /** Returns the link parameters of a place and night that suit `walk`. */
 function getSkyQuery(walk: LoadedWalk): string {

@@ -1,9 +1,11 @@
-import type { ReactElement } from "react";
+import { useContext, type ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/theme";
 import { TEXT_STYLES, type TextVariant } from "@/theme/typography";
+
+import { MaxFontScaleContext } from "./MaxFontScaleContext";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -28,7 +30,12 @@ const VARIANT_COLORS: Record<TextVariant, ColorName> = {
 
 export function AppText({ variant = "body", color, style, ...textProps }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
-    <Text {...textProps} style={[TEXT_STYLES[variant], { color: colors[color ?? VARIANT_COLORS[variant]] }, style]} />
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      {...textProps}
+      style={[TEXT_STYLES[variant], { color: colors[color ?? VARIANT_COLORS[variant]] }, style]}
+    />
   );
 }

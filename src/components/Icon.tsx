@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import type { ColorName } from "@/theme/palettes";
 import { useTheme } from "@/theme/theme";
@@ -13,6 +13,6 @@ interface IconProps {
 }
 
 /** Decorative: the control that holds it carries the accessible name. */
-export function Icon({ name, size = 20, color = "accent" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = "accent" }: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[color]} />;
-}
+});

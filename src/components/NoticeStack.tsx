@@ -8,12 +8,13 @@ import { useStoreValue } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
 
 import { Hint } from "./Hint";
+import { noticeOffsetStore } from "./noticeOffset";
 
 const NOTICE_DURATION_MS = 6000;
 const ACTION_NOTICE_DURATION_MS = 10_000;
 
-/** Clears the top bar of Sky View and the Back link of a page. */
-const TOP_OFFSET = 112;
+/** Clears the Back link of a page. */
+const PAGE_OFFSET = 50;
 
 function TimedNotice({ notice }: { notice: Notice }): ReactElement {
   const { dismissNotice } = useNotices();
@@ -39,8 +40,9 @@ function TimedNotice({ notice }: { notice: Notice }): ReactElement {
 export function NoticeStack(): ReactElement {
   const notices = useStoreValue(useNotices().notices);
   const insets = useSafeAreaInsets();
+  const offset = useStoreValue(noticeOffsetStore) ?? insets.top + PAGE_OFFSET;
   return (
-    <View role="status" style={[styles.stack, { top: insets.top + TOP_OFFSET }]}>
+    <View role="status" style={[styles.stack, { top: offset + SPACING.sm }]}>
       {notices.map((notice) => (
         <TimedNotice key={notice.message} notice={notice} />
       ))}

@@ -47,6 +47,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
   },
-  glass: { backgroundColor: colors.glassThin, borderWidth: 1, borderColor: colors.borderStrong },
-  on: { backgroundColor: colors.selectedFill, borderColor: colors.accent },
+  glass: { backgroundColor: colors.glass, borderWidth: 1, borderColor: colors.borderStrong },
+  on: { backgroundColor: colors.glassSelected, borderColor: colors.accent },
 }));

@@ -4,13 +4,16 @@ import type { TextInput, TextInputProps } from "react-native";
 import { RoundButton } from "./RoundButton";
 import { TextField } from "./TextField";
 
-interface SearchFieldProps extends Pick<TextInputProps, "maxLength" | "onFocus"> {
+interface SearchFieldProps extends Pick<TextInputProps, "autoFocus" | "maxLength" | "onFocus"> {
   query: string;
   onChange(query: string): void;
   /** The accessible name. */
   label?: string;
   placeholder?: string;
 }
+
+/** The placeholder is the only visible label, and it cannot wrap. */
+const MAX_FONT_SCALE = 1.5;
 
 export function SearchField({
   query,
@@ -39,6 +42,7 @@ export function SearchField({
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       spellCheck={false}
       enterKeyHint="search"
       trailing={

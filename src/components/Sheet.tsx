@@ -3,12 +3,14 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDismissKey } from "@/hooks/useDismissKey";
-import { ACTION_BAR_HEIGHT, MAX_OVERLAY_WIDTH, RADII, SPACING } from "@/theme/metrics";
+import { usePanelLayout } from "@/hooks/usePanelLayout";
+import { ACTION_BAR_HEIGHT, MAX_OVERLAY_FONT_SCALE, MAX_OVERLAY_WIDTH, RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
 import { AppText } from "./AppText";
 import { FormScrollView } from "./keyboard/FormScrollView";
 import { useIsKeyboardVisible } from "./keyboard/useIsKeyboardVisible";
+import { MaxFontScaleContext } from "./MaxFontScaleContext";
 import { useModalLayerProps } from "./modal/modalStack";
 import { useDialogFocus } from "./modal/useDialogFocus";
 import { Overlay } from "./Overlay";
@@ -26,25 +28,38 @@ interface SheetProps {
   onClose(): void;
   /** False makes it a low panel that rests on the action bar and leaves the screen behind it undimmed and usable. */
   isModal?: boolean;
+  onHeightChange?(height: number): void;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
 function SheetContent(props: SheetProps): ReactElement {
-  const { title, caption, headerContent, headerAction, onClose, isModal = true, footer, children } = props;
+  const {
+    title,
+    caption,
+    headerContent,
+    headerAction,
+    onClose,
+    onHeightChange,
+    isModal = true,
+    footer,
+    children,
+  } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dialogRef = useRef<View>(null);
   const layerProps = useModalLayerProps(isModal);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { isAtSide, width } = usePanelLayout();
   useDialogFocus(dialogRef, isModal);
   useDismissKey(onClose);
 
+  const panelStyle = isAtSide ? [styles.sidePanel, { width, marginRight: insets.right }] : styles.panel;
   // A keyboard covers the bottom inset and replaces the action bar.
   const restingStyle = isModal
     ? { paddingBottom: insets.bottom }
-    : [styles.panel, { marginBottom: insets.bottom + ACTION_BAR_HEIGHT }];
+    : [panelStyle, { marginBottom: insets.bottom + ACTION_BAR_HEIGHT }];
 
   return (
     <View
@@ -57,7 +72,10 @@ function SheetContent(props: SheetProps): ReactElement {
       style={[styles.overlay, { paddingTop: insets.top + SPACING.sm }]}
     >
       {isModal && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />}
-      <SlideIn style={[styles.sheet, !isKeyboardVisible && restingStyle]}>
+      <SlideIn
+        style={[styles.sheet, !isKeyboardVisible && restingStyle]}
+        onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
+      >
         <View style={styles.header}>
           <View style={styles.headerText}>
             {headerContent ?? (
@@ -84,7 +102,9 @@ function SheetContent(props: SheetProps): ReactElement {
 export function Sheet(props: SheetProps): ReactElement {
   return (
     <Overlay>
-      <SheetContent {...props} />
+      <MaxFontScaleContext value={props.isModal === false ? MAX_OVERLAY_FONT_SCALE : undefined}>
+        <SheetContent {...props} />
+      </MaxFontScaleContext>
     </Overlay>
   );
 }
@@ -110,6 +130,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   panel: { maxHeight: "56%" },
+  sidePanel: { alignSelf: "flex-end" },
   header: {
     flexDirection: "row",
     alignItems: "center",

@@ -104,6 +104,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 46,
+    paddingRight: SPACING.sm,
     fontSize: 16,
     color: colors.textPrimary,
     outlineStyle: "solid",

@@ -1,14 +1,15 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler } from "react-native";
 
-/** While mounted, Android's Back calls `onDismiss` instead of navigating. The most recently mounted caller wins. */
-export function useDismissKey(onDismiss: () => void): void {
+/** While enabled, Android's Back calls `onDismiss` instead of navigating. The most recently enabled caller wins. */
+export function useDismissKey(onDismiss: () => void, isEnabled = true): void {
   const handleDismiss = useEffectEvent(onDismiss);
   useEffect(() => {
+    if (!isEnabled) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       handleDismiss();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -2,10 +2,11 @@ import { useEffect, useEffectEvent } from "react";
 
 const listenerStack: ((event: KeyboardEvent) => void)[] = [];
 
-/** While mounted, Escape calls `onDismiss`. The most recently mounted caller wins. */
-export function useDismissKey(onDismiss: () => void): void {
+/** While enabled, Escape calls `onDismiss`. The most recently enabled caller wins. */
+export function useDismissKey(onDismiss: () => void, isEnabled = true): void {
   const handleDismiss = useEffectEvent(onDismiss);
   useEffect(() => {
+    if (!isEnabled) return;
     function handleKeyDown(event: KeyboardEvent): void {
       if (event.key === "Escape" && listenerStack.at(-1) === handleKeyDown) handleDismiss();
     }
@@ -16,5 +17,5 @@ export function useDismissKey(onDismiss: () => void): void {
       listenerStack.splice(listenerStack.indexOf(handleKeyDown), 1);
       document.removeEventListener("keydown", handleKeyDown, true);
     };
-  }, []);
+  }, [isEnabled]);
 }

@@ -13,3 +13,6 @@ export const MAX_OVERLAY_WIDTH = 520;
 
 /** Excludes the bottom safe-area inset. */
 export const ACTION_BAR_HEIGHT = 60;
+
+/** Larger text in the bars and panels would cover the sky. */
+export const MAX_OVERLAY_FONT_SCALE = 1.4;

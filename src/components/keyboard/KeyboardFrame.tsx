@@ -21,7 +21,10 @@ export function KeyboardFrame({ children }: KeyboardFrameProps): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View style={styles.fill}>{children}</View>
+      {/* If this view were flattened, VoiceOver would ignore the keys as siblings of a modal sheet. */}
+      <View collapsable={false} style={styles.fill}>
+        {children}
+      </View>
       {target && <NightKeyboard key={target.id} target={target} />}
     </KeyboardAvoidingView>
   );

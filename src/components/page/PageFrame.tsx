@@ -1,14 +1,17 @@
+import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useDismissKey } from "@/hooks/useDismissKey";
 import { useGoBack } from "@/navigation/useGoBack";
 import { MAX_PAGE_WIDTH, MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/theme";
 
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
+import { MaxFontScaleContext } from "../MaxFontScaleContext";
 import { Touchable } from "../Touchable";
 import { Wordmark } from "../Wordmark";
 
@@ -18,26 +21,32 @@ interface PageFrameProps {
   children: ReactNode;
 }
 
+/** Back and two tabs must fit across the narrowest phone. */
+const MAX_NAVIGATION_FONT_SCALE = 1.2;
+
 /** The background of a page and its navigation row, which stays in place while the content scrolls. */
 export function PageFrame({ actions, children }: PageFrameProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  useDismissKey(goBack, useIsFocused());
   return (
     <LinearGradient
       role="main"
       colors={[colors.background, colors.surface]}
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={styles.navigationRow}>
-        <Touchable aria-label="Back" onPress={goBack} style={styles.backLink}>
-          <Icon name="chevron-back" />
-          <AppText variant="rowTitle" color="accent" maxFontSizeMultiplier={1.4}>
-            Back
-          </AppText>
-        </Touchable>
-        <View style={styles.actions}>{actions ?? <Wordmark />}</View>
-      </View>
+      <MaxFontScaleContext value={MAX_NAVIGATION_FONT_SCALE}>
+        <View style={styles.navigationRow}>
+          <Touchable aria-label="Back" onPress={goBack} style={styles.backLink}>
+            <Icon name="chevron-back" />
+            <AppText variant="rowTitle" color="accent">
+              Back
+            </AppText>
+          </Touchable>
+          <View style={styles.actions}>{actions ?? <Wordmark />}</View>
+        </View>
+      </MaxFontScaleContext>
       {children}
     </LinearGradient>
   );

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { hasFinePointer } from "@/components/hasFinePointer";
 import { Hint } from "@/components/Hint";
 import type { IconName } from "@/components/Icon";
 import { SlideIn } from "@/components/SlideIn";
@@ -13,12 +14,23 @@ import { useTheme } from "@/theme/theme";
 
 import { useOnViewGestureEnd } from "./useOnViewGestureEnd";
 
+interface HintContent {
+  id: HintId;
+  icon: IconName;
+  message: string;
+}
+
 /** In the order shown. */
-const HINTS: readonly { id: HintId; icon: IconName; message: string }[] = [
+const TOUCH_HINTS: readonly HintContent[] = [
   { id: "moveView", icon: "move-outline", message: "Drag to look around, pinch to zoom" },
   { id: "selectObject", icon: "sparkles-outline", message: "Tap any star to see what it is" },
   { id: "pointToSky", icon: "compass-outline", message: "Tap Point-to-sky, then hold your phone up to the stars" },
   { id: "nightMode", icon: "moon-outline", message: "Out in the dark? Night mode protects your night vision" },
+];
+
+const MOUSE_HINTS: readonly HintContent[] = [
+  { id: "moveView", icon: "move-outline", message: "Drag to look around, scroll to zoom" },
+  { id: "selectObject", icon: "sparkles-outline", message: "Click any star to see what it is" },
 ];
 
 /** Records the hint `id` as completed once `isDone` is true, whether or not it has been shown. */
@@ -48,7 +60,7 @@ export function FirstRunHint(): ReactElement | null {
   useHintCompletion("pointToSky", isPointing);
   useHintCompletion("nightMode", useTheme().isNight);
 
-  const hint = HINTS.find(({ id }) => !completedHints[id]);
+  const hint = (hasFinePointer() ? MOUSE_HINTS : TOUCH_HINTS).find(({ id }) => !completedHints[id]);
   if (!hint || isLoading || !isOwnSky || hasSelection || isPointing) return null;
   return (
     <SlideIn key={hint.id} style={styles.container}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -13,6 +14,7 @@ import { formatObjectSummary } from "@/core/facts/objectSummary";
 import { describeSkyPosition } from "@/core/facts/passWording";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useDismissKey } from "@/hooks/useDismissKey";
 import { useOpenObjectDetail } from "@/navigation/useOpenObjectDetail";
 import { useSky, useTimeFormat } from "@/state/clock/useSkyTime";
 import { useTrack } from "@/state/location/useTrack";
@@ -29,8 +31,6 @@ const BUTTON_COLUMN_WIDTH = 62;
 const THUMBNAIL_SIZE = 56;
 /** In a narrower window the text needs the room. */
 const THUMBNAIL_MIN_WINDOW_WIDTH = 350;
-/** Larger text would cover the sky. Object Detail gives the same facts at any size. */
-const MAX_FONT_SCALE = 1.4;
 
 /** The label card of the selected object. */
 export function SelectionCard({ object }: SelectionCardProps): ReactElement {
@@ -40,6 +40,8 @@ export function SelectionCard({ object }: SelectionCardProps): ReactElement {
   const timeFormat = useTimeFormat();
   const openObjectDetail = useOpenObjectDetail();
   const { selectedObject } = useSkyViewStores();
+  const clearSelection = (): void => selectedObject.setValue(null);
+  useDismissKey(clearSelection, useIsFocused());
   useAnnouncement(`${object.name} selected`);
 
   return (
@@ -57,28 +59,26 @@ export function SelectionCard({ object }: SelectionCardProps): ReactElement {
                 variant="cardTitle"
                 color="accent"
                 numberOfLines={2}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+
                 style={styles.name}
               >
                 {object.name}
               </AppText>
               <Icon name="chevron-forward" size={16} />
             </View>
-            <AppText variant="caption" color="textPrimary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <AppText variant="caption" color="textPrimary">
               {formatObjectSummary(object, sky)}
             </AppText>
-            <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {describeSkyPosition(track, sky, timeFormat)}
-            </AppText>
+            <AppText variant="caption">{describeSkyPosition(track, sky, timeFormat)}</AppText>
             {object.type === "sun" && (
-              <AppText variant="caption" color="danger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              <AppText variant="caption" color="danger">
                 Never look at it directly
               </AppText>
             )}
           </View>
         </Touchable>
         <View style={styles.buttons}>
-          <RoundButton label="Close" icon="close" variant="plain" onPress={() => selectedObject.setValue(null)} />
+          <RoundButton label="Close" icon="close" variant="plain" onPress={clearSelection} />
           <CloseUpButton object={object} closeUpFovDeg={getCloseUpFovDeg(object, sky)} />
         </View>
       </Pane>

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -28,7 +29,7 @@ export function SensorPanel({ title, onClose, children }: SensorPanelProps): Rea
   const isRealSky = isLive && !isRemote;
   const maxHeight = useWindowDimensions().height * MAX_CONTENT_HEIGHT_FRACTION;
   const scrollProps = useScrollProps();
-  useDismissKey(onClose);
+  useDismissKey(onClose, useIsFocused());
   return (
     <SlideIn>
       <Pane isLeading role="region" aria-label={title} style={styles.pane}>

@@ -6,12 +6,14 @@ import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { clampNumber } from "@/core/math/scalar";
 import type { DisplayToggleKey } from "@/core/records/displaySettings";
-import { MAX_OVERLAY_WIDTH, MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
+import { usePanelLayout } from "@/hooks/usePanelLayout";
+import { MAX_OVERLAY_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
 
 import { OptionControl } from "./OptionControl";
 
 interface LayersSheetProps {
   onClose(): void;
+  onHeightChange(height: number): void;
 }
 
 /** The most used come first. The sheet shows two rows of them, so that the centre of the sky stays in view. */
@@ -43,11 +45,12 @@ const GRID_INSET = 4;
 
 const MIN_WINDOW_HEIGHT_FOR_SLIDER = 720;
 
-export function LayersSheet({ onClose }: LayersSheetProps): ReactElement {
+export function LayersSheet({ onClose, onHeightChange }: LayersSheetProps): ReactElement {
   const navigation = useNavigation();
-  const { width, height, fontScale } = useWindowDimensions();
-  const gridWidth = Math.min(width, MAX_OVERLAY_WIDTH) - 2 * GRID_INSET;
-  const columnCount = clampNumber(Math.floor(gridWidth / (MIN_TILE_WIDTH * fontScale)), 1, LAYER_KEYS.length / 2);
+  const { height, fontScale } = useWindowDimensions();
+  const gridWidth = usePanelLayout().width - 2 * GRID_INSET;
+  const minTileWidth = MIN_TILE_WIDTH * Math.min(fontScale, MAX_OVERLAY_FONT_SCALE);
+  const columnCount = clampNumber(Math.floor(gridWidth / minTileWidth), 1, LAYER_KEYS.length / 2);
 
   function openSettings(): void {
     onClose();
@@ -60,6 +63,7 @@ export function LayersSheet({ onClose }: LayersSheetProps): ReactElement {
       isModal={false}
       headerAction={<Button variant="text" label="All settings" onPress={openSettings} style={styles.link} />}
       onClose={onClose}
+      onHeightChange={onHeightChange}
     >
       <View style={styles.grid}>
         {LAYER_KEYS.slice(0, Math.max(MIN_LAYER_COUNT, 2 * columnCount)).map((key) => (

@@ -44,7 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: RADII.pill,
-    backgroundColor: colors.glassThin,
+    backgroundColor: colors.glass,
     pointerEvents: "none",
   },
   text: { fontWeight: "500", fontVariant: ["tabular-nums"] },

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { hasFinePointer } from "@/components/hasFinePointer";
 import { RoundButton } from "@/components/RoundButton";
 import { sessionRecord } from "@/core/records/session";
 import { useCameraController } from "@/state/camera/CameraProvider";
@@ -10,20 +11,28 @@ import { SPACING } from "@/theme/metrics";
 
 /** From a narrower field, pinching back out takes several gestures. */
 const ZOOM_RESET_MAX_FOV_DEG = 30;
+const ZOOM_STEP_FACTOR = 2;
 
 /** The round buttons at the foot of the sky. */
 export function SkyTools(): ReactElement {
   const camera = useCameraController();
   const { openSheet } = useSkyViewStores();
   const isZoomedIn = useStoreSelector(camera, (state) => state.base.fovDeg < ZOOM_RESET_MAX_FOV_DEG);
+  const zoomView = (factor: number): void => void camera.flyTo({ fovDeg: camera.getValue().base.fovDeg / factor });
   return (
     <View style={styles.row}>
       {isZoomedIn && (
         <RoundButton
-          label="Zoom out"
+          label="Wide view"
           icon="contract-outline"
           onPress={() => camera.flyTo({ fovDeg: sessionRecord.defaultValue.fovDeg })}
         />
+      )}
+      {hasFinePointer() && (
+        <>
+          <RoundButton label="Zoom out" icon="remove" onPress={() => zoomView(1 / ZOOM_STEP_FACTOR)} />
+          <RoundButton label="Zoom in" icon="add" onPress={() => zoomView(ZOOM_STEP_FACTOR)} />
+        </>
       )}
       <RoundButton label="Telescope tools" icon="telescope-outline" onPress={() => openSheet.setValue("telescope")} />
     </View>

@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.row,
     borderWidth: 1,
     borderColor: colors.borderStrong,
-    backgroundColor: colors.glassThin,
+    backgroundColor: colors.glass,
   },
   locationRow: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: 5, paddingHorizontal: SPACING.sm },
   locationName: { flexShrink: 1 },

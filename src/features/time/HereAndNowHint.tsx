@@ -6,14 +6,16 @@ import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useRealSky } from "@/state/location/useRealSky";
 import { useRecordField } from "@/state/records/useRecord";
 
-import { BackToNowButton } from "./BackToNowButton";
+import { NightfallShortcut } from "./NightfallShortcut";
+import { TimeShortcut } from "./TimeShortcut";
 
-/** Warns that point-to-sky will not match the real sky, and offers the way back. */
+/** The shortcut between the live sky and another one. While pointing, it warns that the two differ. */
 export function HereAndNowHint(): ReactElement | null {
   const clock = useSkyClock();
   const { isLive, isRemote, returnToRealSky } = useRealSky();
   const isPointing = useRecordField(sessionRecord, "pointMode");
-  if (!isPointing) return isLive ? null : <BackToNowButton onPress={clock.returnToNow} />;
+  if (!isPointing && isLive) return <NightfallShortcut />;
+  if (!isPointing) return <TimeShortcut label="Back to now" icon="arrow-undo-outline" onPress={clock.returnToNow} />;
 
   const differences = [isRemote && "place", !isLive && "time"].filter(Boolean);
   if (differences.length === 0) return null;

@@ -15,10 +15,11 @@ import { TimeSteppers } from "./TimeSteppers";
 
 interface TimeControlSheetProps {
   onClose(): void;
+  onHeightChange(height: number): void;
 }
 
 /** Only the readout and the rail subscribe to the time, so the sheet does not re-render while it plays or is scrubbed. */
-export function TimeControlSheet({ onClose }: TimeControlSheetProps): ReactElement {
+export function TimeControlSheet({ onClose, onHeightChange }: TimeControlSheetProps): ReactElement {
   const clock = useSkyClock();
   const [editedUtcMs, setEditedUtcMs] = useState<number | null>(null);
   const [isRangeErrorShown, setIsRangeErrorShown] = useState(false);
@@ -37,6 +38,7 @@ export function TimeControlSheet({ onClose }: TimeControlSheetProps): ReactEleme
         title="Time Control"
         isModal={false}
         onClose={onClose}
+        onHeightChange={onHeightChange}
         headerContent={<TimeReadout onPress={() => setEditedUtcMs(clock.getUtcMs())} />}
       >
         {isRangeErrorShown && <ErrorText message={OUT_OF_RANGE_MESSAGE} />}

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { stepTime, type TimeStepUnit } from "@/core/time/stepTime";
+import { usePanelLayout } from "@/hooks/usePanelLayout";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { MIN_TARGET_SIZE, RADII } from "@/theme/metrics";
@@ -28,7 +29,7 @@ export function TimeSteppers({ onOutOfRange }: TimeSteppersProps): ReactElement 
   const styles = useStyles();
   const clock = useSkyClock();
   const { timeZone } = useTimeFormat();
-  const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_WIDTH;
+  const isSingleRow = usePanelLayout().width >= SINGLE_ROW_WIDTH;
 
   function applyStep(unit: TimeStepUnit, count: number): void {
     if (!clock.pauseAt(stepTime(clock.getUtcMs(), unit, count, timeZone))) onOutOfRange();

@@ -26,14 +26,16 @@ interface WalkGuideProps {
   onLeave(): void;
 }
 
-/** With large text, the sentences scroll rather than take more than this share of the window's height. */
+/** With large text, the sentences scroll rather than take more than this share of the window's long side. */
 const MAX_TEXT_HEIGHT_FRACTION = 0.2;
+const MAX_TEXT_FONT_SCALE = 2;
 
 export function WalkGuide({ walk, onLeave }: WalkGuideProps): ReactElement {
   const { site } = useActiveLocation();
   const timeFormat = useTimeFormat();
   const scrollProps = useScrollProps();
-  const maxTextHeight = useWindowDimensions().height * MAX_TEXT_HEIGHT_FRACTION;
+  const { width, height } = useWindowDimensions();
+  const maxTextHeight = Math.max(width, height) * MAX_TEXT_HEIGHT_FRACTION;
   const isPointing = useRecordField(sessionRecord, "pointMode");
   const readAloud = useRecordField(tourPreferencesRecord, "readAloud");
   const patchPreferences = useRecordPatch(tourPreferencesRecord);
@@ -60,17 +62,17 @@ export function WalkGuide({ walk, onLeave }: WalkGuideProps): ReactElement {
     <Pane role="region" aria-label={walk.title} style={styles.pane} testID="walk-panel">
       <View style={styles.header}>
         <View style={styles.heading}>
-          <AppText variant="tag" color={timeNote ? "accentLight" : "textSecondary"} maxFontSizeMultiplier={1.4}>
+          <AppText variant="tag" color={timeNote ? "accentLight" : "textSecondary"}>
             {timeNote ?? walk.title}
           </AppText>
-          <AppText variant="rowTitle" color="accent" role="heading" maxFontSizeMultiplier={1.4}>
+          <AppText variant="rowTitle" color="accent" role="heading">
             {stop.title}
           </AppText>
         </View>
         <RoundButton variant="plain" label="Leave walk" icon="close-outline" onPress={onLeave} />
       </View>
       <ScrollView key={stopIndex} {...scrollProps} style={{ maxHeight: maxTextHeight }}>
-        <AppText color="textPrimary" style={styles.text}>
+        <AppText color="textPrimary" maxFontSizeMultiplier={MAX_TEXT_FONT_SCALE} style={styles.text}>
           {stop.text}
         </AppText>
       </ScrollView>

@@ -2,24 +2,26 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Icon } from "@/components/Icon";
+import { Icon, type IconName } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { MIN_TARGET_SIZE, RADII } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
-interface BackToNowButtonProps {
+interface TimeShortcutProps {
+  label: string;
+  icon: IconName;
   onPress(): void;
 }
 
 /** A small capsule inside a full-size touch target. */
-export function BackToNowButton({ onPress }: BackToNowButtonProps): ReactElement {
+export function TimeShortcut({ label, icon, onPress }: TimeShortcutProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label="Back to now" onPress={onPress} style={styles.target}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
       <View style={styles.capsule}>
-        <Icon name="arrow-undo-outline" size={13} />
-        <AppText variant="tag" color="accent" maxFontSizeMultiplier={1.4}>
-          Back to now
+        <Icon name={icon} size={13} />
+        <AppText variant="tag" color="accent">
+          {label}
         </AppText>
       </View>
     </Touchable>
@@ -37,6 +39,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.borderStrong,
-    backgroundColor: colors.glassThin,
+    backgroundColor: colors.glass,
   },
 }));

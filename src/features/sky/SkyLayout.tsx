@@ -1,0 +1,79 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { MaxFontScaleContext } from "@/components/MaxFontScaleContext";
+import { noticeOffsetStore } from "@/components/noticeOffset";
+import { usePanelLayout } from "@/hooks/usePanelLayout";
+import { ACTION_BAR_HEIGHT, MAX_OVERLAY_FONT_SCALE, SPACING } from "@/theme/metrics";
+import { getSkyOffset } from "@/theme/skyLayout";
+
+interface SkyLayoutProps {
+  /** The insets are the heights of the sky that bars and panels cover. */
+  renderSky(topInset: number, bottomInset: number): ReactNode;
+  topContent: ReactNode;
+  bottomContent: ReactNode;
+  /** The height of the non-modal sheet that rests on the action bar, or 0. */
+  sheetHeight: number;
+}
+
+/** Keeps the centre of the sky in view: panels stand beside it in a wide window, and it moves above them in a low one. */
+export function SkyLayout({ renderSky, topContent, bottomContent, sheetHeight }: SkyLayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { isAtSide, width } = usePanelLayout();
+  const [topHeight, setTopHeight] = useState(0);
+  const [panelsHeight, setPanelsHeight] = useState(0);
+
+  const barHeight = insets.bottom + ACTION_BAR_HEIGHT;
+  const opaqueHeight = barHeight + sheetHeight;
+  const stackHeight = sheetHeight > 0 ? opaqueHeight : panelsHeight;
+  const bottomHeight = isAtSide ? barHeight : stackHeight;
+  // The lower edge of the sky must stay behind something opaque.
+  const skyOffset = Math.min(getSkyOffset(height, topHeight, bottomHeight), opaqueHeight);
+  const skyStyle = useAnimatedStyle(() => ({ transform: [{ translateY: withTiming(-skyOffset) }] }));
+
+  useFocusEffect(
+    useCallback(() => {
+      noticeOffsetStore.setValue(topHeight);
+      return () => noticeOffsetStore.setValue(null);
+    }, [topHeight]),
+  );
+
+  return (
+    <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+      <View role="main" style={styles.screen}>
+        <Animated.View style={[StyleSheet.absoluteFill, skyStyle]}>
+          {renderSky(topHeight + skyOffset, bottomHeight - skyOffset)}
+        </Animated.View>
+        <View
+          style={[
+            styles.column,
+            { width, top: 0, paddingTop: insets.top + SPACING.sm },
+            isAtSide && { left: insets.left },
+          ]}
+          onLayout={(event) => setTopHeight(event.nativeEvent.layout.height)}
+        >
+          {topContent}
+        </View>
+        <View
+          style={[
+            styles.column,
+            { width, bottom: 0, paddingBottom: barHeight + SPACING.sm },
+            isAtSide && { right: insets.right },
+          ]}
+          onLayout={(event) => setPanelsHeight(event.nativeEvent.layout.height)}
+        >
+          {bottomContent}
+        </View>
+      </View>
+    </MaxFontScaleContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: "center", overflow: "hidden" },
+  column: { position: "absolute", gap: 6, paddingHorizontal: 10, pointerEvents: "box-none" },
+});
