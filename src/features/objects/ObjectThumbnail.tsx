@@ -21,7 +21,8 @@ export const ObjectThumbnail = memo(function ObjectThumbnail({ object, size }: O
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size, borderRadius: size / 4 }]}>
       {picture ? (
-        <PictureImage picture={picture} />
+        // expo-image keeps showing the previous source until the next one has loaded.
+        <PictureImage key={object.id} picture={picture} />
       ) : (
         <Svg width="100%" height="100%" viewBox={EMBLEM_VIEW_BOX}>
           <ObjectEmblem object={object} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Chip } from "@/components/Chip";
@@ -20,7 +20,7 @@ const CHIPS: { value: SearchFilter; label: string }[] = [
 ];
 
 /** Pressing the selected chip clears the filter. */
-export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
+export const FilterChips = memo(function FilterChips({ filter, onChange }: FilterChipsProps): ReactElement {
   return (
     <ScrollView horizontal {...useScrollProps()} style={styles.strip} contentContainerStyle={styles.chips}>
       {CHIPS.map(({ value, label }) => (
@@ -34,7 +34,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.gutter },

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useCallback, useState, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { hasFinePointer } from "@/components/hasFinePointer";
 import { useIsKeyboardVisible } from "@/components/keyboard/useIsKeyboardVisible";
 import { PageFrame } from "@/components/page/PageFrame";
 import { PageHeading } from "@/components/page/PageHeading";
@@ -21,13 +22,18 @@ const TABS = [
   { value: "favourites", label: "Favourites" },
 ] as const;
 
+const MIN_WINDOW_HEIGHT_FOR_HEADING = 500;
+
 /** The field stays in place while the results scroll, and the heading gives its room to the keyboard. */
 export function SearchPage({ initialQuery }: SearchPageProps): ReactElement {
   const [criteria, setCriteria] = useState<SearchCriteria>({ tab: "all", query: initialQuery, filter: "all" });
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isTall = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_HEADING;
   const contentStyle = usePageContentStyle();
-  const patchCriteria = (changes: Partial<SearchCriteria>): void =>
-    setCriteria((current) => ({ ...current, ...changes }));
+  const patchCriteria = useCallback(
+    (changes: Partial<SearchCriteria>) => setCriteria((current) => ({ ...current, ...changes })),
+    [],
+  );
 
   return (
     <PageFrame
@@ -42,8 +48,12 @@ export function SearchPage({ initialQuery }: SearchPageProps): ReactElement {
       }
     >
       <View style={[contentStyle, styles.header]}>
-        {!isKeyboardVisible && <PageHeading kicker="Find anything" title="Search" />}
-        <SearchField query={criteria.query} onChange={(query) => patchCriteria({ query })} />
+        {isTall && !isKeyboardVisible && <PageHeading kicker="Find anything" title="Search" />}
+        <SearchField
+          autoFocus={hasFinePointer()}
+          query={criteria.query}
+          onChange={(query) => patchCriteria({ query })}
+        />
       </View>
       <SearchResults criteria={criteria} onChange={patchCriteria} />
     </PageFrame>

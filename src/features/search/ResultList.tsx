@@ -1,0 +1,79 @@
+import { memo, type ReactElement, type Ref } from "react";
+import { FlatList, Platform, StyleSheet, View } from "react-native";
+
+import { usePageContentStyle } from "@/components/page/usePageContentStyle";
+import { SectionHeading } from "@/components/SectionHeading";
+import { useScrollProps } from "@/components/useScrollProps";
+import type { Listing, ListingEntry } from "@/core/facts/searchListing";
+import type { SearchFilter } from "@/core/search/types";
+import { MS_PER_MINUTE } from "@/core/time/units";
+import { useSky } from "@/state/clock/useSkyTime";
+import { SPACING } from "@/theme/metrics";
+
+import { FilterChips } from "./FilterChips";
+import { MissingFavouriteRow } from "./MissingFavouriteRow";
+import { SearchResultRow } from "./SearchResultRow";
+
+interface ResultListProps {
+  listing: Listing | undefined;
+  rowLimit: number;
+  initialRowCount: number;
+  filter: SearchFilter;
+  onFilterChange(filter: SearchFilter): void;
+  /** Called near the end of a list that `rowLimit` has cut short. */
+  onLimitReached(): void;
+  emptyContent: ReactElement | null;
+  ref: Ref<FlatList<ListingEntry>>;
+}
+
+/** Memoised, so that a keystroke does not render it until the results have changed. */
+export const ResultList = memo(function ResultList({
+  listing,
+  rowLimit,
+  initialRowCount,
+  filter,
+  onFilterChange,
+  onLimitReached,
+  emptyContent,
+  ref,
+}: ResultListProps): ReactElement {
+  const sky = useSky(MS_PER_MINUTE);
+  const entries = listing?.entries.slice(0, rowLimit) ?? [];
+  return (
+    <FlatList
+      {...useScrollProps()}
+      ref={ref}
+      contentContainerStyle={usePageContentStyle()}
+      // react-native-web dismisses the keyboard on any scroll event, including the reset after a keystroke.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+      data={entries}
+      // New results update the mounted rows, which costs less than replacing them.
+      keyExtractor={(_, index) => String(index)}
+      renderItem={({ item: { objectId, object, alias } }) => (
+        <View style={styles.row}>
+          {object ? (
+            <SearchResultRow object={object} alias={alias} sky={sky} />
+          ) : (
+            <MissingFavouriteRow objectId={objectId} />
+          )}
+        </View>
+      )}
+      initialNumToRender={initialRowCount}
+      windowSize={7}
+      onEndReached={() => entries.length === rowLimit && onLimitReached()}
+      onEndReachedThreshold={0.2}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <FilterChips filter={filter} onChange={onFilterChange} />
+          {listing?.title !== undefined && <SectionHeading title={listing.title} />}
+        </View>
+      }
+      ListEmptyComponent={emptyContent}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xs, marginBottom: 10 },
+  row: { marginBottom: SPACING.sm },
+});
