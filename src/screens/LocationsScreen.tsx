@@ -50,7 +50,11 @@ export function LocationsScreen(): ReactElement {
 
   return (
     <Page kicker="Where you watch from" title="Locations">
-      <TownSearch label="Search for a town or city" onSelect={selectTown} />
+      <TownSearch
+        label="Search for a town or city"
+        autoFocus={activeLocation.source === "none"}
+        onSelect={selectTown}
+      />
       {isLinkActive && (
         <LinkRow
           title={activeLocation.name}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -24,6 +24,9 @@ interface AutoLocationRowProps {
   isSelected: boolean;
 }
 
+/** At the default text size. With less room, the button moves under the text. */
+const MIN_PROBLEM_WIDTH = 150;
+
 function formatCaption(status: AutoLocationStatus, fix: AutoFix | null): string {
   if (status === "locating") return "Finding your position…";
   if (!fix) return "Follows you as you travel";
@@ -39,6 +42,7 @@ export function AutoLocationRow({ isSelected }: AutoLocationRowProps): ReactElem
   const conditions = useRecordField(sessionRecord, "autoConditions");
   const patchSession = useRecordPatch(sessionRecord);
   const [isEditing, setIsEditing] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const problem = AUTO_LOCATION_PROBLEMS[status];
 
   return (
@@ -60,7 +64,12 @@ export function AutoLocationRow({ isSelected }: AutoLocationRowProps): ReactElem
       />
       {isSelected && problem !== undefined && (
         <View style={styles.problem}>
-          <AppText role="status" variant="caption" color="warning" style={styles.problemText}>
+          <AppText
+            role="status"
+            variant="caption"
+            color="warning"
+            style={[styles.problemText, { flexBasis: MIN_PROBLEM_WIDTH * fontScale }]}
+          >
             {problem} Using “{activeLocation.name}” for now.
           </AppText>
           {status === "blocked" ? (
@@ -83,6 +92,12 @@ export function AutoLocationRow({ isSelected }: AutoLocationRowProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  problem: { flexDirection: "row", alignItems: "center", paddingLeft: SPACING.xs },
-  problemText: { flex: 1 },
+  problem: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    paddingLeft: SPACING.xs,
+  },
+  problemText: { flexGrow: 1, flexShrink: 1 },
 });

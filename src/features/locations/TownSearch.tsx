@@ -14,6 +14,7 @@ import { SPACING } from "@/theme/metrics";
 
 interface TownSearchProps {
   label: string;
+  autoFocus?: boolean;
   onSelect(town: Town): void;
 }
 
@@ -55,7 +56,7 @@ function TownResults({ query, onSelect }: { query: string; onSelect(town: Town):
   );
 }
 
-export function TownSearch({ label, onSelect }: TownSearchProps): ReactElement {
+export function TownSearch({ label, autoFocus, onSelect }: TownSearchProps): ReactElement {
   const { towns } = useLocationStores();
   const [query, setQuery] = useState("");
 
@@ -75,6 +76,7 @@ export function TownSearch({ label, onSelect }: TownSearchProps): ReactElement {
       <SearchField
         label={label}
         placeholder={label}
+        autoFocus={autoFocus}
         query={query}
         onChange={setQuery}
         onFocus={preloadTowns}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
+import { Columns } from "@/components/Columns";
 import { Page } from "@/components/page/Page";
 import { SectionHeading } from "@/components/SectionHeading";
 import { Tag } from "@/components/Tag";
@@ -25,6 +26,7 @@ import { AltitudeSection } from "./AltitudeSection";
 import { FactGroups } from "./FactGroups";
 import { FavouriteButton } from "./FavouriteButton";
 import { FinderChart } from "./FinderChart";
+import { GlossaryButton } from "./GlossaryButton";
 import { PictureCard } from "./PictureCard";
 import { PositionPane } from "./PositionPane";
 import { RelatedObjects } from "./RelatedObjects";
@@ -52,6 +54,7 @@ export function ObjectPage({ object }: ObjectPageProps): ReactElement {
       titleTestID="object-name"
       actions={
         <>
+          <GlossaryButton />
           <ShareButton object={object} />
           <FavouriteButton objectId={object.id} />
         </>
@@ -65,19 +68,30 @@ export function ObjectPage({ object }: ObjectPageProps): ReactElement {
         </View>
       )}
       {object.type === "sun" && <SunWarning />}
-      {picture ? <PictureCard picture={picture} name={object.name} /> : <FinderChart object={object} />}
-      <Button variant="primary" icon="locate-outline" label="Centre in sky" onPress={() => showInSky({ object })} />
-      <PositionPane track={track} isFigure={hasFigure(object)} />
+      <Columns
+        first={picture ? <PictureCard picture={picture} name={object.name} /> : <FinderChart object={object} />}
+        second={
+          <>
+            <Button
+              variant="primary"
+              icon="locate-outline"
+              label="Centre in sky"
+              onPress={() => showInSky({ object })}
+            />
+            <PlayTourButton object={object} />
+            <PositionPane track={track} isFigure={hasFigure(object)} />
+            <LogObservationButton object={object} />
+          </>
+        }
+      />
 
       <SectionHeading title="About" />
       <AppText variant="prose" style={styles.description}>
         {description}
       </AppText>
-      <PlayTourButton object={object} />
 
       <AltitudeSection track={track} />
       <StarHopButton object={object} />
-      <LogObservationButton object={object} />
 
       <FactGroups object={object} />
       <RelatedObjects object={object} constellation={constellation} />
