@@ -1,4 +1,5 @@
 import type { Sky } from "@/core/astro/types";
+import { NAMED_POSITIONS } from "@/core/catalog/namedPositions";
 import type { SkyObject } from "@/core/catalog/types";
 import { clampNumber } from "@/core/math/scalar";
 
@@ -32,6 +33,6 @@ export function getFramingFovDeg(object: SkyObject, sky: Sky): number {
     case "moon":
       return object.target.bodyId === "moon" ? 2 : 2 * MIN_FOV_DEG;
     case "point":
-      return 10;
+      return NAMED_POSITIONS.has(object.id) ? NAKED_EYE_FOV_DEG : 10;
   }
 }

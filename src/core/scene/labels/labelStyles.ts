@@ -4,7 +4,7 @@ export interface LabelStyle {
   fontSize: number;
   fontWeight: "400" | "500" | "600" | "700" | "800";
   letterSpacing: number;
-  /** Set in the display face, whose letters are all capitals or small capitals. */
+  /** Set in capitals of the display face. */
   isDisplayFace?: boolean;
 }
 
@@ -49,7 +49,7 @@ function estimateCharacterWidthEm(character: string): number {
 export function estimateLabelSize(text: string, kind: LabelKind, size: LabelSize): { width: number; height: number } {
   const { fontSize, letterSpacing, lineHeight, isDisplayFace } = getLabelStyle(kind, size);
   let widthEm = 0;
-  for (const character of text) widthEm += estimateCharacterWidthEm(character);
+  for (const character of isDisplayFace ? text.toUpperCase() : text) widthEm += estimateCharacterWidthEm(character);
   const width = widthEm * fontSize * (isDisplayFace ? 1.06 : 1) + letterSpacing * text.length;
   return { width: Math.ceil(width), height: lineHeight };
 }

@@ -51,7 +51,7 @@ function getFigureLabels(
     return {
       key: `${object.id}-${index}`,
       objectId: object.id,
-      text: object.type === "constellation" ? text.toUpperCase() : text,
+      text,
       kind: object.type,
       x,
       y,

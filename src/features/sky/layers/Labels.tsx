@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
   alignStart: { alignItems: "flex-start" },
   alignCenter: { alignItems: "center", marginLeft: -OVERFLOW_WIDTH / 2 },
   alignEnd: { alignItems: "flex-end", marginLeft: -OVERFLOW_WIDTH },
-  text: { textShadowRadius: 3, userSelect: "none" },
+  // iOS draws a text shadow only when it has an offset.
+  text: { textShadowRadius: 3, textShadowOffset: { width: 0, height: 0 }, userSelect: "none" },
   backed: { borderRadius: 4, paddingHorizontal: 3, marginHorizontal: -3, overflow: "hidden" },
-  displayFace: { fontFamily: FONT_FAMILIES.display },
+  displayFace: { fontFamily: FONT_FAMILIES.display, textTransform: "uppercase" },
 });
