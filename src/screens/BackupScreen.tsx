@@ -24,6 +24,7 @@ export function BackupScreen(): ReactElement {
   const { isExporting, exportFile } = useFileExport("backup");
   const countRequest = useAsyncValue(useCallback(async () => countItems(await loadDeviceData(stores)), [stores]));
   const counts = useLatestLoadedValue(countRequest);
+  const nonZeroCounts = counts?.filter(({ count }) => count > 0) ?? [];
   const reloadCounts = countRequest.retry;
   useFocusEffect(reloadCounts);
 
@@ -38,7 +39,7 @@ export function BackupScreen(): ReactElement {
       </AppText>
       {isNight && <AppText variant="label">Saving and restoring open a system screen that is not red.</AppText>}
 
-      {counts && <ItemCountGroup title="On this device" counts={counts} />}
+      {nonZeroCounts.length > 0 && <ItemCountGroup title="On this device" counts={nonZeroCounts} />}
       {!counts && countRequest.status === "loading" && <Spinner label="Reading your records" />}
       {countRequest.status === "failed" ? (
         <>

@@ -10,6 +10,7 @@ import { formatLogCsv } from "@/core/log/formatLogCsv";
 import { ChecklistPage } from "@/features/log/ChecklistPage";
 import { EntryListPage } from "@/features/log/EntryListPage";
 import { LogTabs } from "@/features/log/LogTabs";
+import { runInTimeSlices } from "@/hooks/runInTimeSlices";
 import { useAsyncValue } from "@/hooks/useAsyncValue";
 import { useFileExport } from "@/state/backup/useFileExport";
 import { useCatalog } from "@/state/catalog";
@@ -61,7 +62,7 @@ export function ObservingLogScreen(): ReactElement {
           icon="share-outline"
           label="Export CSV"
           disabled={isExporting}
-          onPress={() => exportFile(() => formatLogCsv(entries))}
+          onPress={() => exportFile(() => runInTimeSlices(formatLogCsv(entries)))}
           style={styles.exportButton}
         />
       ) : undefined,

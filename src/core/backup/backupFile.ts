@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { acceptInput, rejectInput, type InputResult } from "@/core/input/inputResult";
-import { logEntrySchema } from "@/core/records/log";
+import { logEntrySchema, type LogEntry } from "@/core/records/log";
 import { isoTimeSchema, SCHEMA_VERSION } from "@/core/records/recordDefinition";
 
 import {
@@ -35,7 +35,7 @@ const backupSchema = v.object({
     v.object(Object.fromEntries(BACKUP_RECORD_NAMES.map((name) => [name, BACKUP_RECORDS[name].schema]))),
     v.transform((records) => records as BackupRecords),
   ),
-  log: v.array(logEntrySchema),
+  log: v.array(v.unknown()),
 });
 
 export function encodeBackup({ records, logPages }: DeviceData, utcMs: number): string {
@@ -55,16 +55,17 @@ function startsLikeBackup(text: string): boolean {
   return expectedStart.startsWith(actualStart);
 }
 
-function describeIssue(issue: v.BaseIssue<unknown>): string {
-  const [sectionKey, itemKey] = (issue.path ?? []).map(({ key }) => key).filter((key) => key !== "records");
+/** `pathKeys` lead from the root of the file to the invalid value. */
+function describeDamage(pathKeys: readonly unknown[]): string {
+  const [sectionKey, itemKey] = pathKeys.filter((key) => key !== "records");
   const label = Object.entries(LIST_LABELS).find(([name]) => name === sectionKey)?.[1] ?? "Settings";
   const section = sectionKey === "createdAt" ? "its date" : `its ${label.toLowerCase()}`;
   const subject = typeof itemKey === "number" ? `item ${itemKey + 1} of ${section}` : section;
   return `This backup is damaged: ${subject} cannot be read.`;
 }
 
-/** Accepts only a wholly valid backup. */
-export function parseBackup(fileText: string): InputResult<Backup> {
+/** Accepts only a wholly valid backup. Yields before each log entry. */
+export function* parseBackup(fileText: string): Generator<void, InputResult<Backup>, void> {
   // Trimming also removes a byte order mark.
   const text = fileText.trim();
   if (text === "") return rejectInput(BACKUP_FILE_ERRORS.empty);
@@ -77,5 +78,14 @@ export function parseBackup(fileText: string): InputResult<Backup> {
   if (header.output.schemaVersion > SCHEMA_VERSION) return rejectInput(BACKUP_FILE_ERRORS.newerVersion);
 
   const backup = v.safeParse(backupSchema, json.output, { abortEarly: true });
-  return backup.success ? acceptInput(backup.output) : rejectInput(describeIssue(backup.issues[0]));
+  if (!backup.success) return rejectInput(describeDamage(backup.issues[0].path?.map(({ key }) => key) ?? []));
+
+  const log: LogEntry[] = [];
+  for (const [index, value] of backup.output.log.entries()) {
+    yield;
+    const entry = v.safeParse(logEntrySchema, value);
+    if (!entry.success) return rejectInput(describeDamage(["log", index]));
+    log.push(entry.output);
+  }
+  return acceptInput({ ...backup.output, log });
 }

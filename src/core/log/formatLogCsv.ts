@@ -3,6 +3,8 @@ import Papa from "papaparse";
 import type { LogEntry } from "@/core/records/log";
 import { getUtcOffsetMs } from "@/core/time/timeZone";
 
+import { splitIntoPages } from "./logPages";
+
 /** Without it, Excel reads a CSV file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF";
 
@@ -28,8 +30,14 @@ const COLUMNS: Record<string, (entry: LogEntry) => string | number | null> = {
   Notes: (entry) => entry.notes,
 };
 
-export function formatLogCsv(entries: readonly LogEntry[]): string {
+/** Yields after each page of entries. */
+export function* formatLogCsv(entries: readonly LogEntry[]): Generator<void, string, void> {
   const cellReaders = Object.values(COLUMNS);
-  const rows = entries.map((entry) => cellReaders.map((readCell) => readCell(entry)));
-  return BYTE_ORDER_MARK + Papa.unparse([Object.keys(COLUMNS), ...rows], { escapeFormulae: FORMULA_PATTERN });
+  const chunks = [Papa.unparse([Object.keys(COLUMNS)])];
+  for (const page of splitIntoPages(entries)) {
+    const rows = page.map((entry) => cellReaders.map((readCell) => readCell(entry)));
+    chunks.push(Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN }));
+    yield;
+  }
+  return BYTE_ORDER_MARK + chunks.join("\r\n");
 }

@@ -8,6 +8,7 @@ import {
 import { BACKUP_FILE_ERRORS, MAX_BACKUP_BYTES, parseBackup } from "@/core/backup/backupFile";
 import { planRestore, type RestorePlan } from "@/core/backup/planRestore";
 import { rejectInput, type InputResult } from "@/core/input/inputResult";
+import { runInTimeSlices } from "@/hooks/runInTimeSlices";
 import type { Documents } from "@/services/documents";
 
 import type { ObservingLog } from "../log/observingLog";
@@ -36,7 +37,8 @@ export async function pickBackup(documents: Documents): Promise<InputResult<Back
   try {
     const document = await documents.pickDocument(MAX_BACKUP_BYTES);
     if (document.status === "cancelled") return null;
-    return document.status === "tooLarge" ? rejectInput(BACKUP_FILE_ERRORS.tooLarge) : parseBackup(document.text);
+    if (document.status === "tooLarge") return rejectInput(BACKUP_FILE_ERRORS.tooLarge);
+    return await runInTimeSlices(parseBackup(document.text));
   } catch {
     return rejectInput(BACKUP_FILE_ERRORS.unreadable);
   }

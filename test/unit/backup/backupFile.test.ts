@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { encodeBackup, parseBackup } from "@/core/backup/backupFile";
 import { pickBackup } from "@/state/backup/backupOperations";
 
+import { runToCompletion } from "../../support/runToCompletion";
 import { BACKUP, BACKUP_TEXT } from "./backupTestSupport";
 
 function editBackupText(editFile) {
@@ -13,7 +14,7 @@ function editBackupText(editFile) {
 
 test("a saved backup is read back whole", () => {
   const text = encodeBackup({ records: BACKUP.records, logPages: [BACKUP.log] }, Date.parse(BACKUP.createdAt));
-  expect(parseBackup(text).value).toMatchObject(BACKUP);
+  expect(runToCompletion(parseBackup(text)).value).toMatchObject(BACKUP);
 });
 
 test.each([
@@ -21,7 +22,7 @@ test.each([
   ["CRLF line ends", BACKUP_TEXT.replaceAll("\n", "\r\n")],
   ["tab indentation", JSON.stringify(JSON.parse(BACKUP_TEXT), null, "\t")],
 ])("a file saved again with %s is read the same", (_, text) => {
-  expect(parseBackup(text).value).toMatchObject(BACKUP);
+  expect(runToCompletion(parseBackup(text)).value).toMatchObject(BACKUP);
 });
 
 test.each([
@@ -34,19 +35,21 @@ test.each([
   ["a missing list", editBackupText((file) => delete file.records.favourites), /its favourites/],
   ["an invalid setting", editBackupText((file) => (file.records.displaySettings.limitingMag = 99)), /its settings/],
 ])("%s is rejected with its cause", (_, text, expectedMessage) => {
-  expect(parseBackup(text).message).toMatch(expectedMessage);
+  expect(runToCompletion(parseBackup(text)).message).toMatch(expectedMessage);
 });
 
 test("a file truncated at any length is reported as cut off", () => {
   for (let length = 1; length < BACKUP_TEXT.trimEnd().length; length++) {
-    expect(parseBackup(BACKUP_TEXT.slice(0, length)).message).toContain("cut off");
+    expect(runToCompletion(parseBackup(BACKUP_TEXT.slice(0, length))).message).toContain("cut off");
   }
 });
 
 test("arbitrary JSON under a valid header is rejected without throwing", () => {
   fc.assert(
     fc.property(fc.jsonValue(), (records) => {
-      expect(parseBackup(editBackupText((file) => (file.records = records))).message).toContain("damaged");
+      expect(runToCompletion(parseBackup(editBackupText((file) => (file.records = records)))).message).toContain(
+        "damaged",
+      );
     }),
   );
 });

@@ -3,13 +3,14 @@ import Papa from "papaparse";
 
 import { formatLogCsv } from "@/core/log/formatLogCsv";
 
+import { runToCompletion } from "../../support/runToCompletion";
 import { createEntry } from "./logTestSupport";
 
 const exportRow = (overrides) =>
-  Papa.parse(formatLogCsv([createEntry(overrides)]), { header: true, newline: "\r\n" }).data[0];
+  Papa.parse(runToCompletion(formatLogCsv([createEntry(overrides)])), { header: true, newline: "\r\n" }).data[0];
 
 test("the file has a byte order mark, a header and CRLF line ends", () => {
-  expect(formatLogCsv([createEntry({ rating: 4, notes: 'Très "net", 48×' })])).toBe(
+  expect(runToCompletion(formatLogCsv([createEntry({ rating: 4, notes: 'Très "net", 48×' })]))).toBe(
     "\uFEFFLocal time,Time zone,UTC,Object,Designation,Type,Place,Equipment,Rating,Notes\r\n" +
       '2026-08-01 00:30:00,Europe/London,2026-07-31 23:30:00,Andromeda Galaxy,M31,Spiral galaxy,Garden,,4,"Très ""net"", 48×"',
   );
@@ -33,4 +34,10 @@ test("any other note is read back unchanged", () => {
       expect(exportRow({ notes: `a${text}` }).Notes).toBe(`a${text}`);
     }),
   );
+});
+
+test("a log of several pages has one row for each entry", () => {
+  const entries = Array.from({ length: 120 }, (_, index) => createEntry({ notes: `Note ${index}` }));
+  const { data } = Papa.parse(runToCompletion(formatLogCsv(entries)), { header: true });
+  expect(data.map((row) => row.Notes)).toEqual(entries.map(({ notes }) => notes));
 });

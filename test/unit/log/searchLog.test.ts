@@ -1,5 +1,6 @@
 import { searchLog } from "@/core/log/searchLog";
 
+import { runToCompletion } from "../../support/runToCompletion";
 import { createEntry } from "./logTestSupport";
 
 const ENTRIES = [
@@ -14,10 +15,7 @@ const ENTRIES = [
 ];
 
 function findIds(query) {
-  const search = searchLog(ENTRIES, query);
-  let step = search.next();
-  while (!step.done) step = search.next();
-  return step.value.map(({ id }) => id);
+  return runToCompletion(searchLog(ENTRIES, query)).map(({ id }) => id);
 }
 
 test.each([

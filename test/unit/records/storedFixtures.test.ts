@@ -7,6 +7,7 @@ import { decodeRecord } from "@/core/records/recordDefinition";
 import { loadDeviceData, restoreBackup } from "@/state/backup/backupOperations";
 
 import storageV1 from "../../fixtures/storage_v1.json";
+import { runToCompletion } from "../../support/runToCompletion";
 import { BACKUP, BACKUP_TEXT } from "../backup/backupTestSupport";
 import { openStores, reopenStores } from "../log/logTestSupport";
 
@@ -35,7 +36,7 @@ test.each(STORAGE_DUMPS.flatMap(Object.entries))("the stored %s opens whole", (k
 
 test("the version 1 backup restores whole onto a new device", async () => {
   const stores = openStores();
-  await restoreBackup(stores, parseBackup(BACKUP_TEXT).value);
+  await restoreBackup(stores, runToCompletion(parseBackup(BACKUP_TEXT)).value);
   expect(await loadDeviceData(reopenStores(stores.storage))).toMatchObject({
     records: BACKUP.records,
     logPages: [BACKUP.log],
