@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { Page } from "@/components/page/Page";
+import type { LightPollution } from "@/core/astro/skyBrightness";
 import { getNightName } from "@/core/planning/night/nightWording";
 import { getZoneAbbreviation } from "@/core/time/timeZone";
-import { LIGHT_POLLUTION_LABELS } from "@/features/locations/lightPollutionLabels";
 import { LocationLink } from "@/features/locations/LocationLink";
 import { NightCard } from "@/features/tonight/NightCard";
 import { PageLink } from "@/features/tonight/PageLink";
@@ -13,6 +13,13 @@ import { useSelectedNight } from "@/features/tonight/useSelectedNight";
 import type { ScreenProps } from "@/navigation/routes";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
+
+const SKY_DESCRIPTIONS: Record<LightPollution, string> = {
+  city: "city sky",
+  suburb: "suburban sky",
+  rural: "rural sky",
+  darkSite: "dark sky",
+};
 
 export function TonightScreen({ navigation }: ScreenProps<"Tonight">): ReactElement {
   const clock = useSkyClock();
@@ -39,9 +46,7 @@ export function TonightScreen({ navigation }: ScreenProps<"Tonight">): ReactElem
         </>
       }
     >
-      <LocationLink
-        detail={`${LIGHT_POLLUTION_LABELS[lightPollution].toLowerCase()} sky · ${[...zoneNames].join(", then ")}`}
-      />
+      <LocationLink detail={`${SKY_DESCRIPTIONS[lightPollution]} · ${[...zoneNames].join(", then ")}`} />
       <NightCard night={night} onSelectNight={selectNight} />
       {!isSkyNight && (
         <Button

@@ -19,12 +19,14 @@ export function ContactTable({ rows }: ContactTableProps): ReactElement {
           <AppText variant="caption" color="textBody" style={styles.label}>
             {label}
           </AppText>
-          <AppText variant="label" style={styles.time}>
-            {time}
-          </AppText>
-          <AppText variant="caption" style={styles.altitude}>
-            {altitude}
-          </AppText>
+          <View style={styles.values}>
+            <AppText variant="label" style={styles.time}>
+              {time}
+            </AppText>
+            <AppText variant="caption" style={styles.altitude}>
+              {altitude}
+            </AppText>
+          </View>
         </View>
       ))}
     </View>
@@ -35,6 +37,14 @@ const useStyles = createThemedStyles((colors) => ({
   table: { gap: 5, padding: 10, borderRadius: RADII.field, backgroundColor: colors.inputFill },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
   label: { flexGrow: 1 },
+  values: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexShrink: 1,
+    alignItems: "center",
+    columnGap: SPACING.sm,
+    marginLeft: "auto",
+  },
   time: { fontVariant: ["tabular-nums"] },
   altitude: { minWidth: 44, textAlign: "right" },
 }));

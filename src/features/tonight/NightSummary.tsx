@@ -21,21 +21,20 @@ export function NightSummary({ night }: NightSummaryProps): ReactElement {
   const showMoment = useShowMoment();
   const { duskUtcMs, dawnUtcMs } = getPhaseBoundaries(night, "day");
   const readouts = [
-    { label: "Sunset", utcMs: duskUtcMs, style: styles.start },
+    { label: "Sunset", utcMs: duskUtcMs },
     {
       label: "Moonless dark",
       utcMs: night.moonlessIntervals.at(0)?.startUtcMs ?? null,
       value: formatDuration(getTotalDurationMs(night.moonlessIntervals)),
-      style: styles.center,
     },
-    { label: "Sunrise", utcMs: dawnUtcMs, style: styles.end },
+    { label: "Sunrise", utcMs: dawnUtcMs },
   ];
 
   return (
     <View style={styles.row}>
-      {readouts.map(({ label, utcMs, value, style }) =>
+      {readouts.map(({ label, utcMs, value }) =>
         utcMs === null ? (
-          <View key={label} accessible style={[styles.readout, style]}>
+          <View key={label} accessible style={styles.readout}>
             <AppText variant="caption">{label}</AppText>
             <AppText variant="readout" color="textSecondary" style={styles.value}>
               None
@@ -46,7 +45,7 @@ export function NightSummary({ night }: NightSummaryProps): ReactElement {
             key={label}
             accessibilityHint="Shows the sky at that time"
             onPress={() => showMoment(roundToMinute(utcMs, timeFormat.timeZone))}
-            style={[styles.readout, style]}
+            style={styles.readout}
           >
             <AppText variant="caption">{label}</AppText>
             <AppText variant="readout" color={value ? "accent" : "textPrimary"} style={styles.value}>
@@ -63,14 +62,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    justifyContent: "space-around",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.md,
   },
-  readout: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
+  readout: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, alignItems: "center" },
   value: { fontSize: 17 },
-  start: { alignItems: "flex-start" },
-  center: { alignItems: "center" },
-  end: { alignItems: "flex-end" },
 });

@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { DataRow } from "@/components/DataRow";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
-import { getPhaseBoundaries, type Night } from "@/core/planning/night/night";
-import { formatRoundedTimeOfDay, formatTimeRange, type TimeFormat } from "@/core/time/formatTime";
+import type { Night } from "@/core/planning/night/night";
+import { buildNightTimetable } from "@/core/planning/night/nightTimetable";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
@@ -15,51 +15,40 @@ interface TwilightTimesProps {
   night: Night;
 }
 
-const TWILIGHTS = [
-  { phase: "civil", name: "Civil" },
-  { phase: "nautical", name: "Nautical" },
-  { phase: "astronomical", name: "Astronomical" },
-] as const;
-
-function listRows(night: Night, timeFormat: TimeFormat): { label: string; value: string; utcMs: number }[] {
-  const createRow = (label: string, utcMs: number | null) =>
-    utcMs === null ? [] : [{ label, utcMs, value: formatRoundedTimeOfDay(utcMs, timeFormat) }];
-  const twilightRows = TWILIGHTS.flatMap(({ phase, name }) => {
-    const { duskUtcMs, dawnUtcMs } = getPhaseBoundaries(night, phase);
-    return [...createRow(`${name} twilight ends`, duskUtcMs), ...createRow(`${name} twilight begins`, dawnUtcMs)];
-  });
-  const moonlessRows = night.moonlessIntervals.map((interval) => ({
-    label: "Moonless dark",
-    utcMs: interval.startUtcMs,
-    value: formatTimeRange(interval, timeFormat),
-  }));
-  return [...twilightRows, ...moonlessRows].sort((a, b) => a.utcMs - b.utcMs);
-}
-
-/** The foot of the night's card: how to use the chart, and a disclosure of the twilight times. */
+/** The foot of the night's card: how to use the chart, and a disclosure of the Sun's times. */
 export function TwilightTimes({ night }: TwilightTimesProps): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const rows = listRows(night, useTimeFormat());
+  const timeFormat = useTimeFormat();
+  const hasTimes = night.bands.length > 1 || night.moonlessIntervals.length > 0;
+  const days = useMemo(
+    () => (isExpanded ? buildNightTimetable(night, timeFormat) : []),
+    [isExpanded, night, timeFormat],
+  );
   return (
     <View style={styles.footer}>
       <View style={styles.row}>
         <AppText variant="caption" style={styles.hint}>
           Touch a moment to see its sky
         </AppText>
-        {rows.length > 0 && (
+        {hasTimes && (
           <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.row}>
             <AppText variant="label" color="accent">
-              Twilight
+              Sun times
             </AppText>
             <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={15} />
           </Touchable>
         )}
       </View>
-      {isExpanded && rows.length > 0 && (
+      {isExpanded && hasTimes && (
         <View style={styles.details}>
-          {rows.map(({ label, value }) => (
-            <DataRow key={label + value} label={label} value={value} />
+          {days.map(({ date, rows }) => (
+            <View key={date}>
+              <AppText variant="sectionLabel">{date}</AppText>
+              {rows.map(({ label, value }) => (
+                <DataRow key={label + value} label={label} value={value} />
+              ))}
+            </View>
           ))}
           <AppText variant="caption">
             The first stars show as civil twilight ends, the constellations as nautical twilight ends, and the faintest
@@ -80,5 +69,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   row: { minHeight: MIN_TARGET_SIZE, flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   hint: { flex: 1 },
-  details: { paddingBottom: SPACING.md },
+  details: { gap: SPACING.sm, paddingBottom: SPACING.md },
 }));

@@ -1,6 +1,7 @@
 import { createEventFeed, extendEventFeed, isFeedComplete } from "@/core/planning/events/eventFeed";
 
-import { LONDON, runToCompletion } from "../tonight/tonightTestSupport";
+import { runToCompletion } from "../../support/runToCompletion";
+import { LONDON } from "../tonight/tonightTestSupport";
 
 function loadFirstPage(startTime, filter) {
   const query = { ...LONDON, startUtcMs: Date.parse(startTime), stars: [], isVisibleOnly: false, ...filter };
@@ -34,4 +35,15 @@ test("the feed is complete at the end of 2200", () => {
   const feed = loadFirstPage("2200-10-01", { kinds: ["season"] });
   expect(feed.events.map(({ season }) => season)).toEqual(["decemberSolstice"]);
   expect(isFeedComplete(feed)).toBe(true);
+});
+
+test("conjunctions in the Sun's glare are omitted", () => {
+  const { events } = loadFirstPage("2027-08-01", { kinds: ["conjunction"] });
+  expect(events.map(({ visibility }) => visibility.status)).not.toContain("nearSun");
+});
+
+test("the Moon and Jupiter are shown well up, although they are closest after setting", () => {
+  const [{ objects, view }] = loadFirstPage("2027-03-18", { kinds: ["conjunction"] }).events;
+  expect(objects.map(({ id }) => id)).toEqual(["moon", "jupiter"]);
+  expect(view.altDeg).toBeGreaterThan(15);
 });

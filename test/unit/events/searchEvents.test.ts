@@ -13,7 +13,7 @@ import {
   REFERENCE_STARS,
   SITES,
 } from "../../support/astronomy";
-import { runToCompletion } from "../tonight/tonightTestSupport";
+import { runToCompletion } from "../../support/runToCompletion";
 
 const STARS = REFERENCE_STARS.filter(({ id }) => EVENT_STAR_IDS.includes(id));
 

@@ -7,9 +7,9 @@ import { computeNight, getPhaseBoundaries } from "@/core/planning/night/night";
 import { findNightEpochDay } from "@/core/planning/night/nightDate";
 import { computeMonthNights, listMonthWeeks } from "@/core/planning/night/nightMonth";
 import { computeNightTimeline } from "@/core/planning/night/nightTimeline";
+import { buildNightTimetable } from "@/core/planning/night/nightTimetable";
 import { describeNightTimeline, describeNightVerdict } from "@/core/planning/night/nightWording";
 import { listStarTransits } from "@/core/planning/night/starTransits";
-import { formatRoundedTimeOfDay } from "@/core/time/formatTime";
 import { listHourTicks } from "@/core/time/hourTicks";
 import { MS_PER_DAY } from "@/core/time/units";
 
@@ -17,7 +17,8 @@ import { fileAssetReader } from "../../../scripts/support/fileAssetReader";
 import { siteArbitrary, utcMsArbitrary } from "../../support/arbitraries";
 import { getErrorSeconds, getReferenceObject, getRowSite } from "../../support/astronomy";
 import { readReferenceTable } from "../../support/referenceTables";
-import { createNight, LONDON, parseEpochDay, runToCompletion, SYDNEY, TROMSO } from "./tonightTestSupport";
+import { runToCompletion } from "../../support/runToCompletion";
+import { createNight, LONDON, parseEpochDay, SYDNEY, TROMSO } from "./tonightTestSupport";
 
 const formatIsoDate = (utcMs) => new Date(utcMs).toISOString().slice(0, 10);
 
@@ -25,10 +26,12 @@ test.each([
   ["London", LONDON, "08:00", "16:20"],
   ["Sydney", SYDNEY, "05:59", "20:09"],
 ])("on 2027-01-15 the Sun rises and sets in %s at the almanac's times", (_, location, expectedRise, expectedSet) => {
-  const { dawnUtcMs } = getPhaseBoundaries(createNight(location, "2027-01-14"), "day");
-  const { duskUtcMs } = getPhaseBoundaries(createNight(location, "2027-01-15"), "day");
-  expect(formatRoundedTimeOfDay(dawnUtcMs, location)).toBe(expectedRise);
-  expect(formatRoundedTimeOfDay(duskUtcMs, location)).toBe(expectedSet);
+  const [{ date, rows }] = buildNightTimetable(createNight(location, "2027-01-15"), location);
+  expect(date).toBe("Fri 15 Jan 2027");
+  expect(rows.slice(0, 2)).toMatchObject([
+    { label: "Sunrise", value: expectedRise },
+    { label: "Sunset", value: expectedSet },
+  ]);
 });
 
 test.each(["civil", "nautical", "astronomical"])("%s twilight ends within 10 s of the reference table", (phase) => {

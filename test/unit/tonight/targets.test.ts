@@ -8,7 +8,8 @@ import { rankTargets } from "@/core/planning/targets/rankTargets";
 import { SHOWPIECES } from "@/core/planning/targets/showpieces";
 
 import { fileAssetReader } from "../../../scripts/support/fileAssetReader";
-import { createNight, LONDON, runToCompletion, SYDNEY, TROMSO } from "./tonightTestSupport";
+import { runToCompletion } from "../../support/runToCompletion";
+import { createNight, LONDON, SYDNEY, TROMSO } from "./tonightTestSupport";
 
 const NEW_MOON_DATE = "2027-01-07";
 const FULL_MOON_DATE = "2027-01-21";
@@ -91,9 +92,29 @@ test("polar day has no targets", () => {
   expect(listTargets("telescope", { location: TROMSO, date: "2027-06-21" })).toEqual([]);
 });
 
+test.each([
+  ["darkSite", true],
+  ["city", false],
+])("in Sydney in July under a %s sky, the Milky Way is listed: %s", (lightPollution, isExpected) => {
+  const targets = listTargets("eye", { location: SYDNEY, date: "2027-07-04", lightPollution });
+  expect(targets.some(({ object }) => object.name === "Galactic Centre")).toBe(isExpected);
+});
+
 test("a January plan runs from the setting autumn sky to the rising spring sky", async () => {
   const { steps } = await createPlan(["m3", "m42", "m31", "m15", "m44"]);
   expect(getIds(steps)).toEqual(["m15", "m31", "m42", "m44", "m3"]);
+});
+
+test("a plan offers a deep-sky object only after nautical twilight", async () => {
+  const [{ window }] = (await createPlan(["m1"])).steps;
+  const sun = observeTarget({ kind: "body", bodyId: "sun" }, createSky(LONDON.site, window.startUtcMs));
+  expect(sun.altDeg).toBeLessThan(-11);
+});
+
+test("a plan's window ends when a circumpolar object drops under the lowest clear altitude", async () => {
+  const [{ object, window }] = (await createPlan(["Vega"])).steps;
+  const middleSky = createSky(LONDON.site, (window.startUtcMs + window.endUtcMs) / 2);
+  expect(observeTarget(object.target, middleSky).altDeg).toBeGreaterThan(10);
 });
 
 test("a plan sets aside the Sun and what never rises", async () => {

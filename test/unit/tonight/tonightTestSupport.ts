@@ -13,9 +13,3 @@ export const TROMSO = createLocation(SITES.tromso, "Europe/Oslo");
 export const parseEpochDay = (date) => Date.parse(date) / MS_PER_DAY;
 
 export const createNight = ({ site, timeZone }, date) => computeNight(site, timeZone, parseEpochDay(date));
-
-export function runToCompletion(generator) {
-  let step = generator.next();
-  while (!step.done) step = generator.next();
-  return step.value;
-}

@@ -1,11 +1,12 @@
 import { createSky } from "@/core/astro/sky";
-import { createTrack } from "@/core/astro/track";
+import { createTrack, findIntervalsAbove, type Track } from "@/core/astro/track";
 import type { Site, TimeInterval } from "@/core/astro/types";
+import { MS_PER_MINUTE } from "@/core/time/units";
 
 import { BRIGHT_PLANETS, createEventId, FAINT_PLANETS, MOON } from "./eventObjects";
 import { createEventView, DISK_FOV_DEG, findHighestViewUtcMs, getNearestViewUtcMs } from "./eventView";
 import { findApproaches, getTopocentricSeparationDeg, type Approach } from "./geometry";
-import type { ConjunctionEvent, EventObject } from "./types";
+import type { ConjunctionEvent, EventObject, EventVisibility } from "./types";
 import { findNightVisibility, findUpIntervals, getAdjacentNights, getMaxSunAltDeg } from "./visibility";
 
 interface ConjunctionPair {
@@ -16,6 +17,12 @@ interface ConjunctionPair {
 
 /** With one object centred, keeps the other inside the short side of a phone's screen. */
 const FOV_PER_SEPARATION = 6;
+
+/** In a briefer window the pair is both on the horizon and in bright twilight. */
+const MIN_VISIBLE_DURATION_MS = 10 * MS_PER_MINUTE;
+
+/** Clear of most trees and houses. */
+const PREFERRED_MIN_ALT_DEG = 15;
 
 export function listConjunctionPairs(stars: readonly EventObject[]): ConjunctionPair[] {
   const pairs: ConjunctionPair[] = [];
@@ -28,6 +35,15 @@ export function listConjunctionPairs(stars: readonly EventObject[]): Conjunction
   return pairs;
 }
 
+/** Returns the time nearest to `approachUtcMs` at which the pair is high enough or, if it never is, its highest. */
+function findClosestViewUtcMs(visibility: EventVisibility, approachUtcMs: number, track: Track): number {
+  if (visibility.status !== "visible") return approachUtcMs;
+  const interval = findIntervalsAbove(track, PREFERRED_MIN_ALT_DEG, visibility.interval).at(0);
+  return interval
+    ? getNearestViewUtcMs({ ...visibility, interval }, approachUtcMs)
+    : findHighestViewUtcMs(visibility, approachUtcMs, track);
+}
+
 function createConjunction(objects: ConjunctionEvent["objects"], site: Site, approach: Approach): ConjunctionEvent {
   const [first, second] = objects;
   const { utcMs, separationDeg } = approach;
@@ -35,10 +51,11 @@ function createConjunction(objects: ConjunctionEvent["objects"], site: Site, app
   const visibility = findNightVisibility(track, utcMs, {
     maxSunAltDeg: Math.min(...objects.map(({ target }) => getMaxSunAltDeg(target, site, utcMs))),
     windows: findUpIntervals(createTrack(first.target, site), getAdjacentNights(site, utcMs)),
+    minDurationMs: MIN_VISIBLE_DURATION_MS,
   });
   // The Moon moves its own width in an hour, whereas a pair of planets looks the same all night.
   const viewUtcMs =
-    first === MOON ? getNearestViewUtcMs(visibility, utcMs) : findHighestViewUtcMs(visibility, utcMs, track);
+    first === MOON ? findClosestViewUtcMs(visibility, utcMs, track) : findHighestViewUtcMs(visibility, utcMs, track);
   const viewSeparationDeg = getTopocentricSeparationDeg(first.target, second.target, createSky(site, viewUtcMs));
   return {
     kind: "conjunction",

@@ -48,6 +48,12 @@ function getNextMonthUtcMs(utcMs: number, timeZone: string): number {
   return resolveWallClock({ year, month: month + 1, day: 1, hour: 0, minute: 0, second: 0 }, timeZone).utcMs;
 }
 
+/** A conjunction in the Sun's glare is omitted, because it is visible from no site. */
+function isListed({ kind, visibility }: SkyEvent, { isVisibleOnly }: EventQuery): boolean {
+  if (isVisibleOnly) return visibility.status === "visible";
+  return kind !== "conjunction" || visibility.status !== "nearSun";
+}
+
 /** Returns `initialFeed` with one more page of whole months. Yields the feed so far. */
 export function* extendEventFeed(initialFeed: EventFeed): Generator<EventFeed, EventFeed, void> {
   const { query } = initialFeed;
@@ -62,7 +68,7 @@ export function* extendEventFeed(initialFeed: EventFeed): Generator<EventFeed, E
       yield feed;
       step = search.next();
     }
-    const matches = step.value.filter(({ visibility }) => !query.isVisibleOnly || visibility.status === "visible");
+    const matches = step.value.filter((event) => isListed(event, query));
     feed = { query, events: matches.length > 0 ? [...feed.events, ...matches] : feed.events, endUtcMs };
   }
   return feed;

@@ -35,7 +35,7 @@ const SET_ALT_DEG = -0.27;
 const INVISIBILITY_REASONS = {
   daylight: "It is up only while the sky is too bright.",
   nearSun: "It is lost in the Sun’s glare.",
-  belowHorizon: "It does not clear the horizon.",
+  belowHorizon: "It is too low or below the horizon at the time.",
   outsidePath: "The Moon’s shadow misses this place.",
 };
 
@@ -52,7 +52,9 @@ export function describeEventVisibility(event: SkyEvent, format: TimeFormat): Vi
         };
   }
   if (visibility.status !== "visible") {
-    return { verdict: "Not visible from here", detail: INVISIBILITY_REASONS[visibility.status] };
+    // The Sun's glare hides the event from every site.
+    const verdict = visibility.status === "nearSun" ? "Not visible" : "Not visible from here";
+    return { verdict, detail: INVISIBILITY_REASONS[visibility.status] };
   }
 
   const { startUtcMs, endUtcMs } = visibility.interval;

@@ -36,6 +36,7 @@ const ECLIPSE_TYPE_NAMES = {
 
 const MAX_NAKED_EYE_PLANET_MAG = 4;
 const MAX_BINOCULAR_PLANET_MAG = 8.5;
+const MIN_NOTICEABLE_PENUMBRAL_MAGNITUDE = 0.6;
 
 /** Never rounds a partial eclipse to none or to a total one. */
 function formatCover(fraction: number): string {
@@ -56,9 +57,10 @@ function describeSolarEclipse({ globalType, local }: SolarEclipseEvent): EventTe
   return { title, summary: `${cover}.${elsewhere}` };
 }
 
-function describeLunarEclipse({ type, visibleType, obscuration }: LunarEclipseEvent): EventText {
+function describeLunarEclipse({ type, visibleType, magnitude, obscuration }: LunarEclipseEvent): EventText {
+  const dimming = magnitude < MIN_NOTICEABLE_PENUMBRAL_MAGNITUDE ? "too little to notice" : "only slightly";
   const appearance = {
-    penumbral: "The Moon crosses Earth’s outer shadow and dims only slightly.",
+    penumbral: `The Moon crosses Earth’s outer shadow and dims ${dimming}.`,
     partial: `Earth’s shadow covers ${formatCover(obscuration)} of the Moon.`,
     total: "Earth’s shadow covers the whole Moon and turns it copper.",
   }[type];

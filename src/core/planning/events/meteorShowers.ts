@@ -31,7 +31,7 @@ export const ANNUAL_SHOWERS: readonly MeteorShower[] = [
   {
     id: "eta-aquariids",
     name: "Eta Aquariids",
-    parentName: "Halley's Comet",
+    parentName: "Halley’s Comet",
     solarLongitudeDeg: { start: 29, peak: 45.5, end: 67 },
     radiant: { raDeg: 338, decDeg: -1, raDrift: 0.9, decDrift: 0.4 },
     speedKmPerSec: 66,
@@ -71,7 +71,7 @@ export const ANNUAL_SHOWERS: readonly MeteorShower[] = [
   {
     id: "orionids",
     name: "Orionids",
-    parentName: "Halley's Comet",
+    parentName: "Halley’s Comet",
     solarLongitudeDeg: { start: 188.5, peak: 208, end: 225 },
     radiant: { raDeg: 95, decDeg: 16, raDrift: 0.7, decDrift: 0.1 },
     speedKmPerSec: 66,
@@ -111,7 +111,7 @@ export const ANNUAL_SHOWERS: readonly MeteorShower[] = [
   {
     id: "geminids",
     name: "Geminids",
-    parentName: "Asteroid Phaethon",
+    parentName: "the asteroid Phaethon",
     solarLongitudeDeg: { start: 251.5, peak: 262.2, end: 268.5 },
     radiant: { raDeg: 112, decDeg: 33, raDrift: 1, decDrift: -0.1 },
     speedKmPerSec: 35,
@@ -131,7 +131,7 @@ export const ANNUAL_SHOWERS: readonly MeteorShower[] = [
   {
     id: "quadrantids",
     name: "Quadrantids",
-    parentName: "Asteroid 2003 EH1",
+    parentName: "the asteroid 2003 EH1",
     solarLongitudeDeg: { start: 276, peak: 283.15, end: 292 },
     radiant: { raDeg: 230, decDeg: 49, raDrift: 0.6, decDrift: -0.2 },
     speedKmPerSec: 41,

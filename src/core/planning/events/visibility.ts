@@ -1,7 +1,7 @@
 import { findIntervalsAboveHorizon } from "@/core/astro/riseSet";
 import { createSky } from "@/core/astro/sky";
 import { getSolarDay } from "@/core/astro/solarDay";
-import { clampToInterval, createIntervalAround, intersectIntervals } from "@/core/astro/timeInterval";
+import { clampToInterval, createIntervalAround, getDurationMs, intersectIntervals } from "@/core/astro/timeInterval";
 import { createTrack, findIntervalsAbove, findIntervalsBelow, type Track } from "@/core/astro/track";
 import { TWILIGHT_SUN_ALT_DEG } from "@/core/astro/twilight";
 import type { Site, Target, TimeInterval } from "@/core/astro/types";
@@ -64,6 +64,7 @@ export function findNightVisibility(
   {
     maxSunAltDeg = getMaxSunAltDeg(track.target, track.site, eventUtcMs),
     windows = getAdjacentNights(track.site, eventUtcMs),
+    minDurationMs = 0,
   } = {},
 ): EventVisibility {
   const elongationDeg = getGeocentricSeparationDeg(track.target, SUN.target, eventUtcMs);
@@ -74,7 +75,9 @@ export function findNightVisibility(
 
   const sunTrack = createTrack(SUN.target, track.site);
   const darkIntervals = windows.flatMap((window) => findIntervalsBelow(sunTrack, maxSunAltDeg, window));
-  const visibleIntervals = intersectIntervals(upIntervals, darkIntervals);
+  const visibleIntervals = intersectIntervals(upIntervals, darkIntervals).filter(
+    (interval) => getDurationMs(interval) >= minDurationMs,
+  );
   return visibleIntervals.length > 0
     ? { status: "visible", interval: getNearestInterval(visibleIntervals, eventUtcMs) }
     : { status: "daylight" };

@@ -56,7 +56,7 @@ function describeDarkness(night: Night, format: TimeFormat): string {
     case "day":
       return "The Sun does not set: it is daylight all night.";
     case "civil":
-      return "No true darkness: twilight stays too bright for stars.";
+      return "No true darkness: bright twilight lasts all night.";
     case "nautical":
       return "No true darkness: only the brighter stars come out.";
     case "astronomical":

@@ -22,7 +22,7 @@ interface TargetEvaluation {
   bestScore: number;
   /** The best score before the middle of the night. */
   eveningScore: number;
-  /** From the first sample at which the object can be observed to the last. */
+  /** The run of consecutive samples, around the best one, at which the object can be observed. */
   window: TimeInterval;
 }
 
@@ -50,21 +50,21 @@ function* sampleSession(session: ObservingSession): Generator<number, SkyConditi
 
 function evaluateTarget(profile: TargetProfile, samples: SkyConditions[], night: Night): TargetEvaluation | null {
   let evaluation: TargetEvaluation | null = null;
+  let window: TimeInterval | null = null;
   for (const sample of samples) {
     const score = scoreTarget(profile, sample);
-    if (score === 0) continue;
+    if (score === 0) {
+      window = null;
+      continue;
+    }
     const { utcMs } = sample.sky;
-    evaluation ??= {
-      profile,
-      bestSample: sample,
-      bestScore: 0,
-      eveningScore: 0,
-      window: { startUtcMs: utcMs, endUtcMs: utcMs },
-    };
-    evaluation.window.endUtcMs = utcMs;
+    window ??= { startUtcMs: utcMs, endUtcMs: utcMs };
+    window.endUtcMs = utcMs;
+    evaluation ??= { profile, bestSample: sample, bestScore: 0, eveningScore: 0, window };
     if (score > evaluation.bestScore) {
       evaluation.bestSample = sample;
       evaluation.bestScore = score;
+      evaluation.window = window;
     }
     if (utcMs <= night.midnightUtcMs) evaluation.eveningScore = evaluation.bestScore;
   }

@@ -2,6 +2,7 @@ import { createSky } from "@/core/astro/sky";
 import type { TimeInterval } from "@/core/astro/types";
 import type { SkyObject } from "@/core/catalog/types";
 
+import { getPhaseBoundaries, type Night } from "../night/night";
 import { evaluateTargets, getBestView, type ObservingSession } from "./evaluateTargets";
 import { getChosenObjectProfile } from "./targetProfile";
 import type { BestView } from "./types";
@@ -9,7 +10,7 @@ import type { BestView } from "./types";
 interface PlanStep {
   object: SkyObject;
   view: BestView;
-  /** From the first moment at which the object can be observed to the last. */
+  /** The uninterrupted time around `view` in which the object can be observed. */
   window: TimeInterval;
 }
 
@@ -24,6 +25,16 @@ function compareSteps(a: PlanStep, b: PlanStep): number {
   return (
     a.view.utcMs - b.view.utcMs || a.window.endUtcMs - b.window.endUtcMs || a.window.startUtcMs - b.window.startUtcMs
   );
+}
+
+/** Removes nautical twilight from the window of a deep-sky object, unless its best view is in that twilight. */
+function excludeBrightTwilight(step: PlanStep, night: Night): PlanStep {
+  if (step.object.type !== "deepSky") return step;
+  const { duskUtcMs, dawnUtcMs } = getPhaseBoundaries(night, "nautical");
+  const startUtcMs = Math.max(step.window.startUtcMs, duskUtcMs ?? -Infinity);
+  const endUtcMs = Math.min(step.window.endUtcMs, dawnUtcMs ?? Infinity);
+  const includesBestView = startUtcMs <= step.view.utcMs && step.view.utcMs <= endUtcMs;
+  return includesBestView ? { ...step, window: { startUtcMs, endUtcMs } } : step;
 }
 
 /** Puts `objects` in the order in which to observe them. Yields the completed fraction. */
@@ -41,7 +52,7 @@ export function* planObservations(
   }));
   const plannedObjects = new Set(steps.map(({ object }) => object));
   return {
-    steps: steps.sort(compareSteps),
+    steps: steps.sort(compareSteps).map((step) => excludeBrightTwilight(step, session.night)),
     unobservableObjects: objects.filter((object) => !plannedObjects.has(object)),
   };
 }

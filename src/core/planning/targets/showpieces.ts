@@ -13,6 +13,7 @@ interface Showpiece extends AppealByInstrument {
  * mean surface brightness but a bright core, and most nebulae are listed with the magnitude of the stars inside them.
  */
 export const SHOWPIECES: Record<string, Showpiece | undefined> = {
+  "point-1745400s290028": { eye: 92, eyeMag: 4.9, note: "The Milky Way at its brightest, split by dark dust" },
   "con-ori": { eye: 82, eyeMag: 2.5, note: "Three belt stars between red Betelgeuse and blue Rigel" },
   "con-sco": { eye: 78, eyeMag: 3.2, note: "A long curling tail below red Antares" },
   "con-cru": { eye: 78, eyeMag: 3, note: "The Southern Cross, which points towards the pole" },

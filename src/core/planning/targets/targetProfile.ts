@@ -63,9 +63,11 @@ function getBodyProfile(object: SolarSystemObject, instrument: Instrument, sky: 
 }
 
 function estimateStarAppeal({ companions }: Star, magnitude: number, instrument: Instrument): number | undefined {
-  if (instrument === "eye") return magnitude <= MAX_BRIGHT_STAR_MAG ? 50 - 8 * magnitude : undefined;
   const companion = companions.at(0);
-  if (!companion || companion.magnitude < magnitude || companion.magnitude > MAX_COMPANION_MAG) return undefined;
+  // A system is listed once, under its brightest star.
+  if (companion && companion.magnitude < magnitude) return undefined;
+  if (instrument === "eye") return magnitude <= MAX_BRIGHT_STAR_MAG ? 50 - 8 * magnitude : undefined;
+  if (!companion || companion.magnitude > MAX_COMPANION_MAG) return undefined;
   const { min, minForBinoculars, max } = SPLITTABLE_SEPARATION_ARCSEC;
   const isResolved = companion.separationArcsec >= (instrument === "binoculars" ? minForBinoculars : min);
   return isResolved && companion.separationArcsec <= max ? 70 - 5 * companion.magnitude : undefined;
