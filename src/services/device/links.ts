@@ -1,4 +1,4 @@
-import { addEventListener, getLinkingURL } from "expo-linking";
+import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 
 import type { LinkSource } from "../links";
 
@@ -6,6 +6,10 @@ export const links: LinkSource = {
   getInitialUrl: getLinkingURL,
   subscribe(listener) {
     const subscription = addEventListener("url", ({ url }) => listener(url));
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Android's process outlives its activity, and would give the last link to the next launch from the home screen.
+      clearInitialURL();
+    };
   },
 };
