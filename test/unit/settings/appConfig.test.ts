@@ -33,6 +33,18 @@ describe("the native configuration after every config plugin has run", () => {
     );
   });
 
+  test("Android leaves the stored positions out of cloud backups", () => {
+    expect(nativeConfig.android.manifest.manifest.application[0].$["android:allowBackup"]).toBe("false");
+  });
+
+  test("a right-to-left system language does not mirror the layout, in which the sky is placed from the left", () => {
+    const androidString = nativeConfig.android.strings.resources.string.find(
+      (element) => element.$.name === "ExpoLocalization_supportsRTL",
+    );
+    expect(androidString._).toBe("false");
+    expect(nativeConfig.ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
   test("iOS has the app's own purpose string for each permission in use, and no other", () => {
     const purposeStrings = Object.entries(nativeConfig.ios.infoPlist).filter(([key]) =>
       key.endsWith("UsageDescription"),
