@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
 import { Page } from "@/components/page/Page";
 import { Spinner } from "@/components/Spinner";
 import { buildChecklist, CHECKLIST_NAMES, type ChecklistName } from "@/core/log/checklists";
@@ -31,16 +31,11 @@ export function ObservingLogScreen(): ReactElement {
     [objects.value, entries],
   );
 
-  if (!entries || !objects.value) {
+  if (!entries) {
     return (
       <Page {...HEADING}>
-        {hasFailed || objects.status === "failed" ? (
-          <EmptyState
-            icon="alert-circle-outline"
-            title="The log could not be opened"
-            message="Your entries are untouched."
-            action={{ label: "Retry", onPress: hasFailed ? retry : objects.retry }}
-          />
+        {hasFailed ? (
+          <ErrorState title="The log could not be opened" message="Your entries are untouched." onRetry={retry} />
         ) : (
           <Spinner label="Opening your log" />
         )}
@@ -50,7 +45,7 @@ export function ObservingLogScreen(): ReactElement {
 
   const progressTabs = checklists.map(({ name, items }) => ({
     name,
-    count: items.filter(({ isSeen }) => isSeen).length,
+    count: objects.value && items.filter(({ isSeen }) => isSeen).length,
     totalCount: items.length,
   }));
   const pageProps = {
@@ -75,10 +70,21 @@ export function ObservingLogScreen(): ReactElement {
     ),
   };
   const checklist = checklists.find(({ name }) => name === tabName);
-  return checklist ? (
-    <ChecklistPage {...pageProps} {...checklist} />
-  ) : (
-    <EntryListPage {...pageProps} entries={entries} />
+  if (!checklist) return <EntryListPage {...pageProps} entries={entries} />;
+  if (objects.value) return <ChecklistPage {...pageProps} {...checklist} />;
+  return (
+    <Page {...pageProps}>
+      {pageProps.children}
+      {objects.status === "failed" ? (
+        <ErrorState
+          title="The list could not be loaded"
+          message="Your entries are untouched."
+          onRetry={objects.retry}
+        />
+      ) : (
+        <Spinner label="Loading the list" />
+      )}
+    </Page>
   );
 }
 

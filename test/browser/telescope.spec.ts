@@ -49,6 +49,13 @@ test("leaving the eyepiece view restores the view", async ({ page }) => {
   await expect.poll(() => readBearing(page)).toEqual({ azDeg: 120, altDeg: 30, fovDeg: 60 });
 });
 
+test("one tap in the eyepiece view logs the object with the equipment in use", async ({ page }) => {
+  await addDobsonian(page);
+  await showSearchResult(page, "Polaris");
+  await pressButtons(page, "Telescope tools", "Eyepiece view", "Log Polaris", "Edit log entry");
+  await expect(page.getByRole("textbox", { name: "Equipment" })).toHaveValue(/Dobsonian 200.*48×/);
+});
+
 test("showing a search result ends the eyepiece view and centres the result", async ({ page }) => {
   await addDobsonian(page);
   await pressButtons(page, "Eyepiece view");

@@ -23,6 +23,12 @@ export const INSTRUMENT_VIEW_SETTINGS: Partial<DisplaySettings> = {
   eqGrid: false,
 };
 
+/** A photograph hides the stars that the eye sees in a nebula and is dazzling, so only a camera's frame shows it. */
+export const FIELD_SETTINGS_BY_SHAPE: Record<OpticalField["shape"], Partial<DisplaySettings>> = {
+  circle: { ...INSTRUMENT_VIEW_SETTINGS, showPhotographs: false },
+  frame: INSTRUMENT_VIEW_SETTINGS,
+};
+
 // Margins are in layout points.
 const HORIZONTAL_MARGIN = 8;
 /** Clears the top bar, and the eyepiece panel above the action bar. */

@@ -8,8 +8,8 @@ import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
 interface LogTabsProps<Name extends string> {
-  /** A tab with a `totalCount` shows its progress towards that. */
-  tabs: readonly { name: Name; count: number; totalCount?: number }[];
+  /** A tab with a `totalCount` shows its progress towards that. `count` is undefined until it is known. */
+  tabs: readonly { name: Name; count?: number; totalCount?: number }[];
   selectedName: Name;
   onSelect(name: Name): void;
 }
@@ -30,10 +30,10 @@ export function LogTabs<Name extends string>({ tabs, selectedName, onSelect }: L
             {name}
           </AppText>
           <View style={styles.count}>
-            <AppText variant="readout">{formatNumber(count)}</AppText>
+            <AppText variant="readout">{count === undefined ? "–" : formatNumber(count)}</AppText>
             {totalCount > 0 && <AppText variant="caption">of {totalCount}</AppText>}
           </View>
-          {totalCount > 0 && (
+          {count !== undefined && totalCount > 0 && (
             <View style={styles.track}>
               <View style={[styles.fill, { flex: count / totalCount }]} />
             </View>

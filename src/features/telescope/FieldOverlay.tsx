@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from "react";
 
 import { Hint } from "@/components/Hint";
-import { getViewName } from "@/core/telescope/equipmentWording";
+import { formatField, getViewName } from "@/core/telescope/equipmentWording";
 import { createFieldLayer } from "@/core/telescope/fieldLayers";
 import { useOpticalSetup } from "@/state/equipment/useOpticalSetup";
 import { useSkyOverlay } from "@/state/SkyViewProvider";
@@ -14,15 +14,11 @@ interface FieldOverlayProps {
 
 /** Outlines the field of the equipment in use, with an optional shortcut to its eyepiece view. */
 export function FieldOverlay({ hasShortcut }: FieldOverlayProps): ReactNode {
-  const setup = useOpticalSetup();
-  const field = setup?.field;
+  const field = useOpticalSetup()?.field;
   const openTool = useOpenTool();
   useSkyOverlay(useMemo(() => (field ? createFieldLayer(field) : null), [field]));
   if (!field || !hasShortcut) return null;
   return (
-    <Hint
-      message={(setup.attachment ?? setup.instrument).name}
-      action={{ label: getViewName(field), onPress: () => openTool("eyepiece") }}
-    />
+    <Hint message={formatField(field)} action={{ label: getViewName(field), onPress: () => openTool("eyepiece") }} />
   );
 }

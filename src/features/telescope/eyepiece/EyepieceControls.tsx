@@ -6,6 +6,7 @@ import { wrapDegrees } from "@/core/math/scalar";
 import { equipmentChoiceRecord, equipmentRecord, type Equipment } from "@/core/records/equipment";
 import { formatField, getViewName, IMAGE_TYPE_LABELS } from "@/core/telescope/equipmentWording";
 import { listEyepieces, type OpticalField } from "@/core/telescope/opticalSetup";
+import { CompactLogButton } from "@/features/log/CompactLogButton";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useRecord, useRecordPatch } from "@/state/records/useRecord";
 import { useSelectedObject } from "@/state/SkyViewProvider";
@@ -26,7 +27,7 @@ export function EyepieceControls({ field, item }: EyepieceControlsProps): ReactE
   const [equipment] = useRecord(equipmentRecord);
   const patchChoice = useRecordPatch(equipmentChoiceRecord);
   const [extraRollDeg, setExtraRollDeg] = useState(0);
-  const isSunSelected = useSelectedObject()?.type === "sun";
+  const selectedObject = useSelectedObject();
   const eyepieces = listEyepieces(equipment);
   const orientation = extraRollDeg === 0 ? IMAGE_TYPE_LABELS[field.imageType] : `Rotated ${extraRollDeg}°`;
   useEyepieceView(field, extraRollDeg);
@@ -42,9 +43,9 @@ export function EyepieceControls({ field, item }: EyepieceControlsProps): ReactE
       label={getViewName(field)}
       caption={`${orientation} · ${item.name}`}
       title={formatField(field)}
-      titleVariant="readout"
       actions={
         <>
+          {selectedObject && <CompactLogButton key={selectedObject.id} object={selectedObject} />}
           {item.kind === "eyepiece" && eyepieces.length > 1 && (
             <RoundButton label="Next eyepiece" icon="aperture-outline" variant="plain" onPress={selectNextEyepiece} />
           )}
@@ -57,7 +58,9 @@ export function EyepieceControls({ field, item }: EyepieceControlsProps): ReactE
         </>
       }
     >
-      {isSunSelected && <ErrorText message="Without a certified solar filter, the Sun blinds at once." />}
+      {selectedObject?.type === "sun" && (
+        <ErrorText message="Without a certified solar filter, the Sun blinds at once." />
+      )}
     </ToolPanel>
   );
 }

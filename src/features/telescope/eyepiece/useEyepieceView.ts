@@ -2,7 +2,7 @@ import { useEffect, useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { createEyepieceLayer } from "@/core/telescope/fieldLayers";
-import { getEyepieceFovDeg, INSTRUMENT_VIEW_SETTINGS } from "@/core/telescope/fieldView";
+import { FIELD_SETTINGS_BY_SHAPE, getEyepieceFovDeg } from "@/core/telescope/fieldView";
 import type { OpticalField } from "@/core/telescope/opticalSetup";
 import { useCameraController } from "@/state/camera/CameraProvider";
 import { useSettingsOverride, useSkyOverlay, useSkyViewStores } from "@/state/SkyViewProvider";
@@ -15,7 +15,7 @@ export function useEyepieceView(field: OpticalField, extraRollDeg: number): void
   const { activePanel, selectedObject } = useSkyViewStores();
   const fovDeg = getEyepieceFovDeg(field, useWindowDimensions());
 
-  useSettingsOverride(INSTRUMENT_VIEW_SETTINGS);
+  useSettingsOverride(FIELD_SETTINGS_BY_SHAPE[field.shape]);
   useSkyOverlay(useMemo(() => createEyepieceLayer(field), [field]));
   useImageOrientation(field.imageType, extraRollDeg);
 
@@ -24,17 +24,12 @@ export function useEyepieceView(field: OpticalField, extraRollDeg: number): void
     camera.flyTo({ target: selectedObject.getValue()?.target });
 
     // Unmounting comes a render after the panel closes, when restoring would cancel a flight started in between.
-    let isRestored = false;
-    function restoreOnce(): void {
-      if (!isRestored) restoreCamera();
-      isRestored = true;
-    }
     const unsubscribe = activePanel.subscribe(() => {
-      if (activePanel.getValue()?.name !== "eyepiece") restoreOnce();
+      if (activePanel.getValue()?.name !== "eyepiece") restoreCamera();
     });
     return () => {
       unsubscribe();
-      restoreOnce();
+      restoreCamera();
     };
   }, [camera, activePanel, selectedObject]);
 
