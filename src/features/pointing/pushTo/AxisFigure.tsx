@@ -33,14 +33,14 @@ export function AxisFigure({ direction, angleDeg, isArrived }: AxisFigureProps):
       aria-label={`${direction} ${angleText}`}
       style={[styles.tile, isArrived && styles.arrived]}
     >
-      <View style={styles.row}>
-        <Icon name={isArrived ? "checkmark" : DIRECTION_ICONS[direction]} size={30} />
-        <AppText variant="readout" maxFontSizeMultiplier={1} style={styles.angle}>
-          {angleText}
+      <View style={styles.direction}>
+        <Icon name={isArrived ? "checkmark" : DIRECTION_ICONS[direction]} size={26} />
+        <AppText variant="tag" color="accentLight" maxFontSizeMultiplier={1.2}>
+          {isArrived ? "Stop" : direction}
         </AppText>
       </View>
-      <AppText variant="sectionLabel" maxFontSizeMultiplier={1.5}>
-        {direction}
+      <AppText variant="readout" maxFontSizeMultiplier={1} style={styles.angle}>
+        {angleText}
       </AppText>
     </View>
   );
@@ -49,14 +49,17 @@ export function AxisFigure({ direction, angleDeg, isArrived }: AxisFigureProps):
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flex: 1,
+    flexDirection: "row",
     alignItems: "center",
-    paddingVertical: SPACING.sm,
+    justifyContent: "center",
+    gap: SPACING.xs,
+    paddingVertical: 2,
     borderRadius: RADII.row,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.fill,
   },
   arrived: { borderColor: colors.accent, backgroundColor: colors.selectedFill },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  direction: { minWidth: 36, alignItems: "center" },
   angle: { fontSize: 38, lineHeight: 46 },
 }));

@@ -15,32 +15,26 @@ interface TargetFiguresProps {
   target: SkyObject;
 }
 
-export function TargetFigures({ target }: TargetFiguresProps): ReactElement {
+export function TargetFigures({ target }: TargetFiguresProps): ReactElement | null {
   const guidance = useGuidance(target);
   const belowHorizonMessage = useBelowHorizonMessage(target);
   const isArrived = useArrival(guidance?.separationDeg ?? Infinity, TELESCOPE_ARRIVAL_RADIUS_DEG);
 
+  if (belowHorizonMessage !== null) return <AppText>{belowHorizonMessage}</AppText>;
+  if (!guidance) return null;
   return (
-    <>
-      <AppText variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {isArrived ? `Look for ${target.name}` : target.name}
-      </AppText>
-      {belowHorizonMessage !== null && <AppText>{belowHorizonMessage}</AppText>}
-      {belowHorizonMessage === null && guidance && (
-        <View style={styles.figures}>
-          <AxisFigure
-            direction={guidance.rightDeg < 0 ? "Left" : "Right"}
-            angleDeg={Math.abs(guidance.rightDeg)}
-            isArrived={isArrived}
-          />
-          <AxisFigure
-            direction={guidance.upDeg < 0 ? "Down" : "Up"}
-            angleDeg={Math.abs(guidance.upDeg)}
-            isArrived={isArrived}
-          />
-        </View>
-      )}
-    </>
+    <View style={styles.figures}>
+      <AxisFigure
+        direction={guidance.rightDeg < 0 ? "Left" : "Right"}
+        angleDeg={Math.abs(guidance.rightDeg)}
+        isArrived={isArrived}
+      />
+      <AxisFigure
+        direction={guidance.upDeg < 0 ? "Down" : "Up"}
+        angleDeg={Math.abs(guidance.upDeg)}
+        isArrived={isArrived}
+      />
+    </View>
   );
 }
 

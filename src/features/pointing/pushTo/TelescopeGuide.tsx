@@ -44,7 +44,7 @@ export function TelescopeGuide({ sync }: TelescopeGuideProps): ReactElement {
       {target ? (
         <TargetFigures key={target.id} target={target} />
       ) : (
-        <AppText>Aligned. Tap an object on the map, or search for one, to be led to it.</AppText>
+        <AppText>Tap an object on the map, or search for one, to be led to it.</AppText>
       )}
       <SyncControls sync={sync} />
     </>
