@@ -59,7 +59,7 @@ export function SkyViewScreen({ route }: ScreenProps<"Sky">): ReactElement {
         }
         bottomContent={
           <>
-            {isBrowsing && !isPointing && <SkyTools />}
+            {isBrowsing && <SkyTools isPointing={isPointing} />}
             {isBrowsing && <FirstRunHint />}
             {isPointing && <PointingHints />}
             {isBrowsing && selectedObject && <SelectionCard object={selectedObject} />}

@@ -131,3 +131,10 @@ test("a guide to the Sun comes with a warning", async ({ page }) => {
   await startPointing(page, "Sun", SEATTLE_NOON);
   await expect(page.getByText("Never look at the Sun")).toBeVisible();
 });
+
+test("starting from a close-up widens the field to one that a hand can hold", async ({ page }) => {
+  await openDevApp(page, "/sky?select=Saturn&fov=0.24");
+  await expect(page.getByTestId("selection")).toBeVisible();
+  await getButton(page, "Point-to-sky").click();
+  await expect.poll(() => readBearing(page)).toMatchObject({ fovDeg: 40 });
+});

@@ -18,6 +18,9 @@ export interface Guidance {
   upDeg: number;
 }
 
+/** A hand cannot hold a narrower field steady. */
+export const MIN_HANDHELD_FOV_DEG = 40;
+
 /** Beyond this the shortest arc can lead backwards over the user's head, so the guide turns them round instead. */
 const MAX_DIRECT_SEPARATION_DEG = 75;
 const MAX_WAYPOINT_TURN_DEG = 45;

@@ -16,6 +16,7 @@ import { useStoreValue } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
 
 import { ReticleLabel } from "./ReticleLabel";
+import { useWidenCloseUp } from "./useWidenCloseUp";
 
 /** Point-to-sky runs while this is mounted and its screen is showing. */
 export function PointingOverlay(): ReactNode {
@@ -28,6 +29,7 @@ export function PointingOverlay(): ReactNode {
 
   useMotionTracking(useIsScreenActive(), () => patchSession({ pointMode: false }));
   useSensorCamera(useCallback((pose: PhonePose) => getViewOrientation(pose, headingOffsetDeg), [headingOffsetDeg]));
+  useWidenCloseUp(hasPose);
   useSkyOverlay(hasPose ? buildReticleRing : null);
   // During Align the arrow and the name would lead to where the faulty compass puts the object.
   const isGuiding = hasPose && !isAligning;

@@ -9,15 +9,21 @@ import { useSkyViewStores } from "@/state/SkyViewProvider";
 import { useStoreSelector } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
 
+interface SkyToolsProps {
+  isPointing: boolean;
+}
+
 /** From a narrower field, pinching back out takes several gestures. */
 const ZOOM_RESET_MAX_FOV_DEG = 30;
 const ZOOM_STEP_FACTOR = 2;
 
-/** The round buttons at the foot of the sky. */
-export function SkyTools(): ReactElement {
+/** The round buttons at the foot of the sky. While pointing, they show only in a narrow field. */
+export function SkyTools({ isPointing }: SkyToolsProps): ReactElement | null {
   const camera = useCameraController();
   const { openSheet } = useSkyViewStores();
   const isZoomedIn = useStoreSelector(camera, (state) => state.base.fovDeg < ZOOM_RESET_MAX_FOV_DEG);
+  if (isPointing && !isZoomedIn) return null;
+
   const zoomView = (factor: number): void => void camera.flyTo({ fovDeg: camera.getValue().base.fovDeg / factor });
   return (
     <View style={styles.row}>

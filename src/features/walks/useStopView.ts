@@ -2,14 +2,12 @@ import { useEffect, useMemo } from "react";
 import { Dimensions } from "react-native";
 
 import type { ViewingTime } from "@/core/planning/viewingTimes";
+import { MIN_HANDHELD_FOV_DEG } from "@/core/pointing/guide";
 import type { LoadedStop } from "@/core/walks/loadWalk";
 import { createGuideLayer, getStopFovDeg, getStopLayers } from "@/core/walks/stopView";
 import { useCameraController } from "@/state/camera/CameraProvider";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useSettingsOverride, useSkyOverlay, useSkyViewStores } from "@/state/SkyViewProvider";
-
-/** A hand cannot hold a narrower field steady. */
-const MIN_POINTING_FOV_DEG = 40;
 
 /** Shows `stop` in the sky. Nothing is saved, and unmounting restores the user's time, view, layers and selection. */
 export function useStopView(stop: LoadedStop, time: ViewingTime | undefined, isPointing: boolean): void {
@@ -40,6 +38,6 @@ export function useStopView(stop: LoadedStop, time: ViewingTime | undefined, isP
   useEffect(() => {
     const fovDeg = getStopFovDeg(stop, Dimensions.get("window"));
     selectedObject.setValue(stop.object);
-    camera.flyTo({ target: stop.object.target, fovDeg: isPointing ? Math.max(fovDeg, MIN_POINTING_FOV_DEG) : fovDeg });
+    camera.flyTo({ target: stop.object.target, fovDeg: isPointing ? Math.max(fovDeg, MIN_HANDHELD_FOV_DEG) : fovDeg });
   }, [camera, selectedObject, stop, isPointing]);
 }
