@@ -1,6 +1,7 @@
 import { useLayoutEffect } from "react";
 
 import { parseLinkSite, parseLinkTime, type LinkParams } from "@/core/links/linkParams";
+import { useCameraController } from "@/state/camera/CameraProvider";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useLocationStores } from "@/state/location/ActiveLocationProvider";
 import { useVisitSite } from "@/state/location/useVisitSite";
@@ -16,7 +17,8 @@ export function useLinkEffects(): void {
   const { activeLocation } = useLocationStores();
   const visitSite = useVisitSite();
   const clock = useSkyClock();
-  const { openSheet } = useSkyViewStores();
+  const camera = useCameraController();
+  const { activePanel, openSheet } = useSkyViewStores();
   const { showNotice } = useNotices();
 
   // A layout effect, so that the first frame already shows the link's sky.
@@ -27,6 +29,11 @@ export function useLinkEffects(): void {
     }
 
     function applyLink(url: string): void {
+      // A walk or tool restores the time and view when it closes, which would undo those of the link.
+      activePanel.setValue(null);
+      clock.endTemporaryChanges();
+      camera.endTemporaryChanges();
+
       const [address, query] = url.split("#")[0].split("?");
       const params = Object.fromEntries(new URLSearchParams(query));
       const site = parseLinkSite(params, showNotice);
@@ -41,5 +48,5 @@ export function useLinkEffects(): void {
     const initialUrl = links.getInitialUrl();
     if (initialUrl) applyLink(initialUrl);
     return links.subscribe(applyLink);
-  }, [links, activeLocation, visitSite, clock, openSheet, showNotice]);
+  }, [links, activeLocation, visitSite, clock, camera, activePanel, openSheet, showNotice]);
 }
