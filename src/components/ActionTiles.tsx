@@ -34,7 +34,11 @@ export function ActionTiles({ actions, columnCount, isCompact }: ActionTilesProp
           style={[styles.tile, variantStyle, { flexBasis: `${100 / (columnCount + 1)}%` }]}
         >
           <Icon name={icon} size={isCompact ? 18 : 24} />
-          <AppText variant="label" style={isCompact ? styles.compactLabel : styles.regularLabel}>
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={isCompact ? undefined : 1.5}
+            style={isCompact ? styles.compactLabel : styles.regularLabel}
+          >
             {label}
           </AppText>
         </Touchable>

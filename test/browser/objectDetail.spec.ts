@@ -55,3 +55,18 @@ test("the label card zooms in on Saturn in one tap", async ({ page }) => {
   await getButton(page, "Zoom in on Saturn").click();
   await expect.poll(async () => (await readBearing(page)).fovDeg).toBe(0.24);
 });
+
+test("Escape closes one thing at a time: the sheet, the page, then the label card", async ({ page }) => {
+  await openApp(page, `/sky?${LONDON_EVENING}&select=Saturn`);
+  await page.getByTestId("selection").click();
+  await getButton(page, "What the words mean").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+
+  await page.keyboard.press("Escape");
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByTestId("object-name")).toBeVisible();
+  await page.keyboard.press("Escape");
+  await expect(page.getByTestId("selection")).toBeVisible();
+  await page.keyboard.press("Escape");
+  await expect(page.getByTestId("selection")).toBeHidden();
+});

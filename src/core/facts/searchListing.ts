@@ -7,6 +7,7 @@ import type { Favourite } from "@/core/records/favourites";
 import type { SiteConditions } from "@/core/records/locations";
 import { matchesSearchFilter } from "@/core/search/searchFilters";
 import type { SearchFilter, SearchResult } from "@/core/search/types";
+import { isSunUp } from "@/core/time/nightfall";
 
 import { findMatchingName } from "./nameMatching";
 
@@ -63,7 +64,8 @@ async function loadCategoryObjects(catalog: Catalog, category: Category): Promis
 
 export async function loadUpNowListing(catalog: Catalog, sky: Sky, conditions: SiteConditions): Promise<Listing> {
   const objects = listTargetsUpNow(await loadTargetCandidates(catalog), sky, conditions, UP_NOW_COUNT);
-  return { title: "Best up now", entries: objects.map((object) => createListingEntry(object)) };
+  const title = isSunUp(sky) ? "Up now, in daylight" : "Best up now";
+  return { title, entries: objects.map((object) => createListingEntry(object)) };
 }
 
 /** Lists a category for browsing, before anything is typed. */

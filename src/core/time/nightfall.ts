@@ -1,7 +1,13 @@
+import { createBodyTarget } from "@/core/astro/bodies";
+import { observeTarget } from "@/core/astro/observation";
 import { findTwilightBands, type DaylightPhase } from "@/core/astro/twilight";
-import type { Site } from "@/core/astro/types";
+import type { Site, Sky } from "@/core/astro/types";
 
 import { MS_PER_DAY } from "./units";
+
+export function isSunUp(sky: Sky): boolean {
+  return observeTarget(createBodyTarget("sun"), sky).altDeg > 0;
+}
 
 /**
  * Returns when the stars are next out: the end of nautical twilight, or the middle of a night that stays brighter

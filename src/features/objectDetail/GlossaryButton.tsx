@@ -13,11 +13,12 @@ const DEFINITIONS = {
   Transit: "When it stands highest in the sky, about halfway between rising and setting.",
   "Magnitude (mag)":
     "Brightness, counted backwards: the lower the number, the brighter. The eye reaches about 3 in a city and 6 under a dark sky.",
-  "° ′ ″": "Degrees, arcminutes and arcseconds. Each is a sixtieth of the one before. The Moon is about 30′ wide.",
+  "Angles (° ′ ″)":
+    "Degrees, arcminutes and arcseconds. Each is a sixtieth of the one before. The Moon is about 30′ wide.",
   "RA and Dec":
     "Right ascension and declination, the sky’s longitude and latitude. The grid drifts slowly: J2000 is where it stood in 2000, as atlases print it.",
-  "AU and light-year":
-    "An astronomical unit is the distance from the Earth to the Sun. A light-year, the distance light travels in a year, is about 63,000 of them.",
+  "AU and light year":
+    "An astronomical unit is the distance from the Earth to the Sun. A light year, the distance light travels in a year, is about 63,000 of them.",
 };
 
 export function GlossaryButton(): ReactElement {

@@ -69,18 +69,26 @@ export function ObjectPage({ object }: ObjectPageProps): ReactElement {
       )}
       {object.type === "sun" && <SunWarning />}
       <Columns
-        first={picture ? <PictureCard picture={picture} name={object.name} /> : <FinderChart object={object} />}
+        first={
+          <>
+            {picture ? <PictureCard picture={picture} name={object.name} /> : <FinderChart object={object} />}
+            <View style={styles.buttons}>
+              <Button
+                variant="primary"
+                icon="locate-outline"
+                label="Centre in sky"
+                onPress={() => showInSky({ object })}
+                style={styles.button}
+              />
+              <PlayTourButton object={object} style={styles.button} />
+            </View>
+          </>
+        }
         second={
           <>
-            <Button
-              variant="primary"
-              icon="locate-outline"
-              label="Centre in sky"
-              onPress={() => showInSky({ object })}
-            />
-            <PlayTourButton object={object} />
             <PositionPane track={track} isFigure={hasFigure(object)} />
             <LogObservationButton object={object} />
+            <StarHopButton object={object} />
           </>
         }
       />
@@ -91,7 +99,6 @@ export function ObjectPage({ object }: ObjectPageProps): ReactElement {
       </AppText>
 
       <AltitudeSection track={track} />
-      <StarHopButton object={object} />
 
       <FactGroups object={object} />
       <RelatedObjects object={object} constellation={constellation} />
@@ -101,5 +108,7 @@ export function ObjectPage({ object }: ObjectPageProps): ReactElement {
 
 const styles = StyleSheet.create({
   names: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: -SPACING.sm },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  button: { flexGrow: 1 },
   description: { marginHorizontal: SPACING.xs },
 });

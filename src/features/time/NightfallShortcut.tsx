@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 
-import { createBodyTarget } from "@/core/astro/bodies";
-import { observeTarget } from "@/core/astro/observation";
 import type { Scene } from "@/core/scene/buildScene";
-import { findNightfallUtcMs } from "@/core/time/nightfall";
+import { findNightfallUtcMs, isSunUp } from "@/core/time/nightfall";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { useNotices } from "@/state/NoticeProvider";
@@ -13,8 +11,8 @@ import { TimeShortcut } from "./TimeShortcut";
 
 const UPDATE_INTERVAL_MS = 1000;
 
-function isSunUp({ context }: Scene): boolean {
-  return observeTarget(createBodyTarget("sun"), context.sky).altDeg > 0;
+function selectIsDaytime({ context }: Scene): boolean {
+  return isSunUp(context.sky);
 }
 
 /** By day, offers the sky of the coming evening. */
@@ -22,7 +20,7 @@ export function NightfallShortcut(): ReactNode {
   const clock = useSkyClock();
   const { site, source } = useActiveLocation();
   const { showNotice } = useNotices();
-  const isDaytime = useSceneSample(isSunUp, UPDATE_INTERVAL_MS);
+  const isDaytime = useSceneSample(selectIsDaytime, UPDATE_INTERVAL_MS);
 
   function showNightfall(): void {
     const nightfallUtcMs = findNightfallUtcMs(site, clock.getUtcMs());

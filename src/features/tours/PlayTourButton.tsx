@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, type ReactElement } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
 
 import { Button } from "@/components/Button";
 import type { SkyObject } from "@/core/catalog/types";
@@ -8,10 +9,11 @@ import { useTours } from "@/state/tours/useTours";
 
 interface PlayTourButtonProps {
   object: SkyObject;
+  style: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing when `object` has no tour. */
-export function PlayTourButton({ object }: PlayTourButtonProps): ReactElement | null {
+export function PlayTourButton({ object, style }: PlayTourButtonProps): ReactElement | null {
   const navigation = useNavigation();
   const { tours } = useTours();
   const tour = useMemo(() => findObjectTour(tours, object), [tours, object]);
@@ -21,6 +23,7 @@ export function PlayTourButton({ object }: PlayTourButtonProps): ReactElement | 
       label="Play tour"
       icon="play-circle-outline"
       onPress={() => navigation.navigate("TourPlayer", { tourId: tour.id })}
+      style={style}
     />
   );
 }
