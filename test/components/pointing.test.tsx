@@ -30,7 +30,9 @@ function createFakePhone({ azErrorDeg = -LONDON_DECLINATION_DEG, altErrorDeg = 0
   return {
     motion: createScriptedMotionSource(() => orientation),
     async aimAtObject(name, { rightDeg = 0, upDeg = 0 } = {}) {
-      const { azDeg, altDeg } = observeTarget((await catalog.loadObject(name)).target, createSky(LONDON, Date.now()));
+      // The app's own reads can complete during this one.
+      const { target } = await act(() => catalog.loadObject(name));
+      const { azDeg, altDeg } = observeTarget(target, createSky(LONDON, Date.now()));
       orientation = { azDeg: azDeg + rightDeg + azErrorDeg, altDeg: altDeg + upDeg + altErrorDeg, rollDeg: 0 };
       await advanceTime(3000);
     },

@@ -19,6 +19,22 @@ test("a link opens the sky with its stars named", async () => {
   expect(screen.getByText("Sirius", { includeHiddenElements: true })).toBeTruthy();
 });
 
+test("a link opened while another screen is showing returns to the sky with its view", async () => {
+  const listeners = new Set();
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+  await renderApp({ links: { getInitialUrl: () => "alidade://locations", subscribe } });
+  act(() => listeners.forEach((listener) => listener(`alidade://${SIRIUS_LINK}`)));
+  expect(await screen.findByText(/Az 149.3°/)).toBeOnTheScreen();
+});
+
+test("the development client's launch URL opens the default sky", async () => {
+  await renderApp({ link: "expo-development-client/?url=http%3A%2F%2Flocalhost%3A8081" });
+  expect(await screen.findByTestId("clock")).toHaveTextContent(/Live/);
+});
+
 test("a pinch to twice the size about halves the field", async () => {
   await renderSky();
   const pinch = { focalX: 200, focalY: 400, numberOfPointers: 2 };

@@ -8,8 +8,12 @@ import { renderApp } from "../support/renderApp";
 
 const LONDON_NOON = "lat=51.5&lon=0&time=2027-01-15T12:00:00Z";
 
-const pressButton = async (name) => fireEvent.press(await screen.findByLabelText(name));
 const getPlayer = () => screen.UNSAFE_getByProps({ surfaceType: "textureView" }).props.player;
+
+async function pressButton(name) {
+  const button = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(button));
+}
 
 async function openPlayer() {
   const fetchCaptions = async () => readFileSync("dev/tours/orion.vtt", "utf8");
