@@ -1,24 +1,6 @@
-import { ROUTE_PATHS } from "../../src/navigation/routes";
 import { expect, getButton, LONDON_EVENING, openApp, openDevApp, test } from "../support/browser/fixtures";
+import { seedRecords } from "../support/browser/storedRecords";
 import { countNonRedPixels } from "../support/nightPixels";
-
-/** A value for each parameter in `ROUTE_PATHS`. The Pleiades are the bluest picture. */
-const PATH_PARAMETERS = { name: "M45", tourId: "orion" };
-
-/** Every sheet and dialog: its title, the path that it opens from, and the buttons that lead to it. */
-const SHEETS = [
-  { title: "Layers", path: "sky", buttons: ["Layers"] },
-  { title: "Time Control", path: "sky", buttons: ["Time"] },
-  { title: "Date and time", path: "time", buttons: [/^Set date and time/] },
-  { title: "Save preset", path: "settings", buttons: ["Save as preset", "Save"] },
-  { title: "Reset to defaults?", path: "settings", buttons: ["Reset to defaults"] },
-  { title: "New place", path: "locations", buttons: ["Add place", "Save"] },
-  { title: "Sky conditions", path: "locations", buttons: ["Sky conditions"] },
-  { title: "Telescope tools", path: "sky", buttons: ["Telescope tools"] },
-  { title: "New telescope", path: "equipment", buttons: ["Add telescope", "Save"] },
-  { title: "Choose a night", path: "tonight", buttons: [/choose a night$/] },
-  { title: "Time zone", path: "locations", buttons: ["Add place", /^Automatic/] },
-];
 
 /** Views of the sky that have strong colours outside night mode. */
 const SKY_VIEWS = {
@@ -32,11 +14,6 @@ const SETTLE_DELAY_MS = 500;
 async function expectOnlyRed(page) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
   expect(await countNonRedPixels(await page.screenshot({ caret: "initial" }))).toBe(0);
-}
-
-async function waitForLaunch(page) {
-  await page.getByLabel("Point-to-sky").waitFor();
-  await expect(page.getByRole("progressbar")).toHaveCount(0);
 }
 
 test("Acceptance check 8: night mode makes Settings and a playing tour red on black", async ({ page }) => {
@@ -58,15 +35,9 @@ test("the page is black before any script runs", async ({ page }) => {
   await expectOnlyRed(page);
 });
 
+// accessibility.spec.ts checks the pixels of every route, sheet, dialog and panel.
 test.describe("after a relaunch in night mode", () => {
-  // Tall, so that one screenshot holds what a phone would scroll to.
-  test.use({ viewport: { width: 390, height: 2800 } });
-
-  test.beforeEach(async ({ page }) => {
-    await page.addInitScript(() => {
-      localStorage["alidade.displaySettings"] = JSON.stringify({ schemaVersion: 1, data: { nightMode: true } });
-    });
-  });
+  test.beforeEach(({ page }) => seedRecords(page, { displaySettings: { nightMode: true } }));
 
   test("the launch screen has only red", async ({ page }) => {
     await page.route(/launch.*\.bin/, () => {});
@@ -75,27 +46,8 @@ test.describe("after a relaunch in night mode", () => {
     await expectOnlyRed(page);
   });
 
-  for (const [routeName, pathPattern] of Object.entries(ROUTE_PATHS)) {
-    test(`the route ${routeName} has only red`, async ({ page }) => {
-      const path = pathPattern.replace(/:(\w+)/g, (_match, name) => PATH_PARAMETERS[name]);
-      await openDevApp(page, `/${path}?${LONDON_EVENING}`);
-      await waitForLaunch(page);
-      await expectOnlyRed(page);
-    });
-  }
-
-  for (const { title, path, buttons } of SHEETS) {
-    test(`the sheet "${title}" has only red`, async ({ page }) => {
-      await openDevApp(page, `/${path}?${LONDON_EVENING}`);
-      for (const name of buttons) await getButton(page, name).click();
-      await expect(page.getByRole("dialog", { name: title })).toBeVisible();
-      await expectOnlyRed(page);
-    });
-  }
-
   for (const [viewName, query] of Object.entries(SKY_VIEWS)) {
     test(`${viewName} has only red`, async ({ page }) => {
-      await page.setViewportSize({ width: 390, height: 844 });
       await openApp(page, `/sky?${query}`);
       await expect(page.getByTestId("selection")).toBeVisible();
       await expectOnlyRed(page);

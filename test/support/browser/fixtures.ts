@@ -29,6 +29,11 @@ export function openDevApp(page, link = "/") {
   return page.goto(process.env.DEV_URL + link);
 }
 
+/** Waits for the action bar, which every screen has. */
+export function waitForLaunch(page) {
+  return page.getByLabel("Point-to-sky", { exact: true }).waitFor();
+}
+
 export function getButton(scope, name) {
   return scope.getByRole("button", { name, exact: true });
 }
