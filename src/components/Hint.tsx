@@ -1,11 +1,12 @@
-import type { ReactElement } from "react";
+import { useContext, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { MIN_TARGET_SIZE, RADII, SPACING } from "@/theme/metrics";
+import { MAX_OVERLAY_FONT_SCALE, MIN_TARGET_SIZE, RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
+import { MaxFontScaleContext } from "./MaxFontScaleContext";
 import { Touchable } from "./Touchable";
 
 interface HintProps {
@@ -18,15 +19,16 @@ interface HintProps {
 /** A glass capsule that floats over the sky or a page. */
 export function Hint({ message, icon, action, testID }: HintProps): ReactElement {
   const styles = useStyles();
+  const maxFontScale = useContext(MaxFontScaleContext) ?? MAX_OVERLAY_FONT_SCALE;
   return (
     <View style={[styles.capsule, action ? styles.interactive : styles.passive]} testID={testID}>
       {icon && <Icon name={icon} size={17} />}
-      <AppText variant="label" color="accentLight" maxFontSizeMultiplier={1.5} style={styles.message}>
+      <AppText variant="label" color="accentLight" maxFontSizeMultiplier={maxFontScale} style={styles.message}>
         {message}
       </AppText>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" color="accent" maxFontSizeMultiplier={1.5}>
+          <AppText variant="label" color="accent" maxFontSizeMultiplier={maxFontScale}>
             {action.label}
           </AppText>
         </Touchable>

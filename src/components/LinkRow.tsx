@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useIsRowNarrow } from "@/hooks/useIsRowNarrow";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
@@ -29,10 +30,11 @@ interface LinkRowProps {
 export function LinkRow(props: LinkRowProps): ReactElement {
   const { title, caption, onPress, icon, leading, children, actions, isSelected, testID } = props;
   const styles = useStyles();
+  const isNarrow = useIsRowNarrow();
   return (
     <View style={[styles.row, isSelected && styles.selected]} testID={testID}>
       <Touchable onPress={onPress} {...getToggleProps(isSelected)} style={styles.link}>
-        {leading ?? (icon && <IconBadge name={icon} />)}
+        {!isNarrow && (leading ?? (icon && <IconBadge name={icon} />))}
         <View style={styles.text}>
           <AppText variant="rowTitle">{title}</AppText>
           {caption !== undefined && <AppText variant="caption">{caption}</AppText>}

@@ -2,6 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsRowNarrow } from "@/hooks/useIsRowNarrow";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles, useTheme } from "@/theme/theme";
 
@@ -37,19 +38,22 @@ export function PictureRow({
 }: PictureRowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useIsRowNarrow();
   return (
     <View style={styles.row} testID={testID}>
       <Touchable onPress={onPress} style={styles.link}>
-        <View aria-hidden style={styles.picture}>
-          <Thumbnail source={picture} style={StyleSheet.absoluteFill} />
-          <LinearGradient
-            colors={["transparent", colors.surfaceRaised]}
-            locations={[0.62, 0.97]}
-            start={FADE_START}
-            end={FADE_END}
-            style={StyleSheet.absoluteFill}
-          />
-        </View>
+        {!isNarrow && (
+          <View aria-hidden style={styles.picture}>
+            <Thumbnail source={picture} style={StyleSheet.absoluteFill} />
+            <LinearGradient
+              colors={["transparent", colors.surfaceRaised]}
+              locations={[0.62, 0.97]}
+              start={FADE_START}
+              end={FADE_END}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
+        )}
         <View style={styles.text}>
           <AppText variant="rowTitle" numberOfLines={3}>
             {title}

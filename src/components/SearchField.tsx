@@ -13,7 +13,7 @@ interface SearchFieldProps extends Pick<TextInputProps, "autoFocus" | "maxLength
 }
 
 /** The placeholder is the only visible label, and it cannot wrap. */
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.3;
 
 export function SearchField({
   query,

@@ -55,7 +55,9 @@ function SheetContent(props: SheetProps): ReactElement {
   useDialogFocus(dialogRef, isModal);
   useDismissKey(onClose);
 
-  const panelStyle = isAtSide ? [styles.sidePanel, { width, marginRight: insets.right }] : styles.panel;
+  const panelStyle = isAtSide
+    ? [styles.sidePanel, { width, marginRight: Math.max(insets.right, SPACING.sm) }]
+    : styles.panel;
   // A keyboard covers the bottom inset and replaces the action bar.
   const restingStyle = isModal
     ? { paddingBottom: insets.bottom }

@@ -14,7 +14,9 @@ export interface PageHeadingProps {
 export function PageHeading({ kicker, title, titleTestID }: PageHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <AppText variant="kicker">{kicker}</AppText>
+      <AppText variant="kicker" maxFontSizeMultiplier={1.4}>
+        {kicker}
+      </AppText>
       <AppText variant="pageTitle" role="heading" aria-level={1} maxFontSizeMultiplier={1.4} testID={titleTestID}>
         {title}
       </AppText>

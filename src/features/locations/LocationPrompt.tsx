@@ -53,12 +53,12 @@ export function LocationPrompt(): ReactElement | null {
           <AppMark size={44} />
           <View style={styles.heading}>
             <AppText variant="kicker">Welcome</AppText>
-            <AppText variant="cardTitle" role="heading" maxFontSizeMultiplier={1.3}>
+            <AppText variant="cardTitle" role="heading">
               Where are you tonight?
             </AppText>
           </View>
         </View>
-        <AppText maxFontSizeMultiplier={1.3}>
+        <AppText>
           {problem} This is the sky over {location.name}: pick your town to see your own.
         </AppText>
         <Button variant="primary" icon="location-outline" label="Choose location" onPress={openLocations} />

@@ -18,7 +18,7 @@ export function MediaCard({ caption, children }: MediaCardProps): ReactElement {
       <View style={styles.frame} testID="object-image">
         {children}
       </View>
-      <AppText variant="tag" style={styles.caption}>
+      <AppText variant="tag" maxFontSizeMultiplier={1.4} style={styles.caption}>
         {caption}
       </AppText>
     </View>

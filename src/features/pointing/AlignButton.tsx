@@ -17,7 +17,7 @@ export function AlignButton({ onPress }: AlignButtonProps): ReactElement {
   const isAligned = useStoreValue(usePointingStores().compassAlignment) !== null;
   return (
     <Touchable onPress={onPress} style={[styles.button, isAligned && styles.aligned]}>
-      <AppText variant="label" color="accent" maxFontSizeMultiplier={1.5}>
+      <AppText variant="label" color="accent">
         {isAligned ? "Aligned" : "Align"}
       </AppText>
     </Touchable>

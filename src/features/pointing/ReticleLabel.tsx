@@ -26,10 +26,10 @@ export function ReticleLabel(): ReactElement | null {
         onPress={() => selectedObject.setValue(subject.object)}
         style={styles.label}
       >
-        <AppText variant="rowTitle" color="accentLight" numberOfLines={1} maxFontSizeMultiplier={1.5} testID="reticle">
+        <AppText variant="rowTitle" color="accentLight" numberOfLines={1} testID="reticle">
           {subject.object.name}
         </AppText>
-        <AppText variant="tag" color="textBody" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <AppText variant="tag" color="textBody" numberOfLines={1}>
           {subject.caption}
         </AppText>
       </Touchable>

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MaxFontScaleContext } from "@/components/MaxFontScaleContext";
 import { noticeOffsetStore } from "@/components/noticeOffset";
 import { usePanelLayout } from "@/hooks/usePanelLayout";
-import { ACTION_BAR_HEIGHT, MAX_OVERLAY_FONT_SCALE, SPACING } from "@/theme/metrics";
-import { getSkyOffset } from "@/theme/skyLayout";
+import { ACTION_BAR_HEIGHT, SPACING } from "@/theme/metrics";
+import { getMaxSkyFontScale, getSkyOffset } from "@/theme/skyLayout";
 
 interface SkyLayoutProps {
   /** The insets are the heights of the sky that bars and panels cover. */
@@ -43,7 +43,7 @@ export function SkyLayout({ renderSky, topContent, bottomContent, sheetHeight }:
   );
 
   return (
-    <MaxFontScaleContext value={MAX_OVERLAY_FONT_SCALE}>
+    <MaxFontScaleContext value={getMaxSkyFontScale(height)}>
       <View role="main" style={styles.screen}>
         <Animated.View style={[StyleSheet.absoluteFill, skyStyle]}>
           {renderSky(topHeight + skyOffset, bottomHeight - skyOffset)}
