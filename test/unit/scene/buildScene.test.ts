@@ -50,7 +50,7 @@ function buildRandomScene({ site, utcMs, camera, objectIndex, isCentered, ...opt
 test("no scene holds NaN, Infinity or undefined text, at any place, time and camera", () => {
   fc.assert(
     fc.property(optionsArbitrary, (options) => {
-      expect(serializeDrawing(buildRandomScene(options)).match(/.{0,80}(NaN|Infinity|undefined)/)?.[0]).toBeUndefined();
+      expect(serializeDrawing(buildRandomScene(options)).match(/(NaN|Infinity|undefined).{0,80}/)?.[0]).toBeUndefined();
     }),
     { numRuns: 400 },
   );
