@@ -13,6 +13,8 @@ async function stepTowardSky(page) {
 /** Runs in the page. It picks the least used candidate, so that the action bar does not interrupt every flow. */
 function chooseControl({ selector, candidateIndices }) {
   const controls = document.querySelectorAll(selector);
+  // What a sheet covered stays inert for a frame after it closes.
+  if (controls.length === 0) return null;
   const getName = (control) => control.ariaLabel ?? control.textContent;
   const getTapCount = (control) => Number(sessionStorage.getItem(getName(control)));
   const [control] = candidateIndices
@@ -33,13 +35,22 @@ function selectFieldText({ selector, index }) {
   return field !== undefined;
 }
 
+/** Runs in the page. Outside the sky a pinch zooms the whole page, after which taps would miss their controls. */
+function disableBrowserZoom() {
+  addEventListener("DOMContentLoaded", () => {
+    const viewport = document.querySelector("meta[name=viewport]");
+    if (viewport) viewport.content += ", maximum-scale=1";
+  });
+}
+
 /** Returns a function for each kind of step in steps.ts. */
 export async function createActions(page) {
-  const devtools = await page.context().newCDPSession(page);
+  await page.addInitScript(disableBrowserZoom);
   return {
     /** Returns the control's name. */
     async tapControl({ candidateIndices }) {
-      const { name, x, y } = await page.evaluate(chooseControl, { selector: CONTROL_SELECTOR, candidateIndices });
+      const choice = await page.waitForFunction(chooseControl, { selector: CONTROL_SELECTOR, candidateIndices });
+      const { name, x, y } = await choice.jsonValue();
       await page.touchscreen.tap(x, y);
       return name;
     },
@@ -53,11 +64,7 @@ export async function createActions(page) {
       for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) await page.touchscreen.tap(point.x, point.y);
     },
 
-    async moveFingers({ paths, isFling }) {
-      await moveFingers(page, paths, { isFling });
-      // Outside the sky a pinch is the browser's own zoom, after which taps would miss their controls.
-      await devtools.send("Emulation.resetPageScaleFactor");
-    },
+    moveFingers: ({ paths, isFling }) => moveFingers(page, paths, { isFling }),
 
     pressKey: ({ key }) => page.keyboard.press(key),
 
