@@ -1,3 +1,5 @@
+import { readdirSync } from "node:fs";
+
 import {
   expect,
   getButton,
@@ -114,4 +116,20 @@ test("a catalogue that fails to load offers a retry that recovers", async ({ pag
   pageErrors.length = 0;
   await getButton(page, "Retry").click();
   await expect(page.getByTestId("bearing")).toBeVisible();
+});
+
+test("a tab that has been open for a while can search after losing its connection", async ({ page }) => {
+  const dataFileCount = readdirSync("assets", { recursive: true }).filter((name) => name.endsWith(".bin")).length;
+  const dataUrls = new Set();
+  page.on("requestfinished", (request) => request.url().includes(".bin") && dataUrls.add(request.url()));
+  await page.clock.install();
+  await openSky(page, "az=170&alt=32&fov=100");
+  await page.clock.fastForward("01:00");
+  await expect.poll(() => dataUrls.size).toBe(dataFileCount);
+
+  // Pictures are not prefetched, so only the data requests fail.
+  await page.route(/\.bin/, (route) => route.abort());
+  await getButton(page, "Search").click();
+  await page.getByLabel("Search the sky").fill("ngc 7000");
+  await expect(page.getByTestId("search-result").first()).toContainText("North America");
 });

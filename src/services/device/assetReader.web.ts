@@ -1,11 +1,12 @@
 import type { AssetReader } from "@/core/assetReader";
 
-import { getBundledAsset } from "./bundledAssets";
+import { createPrefetchingFetcher } from "./assetPrefetch";
+import { getBundledAsset, listBundledAssetPaths } from "./bundledAssets";
 
 /** Files read by range. A static host need not honour Range headers, so each is downloaded whole, once. */
 const rangedFiles = new Map<string, Promise<ArrayBuffer>>();
 
-async function fetchAsset(assetPath: string): Promise<Response> {
+async function downloadAsset(assetPath: string): Promise<Response> {
   const response = await fetch(getBundledAsset(assetPath).uri);
   // A single-page host answers a missing file with index.html and status 200.
   const contentType = response.headers.get("content-type");
@@ -14,6 +15,8 @@ async function fetchAsset(assetPath: string): Promise<Response> {
   }
   return response;
 }
+
+const fetchAsset = createPrefetchingFetcher(downloadAsset, listBundledAssetPaths);
 
 async function fetchBytes(assetPath: string): Promise<ArrayBuffer> {
   return (await fetchAsset(assetPath)).arrayBuffer();

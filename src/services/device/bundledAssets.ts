@@ -6,3 +6,7 @@ const binaryAssets = require.context("../../../assets", true, /\.bin$/);
 export function getBundledAsset(assetPath: string): Asset {
   return Asset.fromModule(binaryAssets<number>(`./${assetPath}`));
 }
+
+export function listBundledAssetPaths(): string[] {
+  return binaryAssets.keys().map((key) => key.slice("./".length));
+}
