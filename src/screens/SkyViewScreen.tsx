@@ -41,10 +41,10 @@ export function SkyViewScreen({ route }: ScreenProps<"Sky">): ReactElement {
     <>
       <SkyLayout
         sheetHeight={hasNonModalSheet ? sheetHeight : 0}
-        renderSky={(topInset, bottomInset) => (
+        renderSky={(coveredRects) => (
           <>
             <RenderErrorBoundary title="The sky could not be drawn">
-              <InteractiveSky topInset={topInset} bottomInset={bottomInset} />
+              <InteractiveSky coveredRects={coveredRects} />
             </RenderErrorBoundary>
             <MeteorRadiants />
             {isPointing && <PointingOverlay />}

@@ -4,7 +4,7 @@ import type { LightPollution } from "@/core/astro/skyBrightness";
 import type { Camera, Viewport } from "./camera";
 import { getSkyDimming } from "./dimming";
 import type { LabelKind } from "./labels/labelStyles";
-import { placeLabels, type PlacedLabel } from "./labels/placeLabels";
+import { placeLabels, type PlacedLabel, type ScreenRect } from "./labels/placeLabels";
 import { buildArtwork } from "./layers/artwork";
 import { buildAtmosphere } from "./layers/atmosphere";
 import { buildBodies, type BodyDisc } from "./layers/bodies";
@@ -35,8 +35,8 @@ export interface SceneInput extends Pick<SceneContext, "sky" | "catalog" | "sett
   camera: Camera;
   viewport: Viewport;
   lightPollution: LightPollution;
-  /** The heights of the bars that cover the viewport. Labels stay between them. */
-  insets?: { top: number; bottom: number };
+  /** The bars and panels over the viewport, which labels stay clear of. */
+  coveredRects?: readonly ScreenRect[];
   /** Extra layers, drawn over the ground. */
   overlays?: readonly SceneLayer[];
   /** The labels of the previous frame, which keep their positions where they can. */
@@ -105,7 +105,7 @@ function collectPaths(layers: readonly LayerContent[]): PathShape[] {
 }
 
 export function buildScene(input: SceneInput): Scene {
-  const { viewport, settings, insets = { top: 0, bottom: 0 }, overlays = [], previousLabels = [] } = input;
+  const { viewport, settings, coveredRects = [], overlays = [], previousLabels = [] } = input;
   const context = createSceneContext(input);
   const atmosphere = buildAtmosphere(context);
   const stars = buildStars(context);
@@ -131,12 +131,6 @@ export function buildScene(input: SceneInput): Scene {
     );
   // A later layer's label replaces an earlier one with the same key, as the selection marker's does.
   const uniqueCandidates = [...new Map(candidates.map((label) => [label.key, label])).values()];
-  const bounds = {
-    left: 0,
-    top: insets.top,
-    width: viewport.width,
-    height: viewport.height - insets.top - insets.bottom,
-  };
 
   return {
     backgroundColor: atmosphere.backgroundColor,
@@ -147,7 +141,8 @@ export function buildScene(input: SceneInput): Scene {
     discs: bodies.discs,
     foregroundPaths: collectPaths(foregroundLayers),
     labels: placeLabels(uniqueCandidates, {
-      bounds,
+      viewport,
+      coveredRects,
       obstacles: [...glows, ...(bodies.pickTargets ?? [])],
       previousLabels,
       settings,

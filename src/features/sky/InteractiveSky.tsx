@@ -4,6 +4,7 @@ import { Dimensions, StyleSheet, View, type LayoutChangeEvent } from "react-nati
 import { GestureDetector } from "react-native-gesture-handler";
 
 import type { Viewport } from "@/core/scene/camera";
+import type { ScreenRect } from "@/core/scene/labels/placeLabels";
 
 import { useSkyActions } from "./input/useSkyActions";
 import { useSkyGesture } from "./input/useSkyGesture";
@@ -12,13 +13,12 @@ import { LiveSky } from "./LiveSky";
 import { SkyDescription } from "./SkyDescription";
 
 interface InteractiveSkyProps {
-  /** The heights that bars and cards cover. */
-  topInset: number;
-  bottomInset: number;
+  /** Must be memoised. */
+  coveredRects: readonly ScreenRect[];
 }
 
 /** The full-screen sky and its input. */
-export function InteractiveSky({ topInset, bottomInset }: InteractiveSkyProps): ReactElement {
+export function InteractiveSky({ coveredRects }: InteractiveSkyProps): ReactElement {
   const viewRef = useRef<View>(null);
   const [viewport, setViewport] = useState<Viewport>(() => Dimensions.get("window"));
   const actions = useSkyActions(viewport);
@@ -34,7 +34,7 @@ export function InteractiveSky({ topInset, bottomInset }: InteractiveSkyProps): 
 
   return (
     <View ref={viewRef} style={StyleSheet.absoluteFill} onLayout={handleLayout} testID="sky">
-      <LiveSky viewport={viewport} topInset={topInset} bottomInset={bottomInset} />
+      <LiveSky viewport={viewport} coveredRects={coveredRects} />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <SkyDescription />

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 
 import { displaySettingsRecord } from "@/core/records/displaySettings";
 import type { Viewport } from "@/core/scene/camera";
+import type { ScreenRect } from "@/core/scene/labels/placeLabels";
 import { getRedrawDelayMs } from "@/core/scene/redrawDelay";
 import { useIsScreenActive } from "@/hooks/useIsScreenActive";
 import { useCameraController } from "@/state/camera/CameraProvider";
@@ -20,12 +21,11 @@ import { SceneDrawing } from "./SceneDrawing";
 
 interface LiveSkyProps {
   viewport: Viewport;
-  topInset: number;
-  bottomInset: number;
+  coveredRects: readonly ScreenRect[];
 }
 
 /** Redraws the sky when its inputs change. It is the only component that renders on every frame. */
-export function LiveSky({ viewport, topInset, bottomInset }: LiveSkyProps): ReactElement | null {
+export function LiveSky({ viewport, coveredRects }: LiveSkyProps): ReactElement | null {
   const catalog = useCatalog();
   const camera = useCameraController();
   const clock = useSkyClock();
@@ -48,7 +48,7 @@ export function LiveSky({ viewport, topInset, bottomInset }: LiveSkyProps): Reac
           catalog,
           palette,
           viewport,
-          insets: { top: topInset, bottom: bottomInset },
+          coveredRects,
           camera: camera.getCamera(sky),
           settings: { ...settings.getValue(), ...stores.settingsOverride.getValue() },
           lightPollution: activeLocation.getValue().lightPollution,
@@ -97,8 +97,7 @@ export function LiveSky({ viewport, topInset, bottomInset }: LiveSkyProps): Reac
     stores,
     palette,
     viewport,
-    topInset,
-    bottomInset,
+    coveredRects,
     showNotice,
   ]);
 

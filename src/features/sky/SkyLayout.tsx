@@ -1,18 +1,19 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MaxFontScaleContext } from "@/components/MaxFontScaleContext";
 import { noticeOffsetStore } from "@/components/noticeOffset";
+import type { ScreenRect } from "@/core/scene/labels/placeLabels";
 import { usePanelLayout } from "@/hooks/usePanelLayout";
 import { ACTION_BAR_HEIGHT, SPACING } from "@/theme/metrics";
 import { getMaxSkyFontScale, getSkyOffset } from "@/theme/skyLayout";
 
 interface SkyLayoutProps {
-  /** The insets are the heights of the sky that bars and panels cover. */
-  renderSky(topInset: number, bottomInset: number): ReactNode;
+  /** `coveredRects` are the parts of the sky behind bars and panels. */
+  renderSky(coveredRects: readonly ScreenRect[]): ReactNode;
   topContent: ReactNode;
   bottomContent: ReactNode;
   /** The height of the non-modal sheet that rests on the action bar, or 0. */
@@ -22,7 +23,7 @@ interface SkyLayoutProps {
 /** Keeps the centre of the sky in view: panels stand beside it in a wide window, and it moves above them in a low one. */
 export function SkyLayout({ renderSky, topContent, bottomContent, sheetHeight }: SkyLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width: windowWidth, height } = useWindowDimensions();
   const { isAtSide, width } = usePanelLayout();
   const [topHeight, setTopHeight] = useState(0);
   const [panelsHeight, setPanelsHeight] = useState(0);
@@ -35,6 +36,21 @@ export function SkyLayout({ renderSky, topContent, bottomContent, sheetHeight }:
   const skyOffset = Math.min(getSkyOffset(height, topHeight, bottomHeight), opaqueHeight);
   const skyStyle = useAnimatedStyle(() => ({ transform: [{ translateY: withTiming(-skyOffset) }] }));
 
+  const coveredRects = useMemo(() => {
+    const centeredLeft = (windowWidth - width) / 2;
+    const bottom = height + skyOffset;
+    return [
+      { left: isAtSide ? insets.left : centeredLeft, top: 0, width, height: topHeight + skyOffset },
+      {
+        left: isAtSide ? windowWidth - width - insets.right : centeredLeft,
+        top: bottom - stackHeight,
+        width,
+        height: stackHeight,
+      },
+      { left: 0, top: bottom - barHeight, width: windowWidth, height: barHeight },
+    ];
+  }, [windowWidth, height, width, isAtSide, insets, topHeight, stackHeight, barHeight, skyOffset]);
+
   useFocusEffect(
     useCallback(() => {
       noticeOffsetStore.setValue(topHeight);
@@ -45,9 +61,7 @@ export function SkyLayout({ renderSky, topContent, bottomContent, sheetHeight }:
   return (
     <MaxFontScaleContext value={getMaxSkyFontScale(height)}>
       <View role="main" style={styles.screen}>
-        <Animated.View style={[StyleSheet.absoluteFill, skyStyle]}>
-          {renderSky(topHeight + skyOffset, bottomHeight - skyOffset)}
-        </Animated.View>
+        <Animated.View style={[StyleSheet.absoluteFill, skyStyle]}>{renderSky(coveredRects)}</Animated.View>
         <View
           style={[
             styles.column,

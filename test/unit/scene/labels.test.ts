@@ -10,7 +10,10 @@ import { cameraArbitrary } from "../../support/arbitraries";
 import { createSceneInput, loadTestScene } from "../../support/scenes";
 
 const CROWDED_OPTIONS = {
-  insets: { top: 90, bottom: 160 },
+  coveredRects: [
+    { left: 0, top: 0, width: 390, height: 90 },
+    { left: 0, top: 844 - 160, width: 390, height: 160 },
+  ],
   settings: { labelDensity: "high", altAzGrid: true, eqGrid: true },
 };
 

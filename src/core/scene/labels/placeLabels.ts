@@ -1,5 +1,6 @@
 import type { DisplaySettings } from "@/core/records/displaySettings";
 
+import type { Viewport } from "../camera";
 import type { LabelCandidate } from "../types";
 import type { ScreenPoint } from "../viewProjection";
 import { estimateLabelSize, type LabelKind, type LabelSize } from "./labelStyles";
@@ -23,8 +24,8 @@ export interface PlacedLabel extends ScreenRect {
 }
 
 export interface LabelConstraints {
-  /** The part of the viewport that no bar covers. */
-  bounds: ScreenRect;
+  viewport: Viewport;
+  coveredRects: readonly ScreenRect[];
   /** Bright objects that a label must not cover. */
   obstacles: readonly ScreenPoint[];
   previousLabels: readonly PlacedLabel[];
@@ -35,7 +36,7 @@ const POINT_SIDES: readonly LabelSide[] = ["right", "left", "below", "above"];
 const AREA_SIDES: readonly LabelSide[] = ["center", "below", "above", "right", "left"];
 
 /** The screen area, in square points, that each label needs at each density. */
-const AREA_PER_LABEL: Record<DisplaySettings["labelDensity"], number> = { low: 10_000, medium: 6000, high: 3500 };
+const AREA_PER_LABEL: Record<DisplaySettings["labelDensity"], number> = { low: 13_000, medium: 8000, high: 4500 };
 
 // Hysteresis against flicker: a label that is already showing outranks similar ones and needs less room than a new one.
 const SHOWN_RANK_BONUS = 2;
@@ -83,7 +84,8 @@ function getLabelRect({ x, y, clearance }: LabelCandidate, side: LabelSide, widt
 
 /** Places labels in order of rank. A label with no free position is dropped, never overlapped. */
 export function placeLabels(candidates: readonly LabelCandidate[], constraints: LabelConstraints): PlacedLabel[] {
-  const { bounds, obstacles, previousLabels, settings } = constraints;
+  const { viewport, coveredRects, obstacles, previousLabels, settings } = constraints;
+  const bounds = { left: 0, top: 0, width: viewport.width, height: viewport.height };
   const size = settings.labelSize;
   const maxLabelCount = (bounds.width * bounds.height) / AREA_PER_LABEL[settings.labelDensity];
   const previousByKey = new Map(previousLabels.map((label) => [label.key, label]));
@@ -91,6 +93,7 @@ export function placeLabels(candidates: readonly LabelCandidate[], constraints: 
 
   function isRectFree(rect: ScreenRect, padding: number): boolean {
     if (!isRectInside(rect, bounds, padding)) return false;
+    if (coveredRects.some((coveredRect) => doRectsOverlap(rect, coveredRect, padding))) return false;
     for (let index = 0; index < placedLabels.length; index++)
       if (doRectsOverlap(rect, placedLabels[index], padding)) return false;
     for (let index = 0; index < obstacles.length; index++)

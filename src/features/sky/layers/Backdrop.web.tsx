@@ -12,6 +12,12 @@ import { getPatchBitmap, patchBitmapCount } from "./patchBitmaps.web";
 const REDUCED_RESOLUTION = 0.4;
 const LATE_FRAME_LIMIT = 3;
 
+/** Returns the canvas pixels for each layout point that show all the detail of the loaded patches. */
+function getFullResolution({ patches, tintColor }: BackdropProps): number {
+  const patchResolutions = patches.map(({ imageId, size }) => (getPatchBitmap(imageId, tintColor)?.width ?? 0) / size);
+  return Math.min(window.devicePixelRatio, Math.max(REDUCED_RESOLUTION, ...patchResolutions.map(Math.ceil)));
+}
+
 function drawBackdrop(canvas: HTMLCanvasElement, props: BackdropProps, resolution: number): void {
   const { color, patches, gradients, viewport, tintColor } = props;
   const width = Math.ceil(viewport.width * resolution);
@@ -67,7 +73,7 @@ export function Backdrop(props: BackdropProps): ReactElement {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const drawAtRest = (): void => {
       timer = undefined;
-      drawBackdrop(canvas, props, window.devicePixelRatio);
+      drawBackdrop(canvas, props, getFullResolution(props));
     };
     const scheduleDrawAtRest = (): void => void (timer ??= setTimeout(drawAtRest, REST_DELAY_MS));
 
