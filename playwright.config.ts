@@ -1,23 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { findChromiumPath } from "./scripts/support/chromium";
-
-const DISABLED_FEATURES = [
-  // Chromium starts these renderers for every context, and together they cost as much CPU as launching the app.
-  "WebUIOmniboxPopup",
-  "WebUIOmniboxAimPopup",
-  "SpareRendererForSitePerProcess",
-  // The switch replaces Playwright's own. These are its entries that stop background requests and navigation races.
-  "AimEnabled",
-  "AvoidUnnecessaryBeforeUnloadCheckSync",
-  "DestroyProfileOnBrowserClose",
-  "LensOverlay",
-  "MediaRouter",
-  "NetworkTimeServiceQuerying",
-  "OptimizationHints",
-  "PaintHolding",
-  "PreconnectToSearch",
-];
+import { getLaunchOptions } from "./scripts/support/chromium";
 
 export default defineConfig({
   testDir: "test/browser",
@@ -36,9 +19,6 @@ export default defineConfig({
     // Unlike that of any location in the tests, so that using the device's zone by mistake shows.
     timezoneId: "Pacific/Marquesas",
     actionTimeout: 15_000,
-    launchOptions: {
-      executablePath: findChromiumPath(),
-      args: ["--disable-gpu", `--disable-features=${DISABLED_FEATURES.join()}`],
-    },
+    launchOptions: getLaunchOptions(),
   },
 });

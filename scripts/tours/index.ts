@@ -9,7 +9,7 @@ import { loadCatalog } from "@/core/catalog/loadCatalog";
 import { loadWalk, type LoadedWalk } from "@/core/walks/loadWalk";
 import { getWalk, WALKS } from "@/core/walks/walks";
 
-import { findChromiumPath } from "../support/chromium";
+import { getLaunchOptions } from "../support/chromium";
 import { fileAssetReader } from "../support/fileAssetReader";
 import { runScript } from "../support/runScript";
 import { serveDirectory, type StaticServer } from "../support/staticServer";
@@ -53,14 +53,14 @@ runScript(async () => {
   const selectedWalks = options.walks?.split(",").map((walkId) => getWalk(walkId.trim())) ?? WALKS;
   const outputDirectory = options.output ?? (options.thumbnails ? "assets/walks" : "build/tours");
   const renderWalks = options.thumbnails ? renderThumbnails : renderTours;
-  const executablePath = findChromiumPath();
+  const launchOptions = getLaunchOptions();
   if (!options.thumbnails) await assertFfmpegIsInstalled();
 
   const catalog = await loadCatalog(fileAssetReader);
   const walks = await Promise.all(selectedWalks.map((walk) => loadWalk(catalog, walk)));
   await mkdir(outputDirectory, { recursive: true });
 
-  const browser = await chromium.launch({ executablePath, args: ["--disable-gpu"] });
+  const browser = await chromium.launch(launchOptions);
   let server: StaticServer | undefined;
   try {
     server = await serveApp(options.url);
