@@ -1,6 +1,6 @@
 import { useFonts } from "expo-font";
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useEffect, useState, type ReactElement } from "react";
+import { Platform, View } from "react-native";
 
 import { AppMark } from "@/components/AppMark";
 import { AppText } from "@/components/AppText";
@@ -9,10 +9,22 @@ import { SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { FONT_SOURCES } from "@/theme/typography";
 
+/** A browser has no splash screen to continue, and a launch shorter than this would only flash the mark. */
+const SHOW_DELAY_MS = Platform.OS === "web" ? 400 : 0;
+
 /** The mark has the same size and position as on the native splash screen. */
-export function LaunchScreen(): ReactElement {
+export function LaunchScreen(): ReactElement | null {
   const styles = useStyles();
   const [areFontsLoaded] = useFonts(FONT_SOURCES);
+  const [isShown, setIsShown] = useState(SHOW_DELAY_MS === 0);
+
+  useEffect(() => {
+    if (isShown) return;
+    const timer = setTimeout(() => setIsShown(true), SHOW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isShown]);
+
+  if (!isShown) return null;
   return (
     <View role="progressbar" aria-label="Loading the sky" style={styles.screen}>
       <AppMark size={LAUNCH_MARK_SIZE} />

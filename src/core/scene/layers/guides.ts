@@ -80,9 +80,8 @@ export function buildEcliptic({ settings, projection, palette }: SceneContext): 
         key: "ecliptic",
         pathData: formatParallel(window, 0),
         stroke: palette.ecliptic,
-        strokeWidth: 1,
+        strokeWidth: 0.5,
         dashLength: 6,
-        opacity: 0.7,
       },
     ],
     labels: [{ key: "ecliptic", text: "Ecliptic", kind: "annotation", x, y, clearance: 4, rank: 2 }],
@@ -96,9 +95,7 @@ export function buildMeridian({ settings, projection, palette }: SceneContext): 
   const nearLonDeg = window.centerLonDeg < 180 ? NORTH_LON_DEG : SOUTH_LON_DEG;
   const { x, y } = window.projectCoordinates(nearLonDeg, window.centerLatDeg + window.radiusDeg / 3);
   return {
-    paths: [
-      { key: "meridian", pathData, stroke: palette.horizontalGrid, strokeWidth: 1, dashLength: 6, opacity: 0.55 },
-    ],
+    paths: [{ key: "meridian", pathData, stroke: palette.horizontalGrid, strokeWidth: 0.5, dashLength: 6 }],
     labels: [{ key: "meridian", text: "Meridian", kind: "horizontalGrid", x, y, clearance: 4, rank: 2 }],
   };
 }
