@@ -7,23 +7,25 @@ import { enableScreens } from "react-native-screens";
 
 import { ModalBackground } from "@/components/modal/ModalBackground";
 import { RenderErrorBoundary } from "@/components/RenderErrorBoundary";
-import { AboutScreen } from "@/screens/AboutScreen";
-import { BackupScreen } from "@/screens/BackupScreen";
-import { DisplaySettingsScreen } from "@/screens/DisplaySettingsScreen";
-import { EquipmentScreen } from "@/screens/EquipmentScreen";
-import { EventsScreen } from "@/screens/EventsScreen";
-import { LocationsScreen } from "@/screens/LocationsScreen";
-import { ObjectDetailScreen } from "@/screens/ObjectDetailScreen";
-import { ObservingLogScreen } from "@/screens/ObservingLogScreen";
-import { SearchScreen } from "@/screens/SearchScreen";
 import { SkyViewScreen } from "@/screens/SkyViewScreen";
-import { TonightScreen } from "@/screens/TonightScreen";
-import { TourPlayerScreen } from "@/screens/TourPlayerScreen";
-import { ToursScreen } from "@/screens/ToursScreen";
 import { useServices } from "@/state/services";
 import { useTheme } from "@/theme/theme";
 
 import { ActionBar } from "./ActionBar";
+import {
+  AboutScreen,
+  BackupScreen,
+  DisplaySettingsScreen,
+  EquipmentScreen,
+  EventsScreen,
+  LocationsScreen,
+  ObjectDetailScreen,
+  ObservingLogScreen,
+  SearchScreen,
+  TonightScreen,
+  TourPlayerScreen,
+  ToursScreen,
+} from "./deferredComponents";
 import { ROUTE_PATHS, TIME_CONTROL_PATH, type RouteParams } from "./routes";
 import { useLinkEffects } from "./useLinkEffects";
 

@@ -4,21 +4,23 @@ import { RenderErrorBoundary } from "@/components/RenderErrorBoundary";
 import { MeteorRadiants } from "@/features/events/MeteorRadiants";
 import { FirstRunHint } from "@/features/hints/FirstRunHint";
 import { LocationPrompt } from "@/features/locations/LocationPrompt";
-import { SelectionCard } from "@/features/objects/SelectionCard";
-import { PointingHints } from "@/features/pointing/PointingHints";
-import { PointingOverlay } from "@/features/pointing/PointingOverlay";
-import { LayersSheet } from "@/features/settings/LayersSheet";
 import { BearingTag } from "@/features/sky/BearingTag";
 import { InteractiveSky } from "@/features/sky/InteractiveSky";
 import { SkyLayout } from "@/features/sky/SkyLayout";
 import { SkyTools } from "@/features/sky/SkyTools";
 import { TopBar } from "@/features/sky/TopBar";
 import { useLinkView } from "@/features/sky/useLinkView";
-import { TelescopeTools } from "@/features/telescope/TelescopeTools";
 import { HereAndNowHint } from "@/features/time/HereAndNowHint";
-import { TimeControlSheet } from "@/features/time/TimeControlSheet";
-import { WalkPanel } from "@/features/walks/WalkPanel";
 import { sessionRecord } from "@/core/records/session";
+import {
+  LayersSheet,
+  PointingHints,
+  PointingOverlay,
+  SelectionCard,
+  TelescopeTools,
+  TimeControlSheet,
+  WalkPanel,
+} from "@/navigation/deferredComponents";
 import type { ScreenProps } from "@/navigation/routes";
 import { useRecordField } from "@/state/records/useRecord";
 import { useSelectedObject, useSkyViewStores } from "@/state/SkyViewProvider";

@@ -133,3 +133,12 @@ test("a tab that has been open for a while can search after losing its connectio
   await page.getByLabel("Search the sky").fill("ngc 7000");
   await expect(page.getByTestId("search-result").first()).toContainText("North America");
 });
+
+test("a screen whose script fails to load offers a retry that recovers", async ({ page, pageErrors }) => {
+  await page.route(/deferredBundle/, (route) => route.abort(), { times: 1 });
+  await openApp(page, `/settings?${LONDON_EVENING}`);
+  await expect(page.getByText("Part of Alidade could not be loaded")).toBeVisible();
+  pageErrors.length = 0;
+  await getButton(page, "Retry").click();
+  await expect(page.getByRole("heading", { name: "Display Settings" })).toBeVisible();
+});
