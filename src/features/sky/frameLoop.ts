@@ -20,6 +20,7 @@ const DISPLAY_FRAME_MS = 1000 / 60;
 /** Draws frames only on request, and when the passage of time has visibly moved the sky. */
 export function createFrameLoop({ getInput, getRedrawDelayMs, onScene, onError }: FrameLoopOptions): FrameLoop {
   let frameRequest: number | null = null;
+  let isFrameNeeded = false;
   let redrawTimer: ReturnType<typeof setTimeout> | undefined;
   let previousStartMs = -Infinity;
   let wasMoving = false;
@@ -44,16 +45,23 @@ export function createFrameLoop({ getInput, getRedrawDelayMs, onScene, onError }
     else if (delayMs < Infinity) redrawTimer = setTimeout(requestFrame, delayMs);
   }
 
+  function handleDisplayRefresh(): void {
+    frameRequest = null;
+    if (!isFrameNeeded) return;
+    isFrameNeeded = false;
+    // An animation's request arrives during the next refresh. Without a callback waiting there it would skip a frame.
+    frameRequest = requestAnimationFrame(handleDisplayRefresh);
+    try {
+      drawFrame();
+    } catch (error) {
+      onError(error);
+    }
+  }
+
   function requestFrame(): void {
     clearTimeout(redrawTimer);
-    frameRequest ??= requestAnimationFrame(() => {
-      frameRequest = null;
-      try {
-        drawFrame();
-      } catch (error) {
-        onError(error);
-      }
-    });
+    isFrameNeeded = true;
+    frameRequest ??= requestAnimationFrame(handleDisplayRefresh);
   }
 
   return {

@@ -56,6 +56,18 @@ test("several requests before a display refresh draw one frame", () => {
   expect(scenes).toHaveLength(1);
 });
 
+test("an animation that requests frames from its own display callback is drawn on every refresh", () => {
+  const { scenes, requestFrame } = startLoop();
+  jest.advanceTimersByTime(1000);
+  function stepAnimation() {
+    requestAnimationFrame(stepAnimation);
+    requestFrame();
+  }
+  requestAnimationFrame(stepAnimation);
+  jest.advanceTimersByTime(20 * 16);
+  expect(scenes).toHaveLength(20);
+});
+
 test("frames that are on time keep every star", () => {
   const loop = startLoop({ settings: { limitingMag: 12 } });
   dragForFrames(loop, 30, 16);
