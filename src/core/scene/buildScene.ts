@@ -109,7 +109,7 @@ export function buildScene(input: SceneInput): Scene {
   const context = createSceneContext(input);
   const atmosphere = buildAtmosphere(context);
   const stars = buildStars(context);
-  const bodies = buildBodies(context);
+  const bodies = buildBodies(context, atmosphere);
   const skyLayers: LayerContent[] = [...BACKGROUND_LAYERS.map((buildLayer) => buildLayer(context)), stars, bodies];
   const patches = skyLayers.flatMap((layer) => layer.patches ?? []);
   const glows = skyLayers.flatMap((layer) => layer.glows ?? []);
@@ -143,7 +143,7 @@ export function buildScene(input: SceneInput): Scene {
     labels: placeLabels(uniqueCandidates, {
       viewport,
       coveredRects,
-      obstacles: [...glows, ...(bodies.pickTargets ?? [])],
+      obstacles: [...glows, ...bodies.pickTargets],
       previousLabels,
       settings,
     }),

@@ -50,7 +50,7 @@ function createGlobeHalo({ state, trueRadius }: PlacedBody, palette: BodyPalette
   return createHalo(palette.colors[state.bodyId], opacity, 1.5 + GLOBE_HALO_WIDTH / trueRadius);
 }
 
-function buildGlobe(planet: PlacedBody, getAtmosphere: () => Atmosphere, context: SceneContext): BodyDisc {
+function buildGlobe(planet: PlacedBody, atmosphere: Atmosphere, context: SceneContext): BodyDisc {
   const { bodyId, illuminatedFraction, sunDirection } = planet.state;
   const palette = context.palette.bodies;
   const view = getBodyView(planet.state, context.sky);
@@ -61,7 +61,7 @@ function buildGlobe(planet: PlacedBody, getAtmosphere: () => Atmosphere, context
     findFaceShape(bodyId, view.observerDirection, palette) ?? createPlainGlobe(palette.colors[bodyId], palette),
   ];
   if (illuminatedFraction < MAX_SHADED_ILLUMINATED_FRACTION) {
-    const skyColor = getSkyColor(getAtmosphere(), planet);
+    const skyColor = getSkyColor(atmosphere, planet);
     shapes.push(...buildPhaseShade(applyRotation(view.j2000ToView, sunDirection), "planet", skyColor));
   }
   const rings = bodyId === "saturn" ? buildSaturnRings(planet, view, polarRatio, palette) : undefined;
@@ -73,16 +73,12 @@ function buildGlobe(planet: PlacedBody, getAtmosphere: () => Atmosphere, context
 }
 
 /** Draws a planet, or one of Jupiter's moons, as a point of light, a globe of true size, or one fading into the other. */
-export function buildPlanetDiscs(
-  planet: PlacedBody,
-  getAtmosphere: () => Atmosphere,
-  context: SceneContext,
-): BodyDisc[] {
+export function buildPlanetDiscs(planet: PlacedBody, atmosphere: Atmosphere, context: SceneContext): BodyDisc[] {
   const { bodyId } = planet.state;
   const { starWhite, bodies } = context.palette;
   const pointRadius = getPointRadius(planet.magnitude, context);
   const globeFraction = getRampFraction(getPlanetExtent(planet) / pointRadius, ...GLOBE_SIZE_RANGE);
-  const discs = globeFraction > 0 ? [buildGlobe(planet, getAtmosphere, context)] : [];
+  const discs = globeFraction > 0 ? [buildGlobe(planet, atmosphere, context)] : [];
   if (globeFraction < 1) {
     const point = createLightPoint(starWhite, bodies.colors[bodyId], 1 - globeFraction);
     discs.push(createRoundDisc(`${bodyId}Point`, planet, Math.max(pointRadius, planet.trueRadius), point));

@@ -13,7 +13,7 @@ import { buildPlanetDiscs, buildTransitDisc, createRoundDisc, getPlanetExtent } 
 import { buildSunDiscs } from "../bodies/sunDiscs";
 import type { LabelCandidate, LayerContent, PickTarget, SceneContext } from "../types";
 import { getScreenDistance, type ScreenPoint } from "../viewProjection";
-import { buildAtmosphere, type Atmosphere } from "./atmosphere";
+import type { Atmosphere } from "./atmosphere";
 
 export type { BodyDisc };
 
@@ -53,10 +53,10 @@ function buildMoon(
   return { discs: [disc, ...starDiscs], labels: buildMoonFeatureLabels(moon, view, disc.transform, context) };
 }
 
-export function buildBodies(context: SceneContext): LayerContent & { discs: BodyDisc[]; pickTargets: PickTarget[] } {
-  let atmosphere: Atmosphere | undefined;
-  const getAtmosphere = (): Atmosphere => (atmosphere ??= buildAtmosphere(context));
-
+export function buildBodies(
+  context: SceneContext,
+  atmosphere: Atmosphere,
+): LayerContent & { discs: BodyDisc[]; pickTargets: PickTarget[] } {
   const maxEnlargement = getMaxEnlargement(context);
   const isWideField = maxEnlargement > 1;
   const { sun: trueSun, moon: trueMoon } = placeSunAndMoon(context);
@@ -74,12 +74,12 @@ export function buildBodies(context: SceneContext): LayerContent & { discs: Body
   if (!isWideField) bodies.sort((a, b) => b.state.distanceAu - a.state.distanceAu);
 
   const sunContent = sun && buildSunDiscs(sun, context);
-  const moonContent = moon && buildMoon(moon, newMoon ? [] : neighborStars, getAtmosphere(), context);
+  const moonContent = moon && buildMoon(moon, newMoon ? [] : neighborStars, atmosphere, context);
   const discs = bodies.flatMap((body) => {
     if (sunContent && body === sun) return sunContent.disc;
     if (moonContent && body === moon) return moonContent.discs;
     if (sun && isInTransit(body, sun)) return buildTransitDisc(body, sun, context.palette.bodies);
-    return buildPlanetDiscs(body, getAtmosphere, context);
+    return buildPlanetDiscs(body, atmosphere, context);
   });
   const labels = bodies.flatMap((body) => buildBodyLabels(body, bodies, context));
 
