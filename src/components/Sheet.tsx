@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDismissKey } from "@/hooks/useDismissKey";
+import { useHistoryEntry } from "@/hooks/useHistoryEntry";
 import { usePanelLayout } from "@/hooks/usePanelLayout";
 import { ACTION_BAR_HEIGHT, MAX_OVERLAY_FONT_SCALE, MAX_OVERLAY_WIDTH, RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
@@ -24,7 +25,7 @@ interface SheetProps {
   headerContent?: ReactNode;
   /** A control beside the close button. */
   headerAction?: ReactNode;
-  /** Called by the close button, the scrim, Back on Android and Escape in a browser. */
+  /** Called by the close button, the scrim, Back and Escape. */
   onClose(): void;
   /** False makes it a low panel that rests on the action bar and leaves the screen behind it undimmed and usable. */
   isModal?: boolean;
@@ -102,6 +103,8 @@ function SheetContent(props: SheetProps): ReactElement {
  * `Overlay`: props cross into the overlay one render late, which moves the caret of a controlled input.
  */
 export function Sheet(props: SheetProps): ReactElement {
+  // Outside the overlay, which mounts one render after its screen regains focus.
+  useHistoryEntry(props.onClose);
   return (
     <Overlay>
       <MaxFontScaleContext value={props.isModal === false ? MAX_OVERLAY_FONT_SCALE : undefined}>

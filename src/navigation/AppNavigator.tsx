@@ -12,6 +12,7 @@ import { useServices } from "@/state/services";
 import { useTheme } from "@/theme/theme";
 
 import { ActionBar } from "./ActionBar";
+import { BrowserHistorySync } from "./BrowserHistorySync";
 import {
   AboutScreen,
   BackupScreen,
@@ -60,6 +61,7 @@ export function AppNavigator(): ReactElement {
         <ModalBackground>
           <Tab.Navigator
             backBehavior="fullHistory"
+            layout={Platform.OS === "web" ? (props) => <BrowserHistorySync {...props} /> : undefined}
             screenOptions={{ headerShown: false }}
             screenLayout={({ children }) => (
               <RenderErrorBoundary title="This screen could not be shown">{children}</RenderErrorBoundary>

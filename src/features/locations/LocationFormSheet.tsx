@@ -7,6 +7,7 @@ import { Sheet } from "@/components/Sheet";
 import { fillDraftFromTown, resolveTimeZone, type LocationDraft } from "@/core/locations/locationDraft";
 import { readFormPosition, validateLocationForm } from "@/core/locations/locationForm";
 import type { LocationDetails } from "@/core/records/locations";
+import { useUnloadWarning } from "@/hooks/useUnloadWarning";
 import { useLocationStores } from "@/state/location/ActiveLocationProvider";
 import { createStore, useStoreValue } from "@/state/store";
 
@@ -27,7 +28,7 @@ interface LocationFormSheetProps {
 
 const FIELD_ORDER: readonly LocationFieldName[] = ["name", "latitude", "longitude", "elevation"];
 
-/** The draft is held outside the sheet's overlay, so it survives when a link or the browser leaves the screen. */
+/** The draft is held outside the sheet's overlay, so it survives when a link leaves the screen. */
 export function LocationFormSheet(props: LocationFormSheetProps): ReactElement {
   const { title, initialDraft, otherNames, onSave, onClose } = props;
   const { towns } = useLocationStores();
@@ -39,6 +40,8 @@ export function LocationFormSheet(props: LocationFormSheetProps): ReactElement {
   const draft = useStoreValue(draftStore);
   const validation = validateLocationForm(draft.form, otherNames);
   const position = readFormPosition(draft.form);
+  const hasChanges = JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  useUnloadWarning(hasChanges);
 
   function patchDraft(changes: Partial<LocationDraft>): void {
     draftStore.setValue({ ...draftStore.getValue(), ...changes });
@@ -55,8 +58,8 @@ export function LocationFormSheet(props: LocationFormSheetProps): ReactElement {
   }
 
   function requestClose(): void {
-    if (JSON.stringify(draft) === JSON.stringify(initialDraft)) onClose();
-    else showDialog("discard");
+    if (hasChanges) showDialog("discard");
+    else onClose();
   }
 
   async function submitForm(): Promise<void> {

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -8,7 +7,7 @@ import { Pane } from "@/components/Pane";
 import { RoundButton } from "@/components/RoundButton";
 import { SlideIn } from "@/components/SlideIn";
 import { useScrollProps } from "@/components/useScrollProps";
-import { useDismissKey } from "@/hooks/useDismissKey";
+import { useCloseOnBack } from "@/hooks/useCloseOnBack";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { useRealSky } from "@/state/location/useRealSky";
 import { SPACING } from "@/theme/metrics";
@@ -29,7 +28,7 @@ export function SensorPanel({ title, onClose, children }: SensorPanelProps): Rea
   const isRealSky = isLive && !isRemote;
   const maxHeight = useWindowDimensions().height * MAX_CONTENT_HEIGHT_FRACTION;
   const scrollProps = useScrollProps();
-  useDismissKey(onClose, useIsFocused());
+  useCloseOnBack(onClose);
   return (
     <SlideIn>
       <Pane isLeading role="region" aria-label={title} style={styles.pane}>

@@ -7,6 +7,7 @@ import { TextField } from "@/components/TextField";
 import { getErrorMessage } from "@/core/input/inputResult";
 import { validateName } from "@/core/input/validateName";
 import { MAX_PRESET_NAME_LENGTH } from "@/core/records/presets";
+import { useUnloadWarning } from "@/hooks/useUnloadWarning";
 
 interface SavePresetSheetProps {
   existingNames: readonly string[];
@@ -19,6 +20,8 @@ export function SavePresetSheet({ existingNames, onSave, onClose }: SavePresetSh
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const name = validateName(text, MAX_PRESET_NAME_LENGTH, existingNames);
+  const hasChanges = text.trim() !== "";
+  useUnloadWarning(hasChanges);
 
   function submitName(): void {
     if (name.ok) onSave(name.value);
@@ -26,8 +29,8 @@ export function SavePresetSheet({ existingNames, onSave, onClose }: SavePresetSh
   }
 
   function requestClose(): void {
-    if (text.trim() === "") onClose();
-    else setIsConfirmingDiscard(true);
+    if (hasChanges) setIsConfirmingDiscard(true);
+    else onClose();
   }
 
   if (isConfirmingDiscard) {

@@ -1,0 +1,81 @@
+import { expect, getButton, LONDON_EVENING, openApp, test } from "../support/browser/fixtures";
+
+const getDialog = (page, name) => page.getByRole("dialog", { name });
+const getHeading = (page, name) => page.getByRole("heading", { level: 1, name });
+const getNameField = (page) => page.getByRole("textbox", { name: "Name", exact: true });
+
+/** The browser's history changes asynchronously. Index 0 is the entry that opened the app. */
+function waitForHistoryIndex(page, index) {
+  return expect.poll(() => page.evaluate(() => navigation.currentEntry.index)).toBe(index);
+}
+
+async function goBackFrom(page, historyIndex) {
+  await waitForHistoryIndex(page, historyIndex);
+  await page.goBack();
+}
+
+async function typeInNewPlace(page) {
+  await openApp(page, `/sky?${LONDON_EVENING}`);
+  await page.getByTestId("place").click();
+  await getButton(page, "Add place").click();
+  await getNameField(page).fill("Half typed");
+}
+
+test("Back closes stacked sheets one at a time", async ({ page }) => {
+  await openApp(page, `/sky?${LONDON_EVENING}`);
+  await getButton(page, "Time").click();
+  await getButton(page, /^Set date and time/).click();
+
+  await goBackFrom(page, 2);
+  await expect(getDialog(page, "Date and time")).toBeHidden();
+  await expect(getDialog(page, "Time Control")).toBeVisible();
+
+  await goBackFrom(page, 1);
+  await expect(getDialog(page, "Time Control")).toBeHidden();
+  await expect(page.getByTestId("sky")).toBeVisible();
+});
+
+test("Back asks before it discards typed text", async ({ page }) => {
+  await typeInNewPlace(page);
+  await goBackFrom(page, 2);
+  await expect(getDialog(page, "Discard your changes?")).toBeVisible();
+
+  await goBackFrom(page, 3);
+  await expect(getNameField(page)).toHaveValue("Half typed");
+});
+
+test("sheets closed by their own buttons leave no history entry", async ({ page }) => {
+  await typeInNewPlace(page);
+  await getButton(page, "Close").click();
+  await getButton(page, "Discard").click();
+  await goBackFrom(page, 1);
+  await expect(page.getByTestId("sky")).toBeVisible();
+});
+
+test("Back skips a sheet that closed as it opened another screen", async ({ page }) => {
+  await typeInNewPlace(page);
+  await page.getByRole("textbox", { name: "Latitude" }).fill("48.1, 11.6");
+  await getButton(page, "Save").click();
+
+  await goBackFrom(page, 3);
+  await expect(getHeading(page, "Locations")).toBeVisible();
+  await waitForHistoryIndex(page, 1);
+});
+
+test("Back returns to a sheet that stayed open under another screen", async ({ page }) => {
+  await openApp(page, `/time?${LONDON_EVENING}`);
+  await waitForHistoryIndex(page, 1);
+  await page.getByTestId("place").click();
+
+  await goBackFrom(page, 2);
+  await expect(getDialog(page, "Time Control")).toBeVisible();
+  await page.goForward();
+  await expect(getHeading(page, "Locations")).toBeVisible();
+});
+
+test("the browser asks before it closes a tab with typed text", async ({ page }) => {
+  await typeInNewPlace(page);
+  const [dialog] = await Promise.all([page.waitForEvent("dialog"), page.close({ runBeforeUnload: true })]);
+  expect(dialog.type()).toBe("beforeunload");
+  await dialog.dismiss();
+});
