@@ -98,7 +98,7 @@ describe("Time Control", () => {
     fireEvent(screen.getByLabelText("Time of day"), "accessibilityAction", {
       nativeEvent: { actionName: "increment" },
     });
-    expect(screen.getByLabelText("Time of day")).toHaveAccessibilityValue({ text: "8:15 pm" });
+    expect(screen.getByLabelText("Time of day")).toHaveAccessibilityValue({ text: "8:15\u00A0pm" });
   });
 
   test("the editor explains a wall time that does not exist", async () => {

@@ -22,18 +22,19 @@ function createWallMoment(utcMs: number, timeZone: string): moment.Moment {
   return moment.utc(Math.floor(utcMs) + getUtcOffsetMs(utcMs, timeZone));
 }
 
-function getClockPattern(format: TimeFormat): string {
-  return format.uses24HourClock ? "HH:mm" : "h:mm a";
+/** `subHourPattern` follows the hour. A no-break space keeps "am" or "pm" on the line of its time. */
+function getClockPattern(uses24HourClock: boolean, subHourPattern = ""): string {
+  return uses24HourClock ? `HH${subHourPattern}` : `h${subHourPattern}\u00A0a`;
 }
 
 /** Returns "21:05" or "9:05 pm". Seconds are truncated, as on a clock. */
 export function formatTimeOfDay(utcMs: number, format: TimeFormat): string {
-  return createWallMoment(utcMs, format.timeZone).format(getClockPattern(format));
+  return createWallMoment(utcMs, format.timeZone).format(getClockPattern(format.uses24HourClock, ":mm"));
 }
 
 /** Returns "21:05:09" or "9:05:09 pm". */
 export function formatTimeOfDayWithSeconds(utcMs: number, format: TimeFormat): string {
-  return createWallMoment(utcMs, format.timeZone).format(format.uses24HourClock ? "HH:mm:ss" : "h:mm:ss a");
+  return createWallMoment(utcMs, format.timeZone).format(getClockPattern(format.uses24HourClock, ":mm:ss"));
 }
 
 /** Returns the nearest instant at which the wall clock of `timeZone` shows a whole minute. */
@@ -96,7 +97,7 @@ export function formatDuration(durationMs: number): string {
 
 /** Returns "21" or "9 pm" for an `hour` from 0 to 23. */
 export function formatHourOfDay(hour: number, uses24HourClock: boolean): string {
-  return moment.utc(hour * MS_PER_HOUR).format(uses24HourClock ? "HH" : "h a");
+  return moment.utc(hour * MS_PER_HOUR).format(getClockPattern(uses24HourClock));
 }
 
 /** Returns "Jan" for a `month` of 1. */

@@ -17,7 +17,7 @@ interface TimeReadoutProps {
 export function TimeReadout({ onPress }: TimeReadoutProps): ReactElement {
   const utcMs = useSkyTime(MS_PER_MINUTE);
   const format = useTimeFormat();
-  const [digits, meridiem] = formatTimeOfDay(utcMs, format).split(" ");
+  const [digits, meridiem] = formatTimeOfDay(utcMs, format).split(/\s/);
   const date = formatDate(utcMs, format.timeZone);
   const zone = getZoneAbbreviation(utcMs, format.timeZone);
   return (
@@ -30,7 +30,7 @@ export function TimeReadout({ onPress }: TimeReadoutProps): ReactElement {
         {digits}
         {meridiem !== undefined && (
           <AppText variant="label" color="accent" maxFontSizeMultiplier={1.2} style={styles.meridiem}>
-            {` ${meridiem}`}
+            {`\u00A0${meridiem}`}
           </AppText>
         )}
       </AppText>

@@ -12,9 +12,9 @@ const FORMAT_24_HOUR = { timeZone: "Europe/London", uses24HourClock: true };
 const FORMAT_12_HOUR = { timeZone: "Europe/London", uses24HourClock: false };
 
 test.each([
-  ["2027-01-08T21:05:59Z", "21:05", "9:05 pm"],
-  ["2027-01-08T00:00Z", "00:00", "12:00 am"],
-  ["2027-07-08T11:00Z", "12:00", "12:00 pm"],
+  ["2027-01-08T21:05:59Z", "21:05", "9:05\u00A0pm"],
+  ["2027-01-08T00:00Z", "00:00", "12:00\u00A0am"],
+  ["2027-07-08T11:00Z", "12:00", "12:00\u00A0pm"],
 ])("formatTimeOfDay shows %s in London as %s or %s", (time, expected24Hour, expected12Hour) => {
   expect(formatTimeOfDay(Date.parse(time), FORMAT_24_HOUR)).toBe(expected24Hour);
   expect(formatTimeOfDay(Date.parse(time), FORMAT_12_HOUR)).toBe(expected12Hour);
@@ -23,7 +23,7 @@ test.each([
 test("formatTimeOfDayWithSeconds follows the clock convention", () => {
   const utcMs = Date.parse("2027-01-08T21:05:09Z");
   expect(formatTimeOfDayWithSeconds(utcMs, FORMAT_24_HOUR)).toBe("21:05:09");
-  expect(formatTimeOfDayWithSeconds(utcMs, FORMAT_12_HOUR)).toBe("9:05:09 pm");
+  expect(formatTimeOfDayWithSeconds(utcMs, FORMAT_12_HOUR)).toBe("9:05:09\u00A0pm");
 });
 
 test.each([
