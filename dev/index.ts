@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
 
 import { deviceServices } from "@/services/device/deviceServices";
@@ -27,4 +28,5 @@ const services: Services = {
   tours: selectService("tours", createFakeTourServices),
 };
 
+void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

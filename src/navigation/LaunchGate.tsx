@@ -1,6 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { loadAsync } from "expo-font";
-import { useCallback, type ReactElement, type ReactNode } from "react";
+import { useCallback, useEffect, type ReactElement, type ReactNode } from "react";
 
 import { FailureView } from "@/components/FailureView";
 import { loadCatalog } from "@/core/catalog/loadCatalog";
@@ -21,7 +21,7 @@ interface LaunchGateProps {
 
 /** Loads what the first frame needs, all at once, and then provides the theme and the catalogue. */
 export function LaunchGate({ children }: LaunchGateProps): ReactElement | null {
-  const { assets } = useServices();
+  const { assets, hideSplashScreen } = useServices();
   const catalog = useAsyncValue(
     useCallback(async () => {
       const [loadedCatalog] = await Promise.all([
@@ -31,15 +31,19 @@ export function LaunchGate({ children }: LaunchGateProps): ReactElement | null {
       return loadedCatalog;
     }, [assets]),
   );
-  const recordsLoading = [
+  const areRecordsLoading = [
     useIsRecordLoading(displaySettingsRecord),
     useIsRecordLoading(sessionRecord),
     useIsRecordLoading(locationsRecord),
-  ];
+  ].includes(true);
   const isNight = useRecordField(displaySettingsRecord, "nightMode");
 
-  // Nothing is drawn until the night mode setting is known.
-  if (recordsLoading.includes(true)) return null;
+  // Nothing can be drawn until the night mode setting is known, so the splash screen stays until then.
+  useEffect(() => {
+    if (!areRecordsLoading) hideSplashScreen();
+  }, [areRecordsLoading, hideSplashScreen]);
+
+  if (areRecordsLoading) return null;
   return (
     <ThemeContext value={isNight ? NIGHT_THEME : NORMAL_THEME}>
       {catalog.status === "loading" && <LaunchScreen />}

@@ -27,6 +27,8 @@ export interface Services {
   storage: KeyValueStorage;
   tours: TourServices;
   createUuid(): string;
+  /** Hides the native splash screen, which the entry point has kept from hiding itself. */
+  hideSplashScreen(): void;
   /** Stops the screen from locking until the returned function is called. */
   keepScreenAwake(): () => void;
   /** Opens the app's page in the system settings. Rejects where there is none. */

@@ -3,6 +3,7 @@ import { Dimensions } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { createFakeStorage } from "../support/fakes/storage";
 import { renderApp } from "../support/renderApp";
 
 // Sirius is at azimuth 149.3°, altitude 16.6°.
@@ -13,6 +14,18 @@ async function renderSky() {
   await screen.findByText(/Az 149.3°/);
   return services;
 }
+
+test("the native splash screen stays until the stored settings have been read", async () => {
+  const events = [];
+  const storage = createFakeStorage();
+  storage.getItem.mockImplementation(async (key) => {
+    await new Promise((resolve) => setTimeout(resolve));
+    if (key === "alidade.displaySettings") events.push("settingsRead");
+    return null;
+  });
+  await renderApp({ storage, hideSplashScreen: () => events.push("splashHidden") });
+  expect(events).toEqual(["settingsRead", "splashHidden"]);
+});
 
 test("a link opens the sky with its stars named", async () => {
   await renderSky();

@@ -30,6 +30,7 @@ function createFakeServices({ link, ...overrides } = {}) {
     storage: createFakeStorage(),
     tours: createFakeTourServices(),
     createUuid: randomUUID,
+    hideSplashScreen: jest.fn(),
     keepScreenAwake: () => () => {},
     openAppSettings: jest.fn(async () => {}),
     uses24HourClock: true,

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { hide as hideSplashScreen } from "expo-splash-screen";
 import { Linking } from "react-native";
 
 import type { Services } from "../services";
@@ -31,6 +32,7 @@ export const deviceServices: Services = {
   storage: AsyncStorage,
   tours,
   createUuid: () => randomUUID(),
+  hideSplashScreen,
   keepScreenAwake,
   openAppSettings: async () => Linking.openSettings(),
   uses24HourClock,
