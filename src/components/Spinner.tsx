@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
+import { useHasElapsed } from "@/hooks/useHasElapsed";
 import { SPACING } from "@/theme/metrics";
 import { useTheme } from "@/theme/theme";
 
@@ -14,12 +15,16 @@ interface SpinnerProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A shorter wait would only flash the indicator. */
+const SHOW_DELAY_MS = 200;
+
 export function Spinner({ label, isLabelHidden, style }: SpinnerProps): ReactElement {
   const { colors } = useTheme();
+  const isShown = useHasElapsed(SHOW_DELAY_MS);
   return (
     <View accessible role="progressbar" aria-label={label} style={[!isLabelHidden && styles.labelled, style]}>
-      <ActivityIndicator aria-hidden color={colors.accent} />
-      {!isLabelHidden && (
+      {isShown && <ActivityIndicator aria-hidden color={colors.accent} />}
+      {isShown && !isLabelHidden && (
         <AppText variant="caption" style={styles.label}>
           {label}
         </AppText>

@@ -1,9 +1,10 @@
 import { useFonts } from "expo-font";
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Platform, View } from "react-native";
 
 import { AppMark } from "@/components/AppMark";
 import { AppText } from "@/components/AppText";
+import { useHasElapsed } from "@/hooks/useHasElapsed";
 import { LAUNCH_MARK_SIZE } from "@/theme/markGeometry";
 import { SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
@@ -16,15 +17,7 @@ const SHOW_DELAY_MS = Platform.OS === "web" ? 400 : 0;
 export function LaunchScreen(): ReactElement | null {
   const styles = useStyles();
   const [areFontsLoaded] = useFonts(FONT_SOURCES);
-  const [isShown, setIsShown] = useState(SHOW_DELAY_MS === 0);
-
-  useEffect(() => {
-    if (isShown) return;
-    const timer = setTimeout(() => setIsShown(true), SHOW_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isShown]);
-
-  if (!isShown) return null;
+  if (!useHasElapsed(SHOW_DELAY_MS)) return null;
   return (
     <View role="progressbar" aria-label="Loading the sky" style={styles.screen}>
       <AppMark size={LAUNCH_MARK_SIZE} />

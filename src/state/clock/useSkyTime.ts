@@ -13,6 +13,10 @@ import { useSkyClock } from "./SkyClockProvider";
 /** Text cannot be read faster than this, however fast time plays or is scrubbed. */
 const MIN_UPDATE_INTERVAL_MS = 200;
 
+function isSameSecond(firstUtcMs: number, secondUtcMs: number): boolean {
+  return Math.floor(firstUtcMs / MS_PER_SECOND) === Math.floor(secondUtcMs / MS_PER_SECOND);
+}
+
 /** Returns the sky's time. While the screen is active it updates on every jump and each `resolutionMs` of sky time. */
 export function useSkyTime(resolutionMs = MS_PER_SECOND): number {
   const clock = useSkyClock();
@@ -22,10 +26,11 @@ export function useSkyTime(resolutionMs = MS_PER_SECOND): number {
   useEffect(() => {
     if (!isActive) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    function updateTime(): void {
+    function updateTime({ isActivation } = { isActivation: false }): void {
       clearTimeout(timer);
       const currentUtcMs = clock.getUtcMs();
-      setUtcMs(currentUtcMs);
+      // A running clock has moved a little since the first render, which is no reason to render the screen again.
+      setUtcMs((shownUtcMs) => (isActivation && isSameSecond(shownUtcMs, currentUtcMs) ? shownUtcMs : currentUtcMs));
       if (clock.getSpeed() === 0) return;
       const nextTickUtcMs = (Math.floor(currentUtcMs / resolutionMs) + 1) * resolutionMs;
       timer = setTimeout(
@@ -33,7 +38,7 @@ export function useSkyTime(resolutionMs = MS_PER_SECOND): number {
         Math.max(MIN_UPDATE_INTERVAL_MS, (nextTickUtcMs - currentUtcMs) / clock.getSpeed()),
       );
     }
-    updateTime();
+    updateTime({ isActivation: true });
     const unsubscribe = clock.subscribe(updateTime);
     return () => {
       clearTimeout(timer);
