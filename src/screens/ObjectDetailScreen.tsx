@@ -8,11 +8,16 @@ import { ObjectPage } from "@/features/objectDetail/ObjectPage";
 import { useAsyncValue } from "@/hooks/useAsyncValue";
 import type { ScreenProps } from "@/navigation/routes";
 import { useCatalog } from "@/state/catalog";
+import { useSkyViewStores } from "@/state/SkyViewProvider";
+import { useStoreSelector } from "@/state/store";
 
 export function ObjectDetailScreen({ route, navigation }: ScreenProps<"ObjectDetail">): ReactElement {
   const { name } = route.params;
   const catalog = useCatalog();
-  const { status, value: object, retry } = useAsyncValue(useCallback(() => catalog.loadObject(name), [catalog, name]));
+  const { selectedObject } = useSkyViewStores();
+  const { status, value, retry } = useAsyncValue(useCallback(() => catalog.loadObject(name), [catalog, name]));
+  // The selected object is already in memory, so its page opens without a loading frame.
+  const object = useStoreSelector(selectedObject, (selected) => (selected?.id === name ? selected : value));
   if (object) return <ObjectPage key={object.id} object={object} />;
 
   return (

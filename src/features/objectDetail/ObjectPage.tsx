@@ -1,13 +1,10 @@
-import { useMemo, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { Page } from "@/components/page/Page";
-import { SectionHeading } from "@/components/SectionHeading";
 import { Tag } from "@/components/Tag";
-import { describeObject } from "@/core/catalog/descriptions/describeObject";
 import { hasFigure } from "@/core/catalog/hasFigure";
 import type { SkyObject } from "@/core/catalog/types";
 import { findHostConstellation, formatTypeAndConstellation, listOtherNames } from "@/core/facts/objectSummary";
@@ -16,12 +13,14 @@ import { LogObservationButton } from "@/features/log/LogObservationButton";
 import { getObjectPicture } from "@/features/objects/objectPicture";
 import { StarHopButton } from "@/features/telescope/StarHopButton";
 import { PlayTourButton } from "@/features/tours/PlayTourButton";
+import { useIsFirstRenderDone } from "@/hooks/useIsFirstRenderDone";
 import { useShowInSky } from "@/navigation/useShowInSky";
 import { useCatalog } from "@/state/catalog";
 import { useSky } from "@/state/clock/useSkyTime";
 import { useTrack } from "@/state/location/useTrack";
 import { SPACING } from "@/theme/metrics";
 
+import { AboutSection } from "./AboutSection";
 import { AltitudeSection } from "./AltitudeSection";
 import { FactGroups } from "./FactGroups";
 import { FavouriteButton } from "./FavouriteButton";
@@ -38,14 +37,14 @@ interface ObjectPageProps {
 }
 
 /** Each section subscribes to the sky's time at the resolution that it needs, so the page itself rarely re-renders. */
-export function ObjectPage({ object }: ObjectPageProps): ReactElement {
+export const ObjectPage = memo(function ObjectPage({ object }: ObjectPageProps): ReactElement {
   const sky = useSky(MS_PER_HOUR);
   const track = useTrack(object.target);
   const showInSky = useShowInSky();
   const constellation = findHostConstellation(object, sky, useCatalog().constellations);
-  const description = useMemo(() => describeObject(object, constellation?.name), [object, constellation]);
   const picture = getObjectPicture(object);
   const otherNames = listOtherNames(object);
+  const isFirstRenderDone = useIsFirstRenderDone();
 
   return (
     <Page
@@ -92,23 +91,20 @@ export function ObjectPage({ object }: ObjectPageProps): ReactElement {
           </>
         }
       />
-
-      <SectionHeading title="About" />
-      <AppText variant="prose" style={styles.description}>
-        {description}
-      </AppText>
-
-      <AltitudeSection track={track} />
-
-      <FactGroups object={object} />
-      <RelatedObjects object={object} constellation={constellation} />
+      {/* On a phone these start below the first screen, which does not wait for them. */}
+      {isFirstRenderDone && (
+        <>
+          <AboutSection object={object} constellation={constellation} />
+          <AltitudeSection track={track} /> <FactGroups object={object} />
+          <RelatedObjects object={object} constellation={constellation} />
+        </>
+      )}
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({
   names: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: -SPACING.sm },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   button: { flexGrow: 1 },
-  description: { marginHorizontal: SPACING.xs },
 });

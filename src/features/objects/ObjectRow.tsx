@@ -21,6 +21,9 @@ interface ObjectRowProps {
 
 const THUMBNAIL_SIZE = 48;
 
+/** React skips a constant element when a row re-renders. */
+const BELOW_HORIZON_TAG = <Tag label="below horizon" icon="arrow-down" />;
+
 /** A list row with an object's thumbnail, name, type and magnitude, flagged when the object is below the horizon. */
 export function ObjectRow({ object, sky, alias, ...rowProps }: ObjectRowProps): ReactElement {
   return (
@@ -30,7 +33,7 @@ export function ObjectRow({ object, sky, alias, ...rowProps }: ObjectRowProps): 
       caption={formatObjectSummary(object, sky, alias)}
       leading={<ObjectThumbnail object={object} size={THUMBNAIL_SIZE} />}
     >
-      {observeTarget(object.target, sky).altDeg <= 0 && <Tag label="below horizon" icon="arrow-down" />}
+      {observeTarget(object.target, sky).altDeg <= 0 && BELOW_HORIZON_TAG}
     </LinkRow>
   );
 }

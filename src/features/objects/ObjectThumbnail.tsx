@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import Svg from "react-native-svg";
 
 import type { SkyObject } from "@/core/catalog/types";
+import { useIsFirstRenderDone } from "@/hooks/useIsFirstRenderDone";
 import { createThemedStyles } from "@/theme/theme";
 
-import { EMBLEM_VIEW_BOX, ObjectEmblem } from "./emblems/ObjectEmblem";
+import { ObjectEmblem } from "./emblems/ObjectEmblem";
 import { getObjectPicture } from "./objectPicture";
 import { PictureImage } from "./PictureImage";
 
@@ -14,20 +14,19 @@ interface ObjectThumbnailProps {
   size: number;
 }
 
-/** A decorative square: the object's picture, or a drawn emblem when it has none. */
+function ThumbnailContent({ object }: Pick<ObjectThumbnailProps, "object">): ReactElement {
+  const picture = getObjectPicture(object);
+  // Without the key, expo-image keeps showing the previous source until the next one has loaded.
+  return picture ? <PictureImage key={object.id} picture={picture} /> : <ObjectEmblem object={object} />;
+}
+
+/** A decorative square with the object's picture or emblem. It fills in after the text beside it is shown. */
 export const ObjectThumbnail = memo(function ObjectThumbnail({ object, size }: ObjectThumbnailProps): ReactElement {
   const styles = useStyles();
-  const picture = getObjectPicture(object);
+  const isFirstRenderDone = useIsFirstRenderDone();
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size, borderRadius: size / 4 }]}>
-      {picture ? (
-        // expo-image keeps showing the previous source until the next one has loaded.
-        <PictureImage key={object.id} picture={picture} />
-      ) : (
-        <Svg width="100%" height="100%" viewBox={EMBLEM_VIEW_BOX}>
-          <ObjectEmblem object={object} />
-        </Svg>
-      )}
+      {isFirstRenderDone && <ThumbnailContent object={object} />}
     </View>
   );
 });

@@ -3,16 +3,16 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Hint } from "@/components/Hint";
-import { SearchField } from "@/components/SearchField";
 import { Sheet } from "@/components/Sheet";
 import type { SkyObject } from "@/core/catalog/types";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { ObjectRow } from "@/features/objects/ObjectRow";
 import { useLatestLoadedValue } from "@/hooks/useLatestLoadedValue";
 import { useSky } from "@/state/clock/useSkyTime";
-import { createStore, useStoreValue, type Store } from "@/state/store";
+import { createStore, useStoreValue } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
 
+import { QueryField } from "./QueryField";
 import { useSearchListing } from "./useSearchListing";
 
 interface ObjectPickerSheetProps {
@@ -24,11 +24,6 @@ interface ObjectPickerSheetProps {
 }
 
 const MAX_ROW_COUNT = 8;
-
-/** Reads the query from a store, because props reach a sheet one render late, which moves the caret. */
-function QueryField({ queryStore }: { queryStore: Store<string> }): ReactElement {
-  return <SearchField query={useStoreValue(queryStore)} onChange={queryStore.setValue} />;
-}
 
 /** A search that returns an object to a tool without leaving Sky View. */
 export function ObjectPickerSheet({

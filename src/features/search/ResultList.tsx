@@ -13,15 +13,13 @@ import { SPACING } from "@/theme/metrics";
 import { FilterChips } from "./FilterChips";
 import { MissingFavouriteRow } from "./MissingFavouriteRow";
 import { SearchResultRow } from "./SearchResultRow";
+import type { RowPaging } from "./useRowPaging";
 
 interface ResultListProps {
   listing: Listing | undefined;
-  rowLimit: number;
-  initialRowCount: number;
+  paging: RowPaging;
   filter: SearchFilter;
   onFilterChange(filter: SearchFilter): void;
-  /** Called near the end of a list that `rowLimit` has cut short. */
-  onLimitReached(): void;
   emptyContent: ReactElement | null;
   ref: Ref<FlatList<ListingEntry>>;
 }
@@ -29,39 +27,43 @@ interface ResultListProps {
 /** Memoised, so that a keystroke does not render it until the results have changed. */
 export const ResultList = memo(function ResultList({
   listing,
-  rowLimit,
-  initialRowCount,
+  paging: { pageRowCount, rowLimit, increaseRowLimit },
   filter,
   onFilterChange,
-  onLimitReached,
   emptyContent,
   ref,
 }: ResultListProps): ReactElement {
   const sky = useSky(MS_PER_MINUTE);
   const entries = listing?.entries.slice(0, rowLimit) ?? [];
+  const isFirstPage = rowLimit === pageRowCount;
+
+  function showMoreRows(): void {
+    if (entries.length === rowLimit) increaseRowLimit();
+  }
+
   return (
     <FlatList
       {...useScrollProps()}
       ref={ref}
-      contentContainerStyle={usePageContentStyle()}
+      contentContainerStyle={[usePageContentStyle(), styles.content]}
       // react-native-web dismisses the keyboard on any scroll event, including the reset after a keystroke.
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       data={entries}
       // New results update the mounted rows, which costs less than replacing them.
       keyExtractor={(_, index) => String(index)}
-      renderItem={({ item: { objectId, object, alias } }) => (
-        <View style={styles.row}>
-          {object ? (
-            <SearchResultRow object={object} alias={alias} sky={sky} />
-          ) : (
-            <MissingFavouriteRow objectId={objectId} />
-          )}
-        </View>
-      )}
-      initialNumToRender={initialRowCount}
+      renderItem={({ item: { objectId, object, alias } }) =>
+        object ? (
+          <SearchResultRow object={object} alias={alias} sky={sky} />
+        ) : (
+          <MissingFavouriteRow objectId={objectId} />
+        )
+      }
+      initialNumToRender={pageRowCount}
       windowSize={7}
-      onEndReached={() => entries.length === rowLimit && onLimitReached()}
-      onEndReachedThreshold={0.2}
+      // The end of the first page is always within the threshold, so that page grows only when it is scrolled.
+      onScroll={({ nativeEvent }) => isFirstPage && nativeEvent.contentOffset.y > 0 && showMoreRows()}
+      onEndReached={() => !isFirstPage && showMoreRows()}
+      onEndReachedThreshold={1}
       ListHeaderComponent={
         <View style={styles.header}>
           <FilterChips filter={filter} onChange={onFilterChange} />
@@ -74,6 +76,6 @@ export const ResultList = memo(function ResultList({
 });
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.xs, marginBottom: 10 },
-  row: { marginBottom: SPACING.sm },
+  header: { gap: SPACING.xs, marginBottom: 2 },
+  content: { gap: SPACING.sm },
 });

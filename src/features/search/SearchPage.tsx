@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { hasFinePointer } from "@/components/hasFinePointer";
@@ -6,12 +6,13 @@ import { useIsKeyboardVisible } from "@/components/keyboard/useIsKeyboardVisible
 import { PageFrame } from "@/components/page/PageFrame";
 import { PageHeading } from "@/components/page/PageHeading";
 import { usePageContentStyle } from "@/components/page/usePageContentStyle";
-import { SearchField } from "@/components/SearchField";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { createStore } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
 
+import { QueryField } from "./QueryField";
 import { SearchResults } from "./SearchResults";
-import type { SearchCriteria } from "./useSearchListing";
+import type { SearchTab } from "./useSearchListing";
 
 interface SearchPageProps {
   initialQuery: string;
@@ -22,40 +23,27 @@ const TABS = [
   { value: "favourites", label: "Favourites" },
 ] as const;
 
-const MIN_WINDOW_HEIGHT_FOR_HEADING = 500;
+const MIN_WINDOW_HEIGHT_FOR_HEADING = 600;
 
 /** The field stays in place while the results scroll, and the heading gives its room to the keyboard. */
 export function SearchPage({ initialQuery }: SearchPageProps): ReactElement {
-  const [criteria, setCriteria] = useState<SearchCriteria>({ tab: "all", query: initialQuery, filter: "all" });
+  const [tab, setTab] = useState<SearchTab>("all");
+  const [queryStore] = useState(() => createStore(initialQuery));
   const isKeyboardVisible = useIsKeyboardVisible();
   const isTall = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_HEADING;
   const contentStyle = usePageContentStyle();
-  const patchCriteria = useCallback(
-    (changes: Partial<SearchCriteria>) => setCriteria((current) => ({ ...current, ...changes })),
-    [],
-  );
 
   return (
     <PageFrame
       actions={
-        <SegmentedControl
-          label="Objects to search"
-          itemRole="tab"
-          options={TABS}
-          value={criteria.tab}
-          onChange={(tab) => patchCriteria({ tab })}
-        />
+        <SegmentedControl label="Objects to search" itemRole="tab" options={TABS} value={tab} onChange={setTab} />
       }
     >
       <View style={[contentStyle, styles.header]}>
         {isTall && !isKeyboardVisible && <PageHeading kicker="Find anything" title="Search" />}
-        <SearchField
-          autoFocus={hasFinePointer()}
-          query={criteria.query}
-          onChange={(query) => patchCriteria({ query })}
-        />
+        <QueryField queryStore={queryStore} autoFocus={hasFinePointer()} />
       </View>
-      <SearchResults criteria={criteria} onChange={patchCriteria} />
+      <SearchResults tab={tab} queryStore={queryStore} onTabChange={setTab} />
     </PageFrame>
   );
 }

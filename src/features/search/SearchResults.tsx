@@ -1,47 +1,45 @@
-import { useCallback, useDeferredValue, useEffect, useRef, useState, type ReactElement } from "react";
-import { useWindowDimensions, type FlatList } from "react-native";
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import type { FlatList } from "react-native";
 
 import { ErrorState } from "@/components/ErrorState";
 import { Spinner } from "@/components/Spinner";
 import type { ListingEntry } from "@/core/facts/searchListing";
 import type { SearchFilter } from "@/core/search/types";
 import { useLatestLoadedValue } from "@/hooks/useLatestLoadedValue";
+import { useStoreValue, type Store } from "@/state/store";
 
 import { NoResults } from "./NoResults";
 import { ResultList } from "./ResultList";
-import { useSearchListing, type SearchCriteria } from "./useSearchListing";
+import { useRowPaging } from "./useRowPaging";
+import { useSearchListing, type SearchCriteria, type SearchTab } from "./useSearchListing";
 
 interface SearchResultsProps {
-  criteria: SearchCriteria;
-  /** Must be memoised. */
-  onChange(changes: Partial<SearchCriteria>): void;
+  tab: SearchTab;
+  queryStore: Store<string>;
+  onTabChange(tab: SearchTab): void;
 }
 
-/** Includes the gap. */
-const MIN_ROW_HEIGHT = 80;
-/** The height of the navigation row, the field and the chips. */
-const MIN_HEADER_HEIGHT = 160;
-
-/** A keystroke renders only enough rows to fill the window, in the background. Scrolling adds more. */
-export function SearchResults({ criteria, onChange }: SearchResultsProps): ReactElement {
+export function SearchResults({ tab, queryStore, onTabChange }: SearchResultsProps): ReactElement {
   const listRef = useRef<FlatList<ListingEntry>>(null);
-  const pageRowCount = Math.max(1, Math.ceil((useWindowDimensions().height - MIN_HEADER_HEIGHT) / MIN_ROW_HEIGHT));
-  const [paging, setPaging] = useState({ criteria, pageCount: 1 });
-  if (paging.criteria !== criteria) setPaging({ criteria, pageCount: 1 });
-  const rowLimit = paging.pageCount * pageRowCount;
-  const request = useSearchListing(criteria, rowLimit);
-  const latestListing = useDeferredValue(useLatestLoadedValue(request));
-  const listing = request.status === "failed" ? undefined : latestListing;
-
-  const changeFilter = useCallback((filter: SearchFilter) => onChange({ filter }), [onChange]);
-  const showMoreRows = useCallback(
-    () => setPaging((current) => ({ ...current, pageCount: 3 * current.pageCount })),
-    [],
-  );
+  const query = useStoreValue(queryStore);
+  const [filter, setFilter] = useState<SearchFilter>("all");
+  const criteria = useMemo(() => ({ tab, query, filter }), [tab, query, filter]);
+  const paging = useRowPaging(criteria);
+  const request = useSearchListing(criteria, paging.rowLimit);
+  const latestListing = useLatestLoadedValue(request);
+  // The first listing renders at once, and later ones in the background, where a keystroke can interrupt them.
+  const deferredListing = useDeferredValue(latestListing) ?? latestListing;
+  const listing = request.status === "failed" ? undefined : deferredListing;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [criteria]);
+
+  function patchCriteria(changes: Partial<SearchCriteria>): void {
+    onTabChange(changes.tab ?? tab);
+    queryStore.setValue(changes.query ?? query);
+    setFilter(changes.filter ?? filter);
+  }
 
   function renderEmptyList(): ReactElement {
     if (request.status === "failed") {
@@ -54,18 +52,16 @@ export function SearchResults({ criteria, onChange }: SearchResultsProps): React
       );
     }
     if (!listing) return <Spinner label="Opening the catalogue" />;
-    return <NoResults listing={listing} criteria={criteria} onChange={onChange} />;
+    return <NoResults listing={listing} criteria={criteria} onChange={patchCriteria} />;
   }
 
   return (
     <ResultList
       ref={listRef}
       listing={listing}
-      rowLimit={rowLimit}
-      initialRowCount={pageRowCount}
-      filter={criteria.filter}
-      onFilterChange={changeFilter}
-      onLimitReached={showMoreRows}
+      paging={paging}
+      filter={filter}
+      onFilterChange={setFilter}
       emptyContent={listing?.entries.length ? null : renderEmptyList()}
     />
   );

@@ -15,8 +15,10 @@ import { useSky } from "@/state/clock/useSkyTime";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { useFavourites } from "@/state/useFavourites";
 
+export type SearchTab = "all" | "favourites";
+
 export interface SearchCriteria {
-  tab: "all" | "favourites";
+  tab: SearchTab;
   query: string;
   filter: SearchFilter;
 }

@@ -1,10 +1,11 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { G, Path } from "react-native-svg";
 
 import type { DeepSkyKind } from "@/core/catalog/types";
 import { useTheme } from "@/theme/theme";
 
 import { EmblemGlow } from "./EmblemGlow";
+import { EmblemSvg } from "./EmblemSvg";
 
 interface DeepSkyEmblemProps {
   kind: DeepSkyKind;
@@ -30,21 +31,23 @@ const SYMBOLS: Record<DeepSkyKind, { pathData: string; isDashed?: boolean }> = {
 };
 
 /** The atlas symbol of a kind of deep-sky object. */
-export function DeepSkyEmblem({ kind }: DeepSkyEmblemProps): ReactElement {
+export const DeepSkyEmblem = memo(function DeepSkyEmblem({ kind }: DeepSkyEmblemProps): ReactElement {
   const color = useTheme().sky.deepSkySymbol;
   const { pathData, isDashed } = SYMBOLS[kind];
   const isElliptical = pathData === ELLIPSE;
   return (
-    <G transform={`rotate(${isElliptical ? -30 : 0})`}>
-      {kind !== "darkNebula" && <EmblemGlow color={color} radius={32} verticalRadius={isElliptical ? 15 : 32} />}
-      <Path
-        d={pathData}
-        fill="none"
-        stroke={color}
-        strokeWidth={2}
-        strokeLinejoin="round"
-        strokeDasharray={isDashed ? [5, 5] : undefined}
-      />
-    </G>
+    <EmblemSvg>
+      <G transform={`rotate(${isElliptical ? -30 : 0})`}>
+        {kind !== "darkNebula" && <EmblemGlow color={color} radius={32} verticalRadius={isElliptical ? 15 : 32} />}
+        <Path
+          d={pathData}
+          fill="none"
+          stroke={color}
+          strokeWidth={2}
+          strokeLinejoin="round"
+          strokeDasharray={isDashed ? [5, 5] : undefined}
+        />
+      </G>
+    </EmblemSvg>
   );
-}
+});

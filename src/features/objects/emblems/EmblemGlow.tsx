@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from "react";
+import { memo, useId, type ReactElement } from "react";
 import { Defs, Ellipse, RadialGradient, Stop } from "react-native-svg";
 
 interface EmblemGlowProps {
@@ -8,7 +8,11 @@ interface EmblemGlowProps {
   verticalRadius?: number;
 }
 
-export function EmblemGlow({ color, radius, verticalRadius = radius }: EmblemGlowProps): ReactElement {
+export const EmblemGlow = memo(function EmblemGlow({
+  color,
+  radius,
+  verticalRadius = radius,
+}: EmblemGlowProps): ReactElement {
   const gradientId = useId();
   return (
     <>
@@ -22,4 +26,4 @@ export function EmblemGlow({ color, radius, verticalRadius = radius }: EmblemGlo
       <Ellipse rx={radius} ry={verticalRadius} fill={`url(#${gradientId})`} />
     </>
   );
-}
+});

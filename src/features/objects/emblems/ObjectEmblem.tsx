@@ -5,6 +5,7 @@ import type { SkyObject } from "@/core/catalog/types";
 import { useTheme } from "@/theme/theme";
 
 import { DeepSkyEmblem } from "./DeepSkyEmblem";
+import { EmblemSvg } from "./EmblemSvg";
 import { FigureEmblem } from "./FigureEmblem";
 import { StarEmblem } from "./StarEmblem";
 
@@ -12,12 +13,9 @@ interface ObjectEmblemProps {
   object: SkyObject;
 }
 
-/** The coordinate system of every emblem. */
-export const EMBLEM_VIEW_BOX = "-50 -50 100 100";
-
 const CROSSHAIR = "M-30 0h20M10 0h20M0 -30v20M0 10v20";
 
-/** SVG elements that represent an object without a picture. Every solar-system body has a picture. */
+/** A drawing that represents an object without a picture. Every solar-system body has a picture. */
 export function ObjectEmblem({ object }: ObjectEmblemProps): ReactElement | null {
   const palette = useTheme().sky;
   switch (object.type) {
@@ -27,7 +25,11 @@ export function ObjectEmblem({ object }: ObjectEmblemProps): ReactElement | null
     case "deepSky":
       return <DeepSkyEmblem kind={object.kind} />;
     case "point":
-      return <Path d={CROSSHAIR} stroke={palette.annotation} strokeWidth={2.5} />;
+      return (
+        <EmblemSvg>
+          <Path d={CROSSHAIR} stroke={palette.annotation} strokeWidth={2.5} />
+        </EmblemSvg>
+      );
     case "star":
       return <StarEmblem star={object} />;
     case "sun":

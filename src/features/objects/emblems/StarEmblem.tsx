@@ -7,6 +7,7 @@ import { getColorClass } from "@/core/scene/stars/starScale";
 import { useTheme } from "@/theme/theme";
 
 import { EmblemGlow } from "./EmblemGlow";
+import { EmblemSvg } from "./EmblemSvg";
 
 interface StarEmblemProps {
   star: Star;
@@ -23,7 +24,7 @@ export function StarEmblem({ star }: StarEmblemProps): ReactElement {
   const radius = interpolateNumber(20, 44, getRampFraction(magnitude ?? FAINTEST_MAG, FAINTEST_MAG, BRIGHTEST_MAG));
   const spikeLength = 0.9 * radius;
   return (
-    <>
+    <EmblemSvg>
       <EmblemGlow color={color} radius={radius} />
       <Path
         d={`M${-spikeLength} 0L0 -1.8L${spikeLength} 0L0 1.8ZM0 ${-spikeLength}L1.8 0L0 ${spikeLength}L-1.8 0Z`}
@@ -31,6 +32,6 @@ export function StarEmblem({ star }: StarEmblemProps): ReactElement {
       />
       <Circle r={0.16 * radius} fill={starWhite} stroke={color} strokeWidth={2.5} />
       {companions.length > 0 && <Circle cx={21} cy={-19} r={3} fill={starWhite} />}
-    </>
+    </EmblemSvg>
   );
 }
