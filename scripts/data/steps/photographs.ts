@@ -23,6 +23,7 @@ import {
 
 const PICTURE_SIDE_PIXELS = 720;
 const NIGHT_PICTURE_SIDE_PIXELS = 256;
+const MIN_BITS_PER_PIXEL = 0.35;
 const HUE_BLUR_PIXELS = 1.6;
 const DEFAULT_LICENSE = "GPL-2.0-or-later, as part of Stellarium";
 
@@ -49,6 +50,15 @@ function cropToObject(raster: Raster, { cropX, cropY, cropSide }: PhotographRow)
   return readRaster(
     limitSide(convertToSharp(raster).extract({ left, top, width: side, height: side }), PICTURE_SIDE_PIXELS),
   );
+}
+
+/** The encoder smears the faint detail of a smooth picture, which shows as few bits a pixel. Those get a higher quality. */
+async function encodePicture(picture: Raster): Promise<Buffer> {
+  const encodeAtQuality = (quality: number) =>
+    convertToSharp(picture).webp({ quality, smartSubsample: true }).toBuffer();
+  const encoded = await encodeAtQuality(74);
+  const bitsPerPixel = (8 * encoded.length) / (picture.width * picture.height);
+  return bitsPerPixel < MIN_BITS_PER_PIXEL ? encodeAtQuality(90) : encoded;
 }
 
 /** The grey level is the brightest channel, because luminance would leave red and blue nebulae dim. */
@@ -80,10 +90,7 @@ export async function buildAssets(context: BuildContext): Promise<Credit[]> {
     patchImages.set(imageId, await encodeSkyPatch(raster, mainRow));
     for (const row of objectRows) {
       const picture = await cropToObject(raster, row);
-      objectImages.set(
-        row.objectId,
-        await convertToSharp(picture).webp({ quality: 74, smartSubsample: true }).toBuffer(),
-      );
+      objectImages.set(row.objectId, await encodePicture(picture));
       objectImages.set(`${row.objectId}_night`, await encodeNightPicture(picture));
     }
   }
