@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
+import { appendStoreItem } from "@/state/appendStoreItem";
 import { createStore } from "@/state/store";
 
 /** The close handlers of the focused screen's open sheets and panels, topmost last. */
@@ -11,9 +12,6 @@ export function useHistoryEntry(onClose: () => void): void {
   const isFocused = useIsFocused();
   const handleClose = useEffectEvent(onClose);
   useEffect(() => {
-    if (!isFocused) return;
-    const handler = (): void => handleClose();
-    closeHandlersStore.setValue([...closeHandlersStore.getValue(), handler]);
-    return () => closeHandlersStore.setValue(closeHandlersStore.getValue().filter((other) => other !== handler));
+    if (isFocused) return appendStoreItem(closeHandlersStore, () => handleClose());
   }, [isFocused]);
 }

@@ -19,7 +19,7 @@ export type RouteParams = {
   Backup: undefined;
 };
 
-export type RouteName = keyof RouteParams;
+type RouteName = keyof RouteParams;
 export type ScreenProps<Name extends RouteName> = BottomTabScreenProps<RouteParams, Name>;
 
 /** The link path of each route, in a browser and under alidade://. */

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from "react";
 
 import { RenderErrorBoundary } from "@/components/RenderErrorBoundary";
+import { sessionRecord } from "@/core/records/session";
 import { MeteorRadiants } from "@/features/events/MeteorRadiants";
 import { FirstRunHint } from "@/features/hints/FirstRunHint";
 import { LocationPrompt } from "@/features/locations/LocationPrompt";
+import { useSouthernDefaultView } from "@/features/locations/useSouthernDefaultView";
 import { BearingTag } from "@/features/sky/BearingTag";
 import { InteractiveSky } from "@/features/sky/InteractiveSky";
 import { SkyLayout } from "@/features/sky/SkyLayout";
@@ -11,7 +13,6 @@ import { SkyTools } from "@/features/sky/SkyTools";
 import { TopBar } from "@/features/sky/TopBar";
 import { useLinkView } from "@/features/sky/useLinkView";
 import { HereAndNowHint } from "@/features/time/HereAndNowHint";
-import { sessionRecord } from "@/core/records/session";
 import {
   LayersSheet,
   PointingHints,
@@ -33,6 +34,7 @@ export function SkyViewScreen({ route }: ScreenProps<"Sky">): ReactElement {
   const selectedObject = useSelectedObject();
   const isPointing = useRecordField(sessionRecord, "pointMode");
   const [sheetHeight, setSheetHeight] = useState(0);
+  useSouthernDefaultView();
   useLinkView(route.params);
 
   const closeSheet = (): void => stores.openSheet.setValue(null);

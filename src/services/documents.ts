@@ -1,10 +1,10 @@
-export interface TextDocument {
+interface TextDocument {
   fileName: string;
   mimeType: string;
   text: string;
 }
 
-export type PickedDocument = { status: "picked"; text: string } | { status: "cancelled" } | { status: "tooLarge" };
+type PickedDocument = { status: "picked"; text: string } | { status: "cancelled" } | { status: "tooLarge" };
 
 /** Exchanges UTF-8 text files with the user. Both methods reject when the file cannot be written or read. */
 export interface Documents {

@@ -1,4 +1,4 @@
-export interface SharedLink {
+interface SharedLink {
   title: string;
   /** A link path of the app, such as "object/m42". */
   path: string;

@@ -5,6 +5,7 @@ import type { DisplaySettings } from "@/core/records/displaySettings";
 import type { Scene } from "@/core/scene/buildScene";
 import type { SceneLayer } from "@/core/scene/types";
 
+import { appendStoreItem } from "./appendStoreItem";
 import { createRequiredContext } from "./createRequiredContext";
 import { createStore, useStoreValue, type Store } from "./store";
 
@@ -35,9 +36,7 @@ export function useSelectedObject(): SkyObject | null {
 export function useSkyOverlay(layer: SceneLayer | null): void {
   const { overlays } = useSkyViewStores();
   useEffect(() => {
-    if (!layer) return;
-    overlays.setValue([...overlays.getValue(), layer]);
-    return () => overlays.setValue(overlays.getValue().filter((other) => other !== layer));
+    if (layer) return appendStoreItem(overlays, layer);
   }, [overlays, layer]);
 }
 

@@ -14,7 +14,7 @@ async function goBackFrom(page, historyIndex) {
   await page.goBack();
 }
 
-async function typeInNewPlace(page) {
+async function typeInLocationForm(page) {
   await openApp(page, `/sky?${LONDON_EVENING}`);
   await page.getByTestId("place").click();
   await getButton(page, "Add place").click();
@@ -36,7 +36,7 @@ test("Back closes stacked sheets one at a time", async ({ page }) => {
 });
 
 test("Back asks before it discards typed text", async ({ page }) => {
-  await typeInNewPlace(page);
+  await typeInLocationForm(page);
   await goBackFrom(page, 2);
   await expect(getDialog(page, "Discard your changes?")).toBeVisible();
 
@@ -45,7 +45,7 @@ test("Back asks before it discards typed text", async ({ page }) => {
 });
 
 test("sheets closed by their own buttons leave no history entry", async ({ page }) => {
-  await typeInNewPlace(page);
+  await typeInLocationForm(page);
   await getButton(page, "Close").click();
   await getButton(page, "Discard").click();
   await goBackFrom(page, 1);
@@ -53,7 +53,7 @@ test("sheets closed by their own buttons leave no history entry", async ({ page 
 });
 
 test("Back skips a sheet that closed as it opened another screen", async ({ page }) => {
-  await typeInNewPlace(page);
+  await typeInLocationForm(page);
   await page.getByRole("textbox", { name: "Latitude" }).fill("48.1, 11.6");
   await getButton(page, "Save").click();
 
@@ -74,7 +74,7 @@ test("Back returns to a sheet that stayed open under another screen", async ({ p
 });
 
 test("the browser asks before it closes a tab with typed text", async ({ page }) => {
-  await typeInNewPlace(page);
+  await typeInLocationForm(page);
   const [dialog] = await Promise.all([page.waitForEvent("dialog"), page.close({ runBeforeUnload: true })]);
   expect(dialog.type()).toBe("beforeunload");
   await dialog.dismiss();

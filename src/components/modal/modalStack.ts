@@ -1,6 +1,7 @@
 import { useEffect, useId } from "react";
 import { Platform } from "react-native";
 
+import { appendStoreItem } from "@/state/appendStoreItem";
 import { createStore, useStoreSelector } from "@/state/store";
 
 /** The ids of the open modal sheets, topmost last. */
@@ -15,9 +16,7 @@ export function useModalLayerProps(isModal: boolean): { "aria-hidden": boolean; 
   const isCovered = useStoreSelector(modalStack, (ids) => (isModal ? ids.slice(0, -1).includes(id) : ids.length > 0));
 
   useEffect(() => {
-    if (!isModal) return;
-    modalStack.setValue([...modalStack.getValue(), id]);
-    return () => modalStack.setValue(modalStack.getValue().filter((otherId) => otherId !== id));
+    if (isModal) return appendStoreItem(modalStack, id);
   }, [id, isModal]);
 
   return Platform.OS === "web" ? { "aria-hidden": isCovered, inert: isCovered } : { "aria-hidden": isCovered };

@@ -14,12 +14,12 @@ import {
   TOWN_SEARCH_PATH,
 } from "./townTables";
 
-export interface TownIndex {
+interface TownIndex {
   /**
    * Returns the best matches for word prefixes of a name, optionally followed by a region or country. The first call
    * reads the search tables, which launch does not need. Calls resolve in order.
    */
-  search(query: string): Promise<Town[]>;
+  searchTowns(query: string): Promise<Town[]>;
   /** Prefers a city to its districts. Returns undefined if no town is within 100 km. */
   findNearestTown(latDeg: number, lonDeg: number): NearestTown | undefined;
 }
@@ -38,7 +38,7 @@ export async function loadTownIndex(reader: AssetReader): Promise<TownIndex> {
   const lazySearchBytes = createLazyValue(() => reader.readBytes(TOWN_SEARCH_PATH));
 
   return {
-    async search(query) {
+    async searchTowns(query) {
       return searchTowns(records, decodeColumns(TOWN_SEARCH_LAYOUT, await lazySearchBytes.load()), query);
     },
     findNearestTown: (latDeg, lonDeg) => findNearestTown(records, latDeg, lonDeg),

@@ -10,7 +10,7 @@ interface OptionText {
   caption?: string;
 }
 
-export interface ToggleOption extends OptionText {
+interface ToggleOption extends OptionText {
   control: "toggle";
   defaultValue: boolean;
 }

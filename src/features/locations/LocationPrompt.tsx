@@ -17,7 +17,6 @@ import { useStoreValue } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
 
 import { AUTO_LOCATION_PROBLEMS } from "./autoLocationProblems";
-import { useSouthernDefaultView } from "./useSouthernDefaultView";
 
 /** Shown until a position is known. It shrinks to a hint while another feature needs the space. */
 export function LocationPrompt(): ReactElement | null {
@@ -29,7 +28,6 @@ export function LocationPrompt(): ReactElement | null {
   const activePanel = useStoreValue(stores.activePanel);
   const selectedObject = useSelectedObject();
   const isPointing = useRecordField(sessionRecord, "pointMode");
-  useSouthernDefaultView();
   if (location.source !== "none" || openSheet !== null) return null;
 
   const openLocations = (): void => navigation.navigate("Locations");

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Chip } from "@/components/Chip";
 import { ErrorText } from "@/components/ErrorText";
+import { SegmentedControl } from "@/components/SegmentedControl";
 import type { SkyObject } from "@/core/catalog/types";
 import { getCompassWord } from "@/core/format/formatDirection";
 import { formatNumber } from "@/core/format/formatNumber";
@@ -68,18 +68,12 @@ export function SightingForm({
   const subject = `${formatReferenceName(chosen.object)} (${getCompassWord(chosen.azDeg)}, ${formatNumber(chosen.altDeg)}°\u00A0up)`;
   return (
     <>
-      <View role="radiogroup" aria-label="Object to align on" style={styles.row}>
-        {suggestions.map(({ object }) => (
-          <Chip
-            key={object.id}
-            role="radio"
-            label={object.name}
-            isSelected={object === chosen.object}
-            onPress={() => chooseObject(object.id)}
-            style={styles.stretched}
-          />
-        ))}
-      </View>
+      <SegmentedControl
+        label="Object to align on"
+        options={suggestions.map(({ object }) => ({ value: object.id, label: object.name }))}
+        value={chosen.object.id}
+        onChange={chooseObject}
+      />
       {errorMessage === null ? <AppText>{formatInstruction(subject)}</AppText> : <ErrorText message={errorMessage} />}
       <View style={styles.row}>
         {secondaryAction}

@@ -5,7 +5,7 @@ import { getSupportedRange, isInSupportedRange } from "@/core/time/supportedRang
 import { createStore, type ReadableStore } from "../store";
 import { createTemporaryChanges, type TemporaryChanges } from "../temporaryChanges";
 
-export interface SkyClockState {
+interface SkyClockState {
   timeMode: TimeMode;
   /** The rate of the "running" mode. It is remembered while paused. */
   rate: PlayRate;

@@ -15,7 +15,7 @@ export function createTownDirectory(assets: AssetReader): TownDirectory {
   const { load: loadIndex } = createLazyValue(() => loadTownIndex(assets));
 
   return {
-    searchTowns: async (query) => (await loadIndex()).search(query),
+    searchTowns: async (query) => (await loadIndex()).searchTowns(query),
     async describePosition({ latDeg, lonDeg }) {
       return describePosition(await loadIndex().catch(() => null), latDeg, lonDeg);
     },

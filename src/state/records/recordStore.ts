@@ -6,7 +6,7 @@ import { createStore, type ReadableStore } from "../store";
 export type StorageProblem = "corrupt" | "readFailed" | "writeFailed";
 
 /** "unreadable" means that the read rejected, so storage may hold data that memory does not. */
-export type RecordStatus = "loading" | "loaded" | "unreadable";
+type RecordStatus = "loading" | "loaded" | "unreadable";
 
 /** The in-memory copy of one stored record. */
 export interface RecordStore<T> extends ReadableStore<T> {

@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 
-export interface TransactionalStorage extends Omit<KeyValueStorage, "removeItem"> {
+interface TransactionalStorage extends Omit<KeyValueStorage, "removeItem"> {
   /** Stores every entry or, if it rejects or the process is killed first, none. */
   setItemsAtomically(textsByKey: ReadonlyMap<string, string>): Promise<void>;
 }

@@ -35,10 +35,10 @@ describe("loadTownIndex", () => {
 
   test("retries the search tables after a failed read", async () => {
     const readBytes = jest.fn(fileAssetReader.readBytes);
-    const { search } = await loadTownIndex({ readBytes });
+    const { searchTowns } = await loadTownIndex({ readBytes });
     readBytes.mockRejectedValueOnce(new Error("Read failed"));
-    await expect(search("oslo")).rejects.toThrow("Read failed");
-    expect((await search("oslo"))[0].name).toBe("Oslo");
+    await expect(searchTowns("oslo")).rejects.toThrow("Read failed");
+    expect((await searchTowns("oslo"))[0].name).toBe("Oslo");
   });
 });
 
@@ -63,29 +63,29 @@ describe("search", () => {
     ["newcastle nsw", "Newcastle", "Australia"],
     ["perth uk", "Perth", "United Kingdom"],
   ])("%j ranks %s, %s first", async (query, name, country) => {
-    expect((await index.search(query))[0]).toMatchObject({ name, country });
+    expect((await index.searchTowns(query))[0]).toMatchObject({ name, country });
   });
 
   test.each(["", " , ", "qqqq", "paris japan"])("%j has no results", async (query) => {
-    expect(await index.search(query)).toEqual([]);
+    expect(await index.searchTowns(query)).toEqual([]);
   });
 
   test("orders towns of the same name by population", async () => {
-    const results = await index.search("springfield");
+    const results = await index.searchTowns("springfield");
     const populations = results.filter((town) => town.name === "Springfield").map((town) => town.population);
     expect(populations.length).toBeGreaterThan(3);
     expect(populations).toEqual([...populations].sort((a, b) => b - a));
   });
 
   test("returns 20 distinct towns for a common prefix", async () => {
-    expect(new Set((await index.search("s")).map((town) => town.index)).size).toBe(20);
+    expect(new Set((await index.searchTowns("s")).map((town) => town.index)).size).toBe(20);
   });
 
   test("finds any town by its name, region and country", async () => {
     await fc.assert(
       fc.asyncProperty(fc.nat(towns.length - 1), async (townIndex) => {
         const { name, region, country } = towns[townIndex];
-        expect(await index.search(`${name}, ${region}, ${country}`)).toContainEqual(towns[townIndex]);
+        expect(await index.searchTowns(`${name}, ${region}, ${country}`)).toContainEqual(towns[townIndex]);
       }),
       { numRuns: 500 },
     );
@@ -94,7 +94,7 @@ describe("search", () => {
 
 describe("findNearestTown", () => {
   test("measures a minute of latitude as a nautical mile", async () => {
-    const [town] = await index.search("alice springs");
+    const [town] = await index.searchTowns("alice springs");
     expect(index.findNearestTown(town.latDeg + 0.5, town.lonDeg).distanceKm).toBeCloseTo(30 * 1.852, 0);
   });
 
