@@ -20,7 +20,7 @@ interface LinkRowProps {
   leading?: ReactNode;
   /** Shown under the caption, such as tags. It must hold no controls. */
   children?: ReactNode;
-  /** Separate controls at the end of the row. They replace the chevron. */
+  /** Separate controls at the end of the row, or under it with large text. They replace the chevron. */
   actions?: ReactNode;
   /** Makes the row one of a set of choices; the selected one is tinted and ticked. */
   isSelected?: boolean;
@@ -32,15 +32,19 @@ export function LinkRow(props: LinkRowProps): ReactElement {
   const styles = useStyles();
   const isNarrow = useIsRowNarrow();
   return (
-    <View style={[styles.row, isSelected && styles.selected]} testID={testID}>
-      <Touchable onPress={onPress} {...getToggleProps(isSelected)} style={styles.link}>
+    <View style={[styles.card, !isNarrow && styles.row, isSelected && styles.selected]} testID={testID}>
+      <Touchable
+        onPress={onPress}
+        {...getToggleProps(isSelected)}
+        style={[styles.link, !isNarrow && styles.besideActions]}
+      >
         {!isNarrow && (leading ?? (icon && <IconBadge name={icon} />))}
         <View style={styles.text}>
           <AppText variant="rowTitle">{title}</AppText>
           {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
           {children}
         </View>
-        {isSelected && <Icon name="checkmark-circle-outline" size={22} color="accentLight" />}
+        {isSelected && <Icon name="checkmark" size={22} color="accentLight" />}
         {isSelected === undefined && !actions && <Icon name="chevron-forward" size={17} />}
       </Touchable>
       {actions && <View style={styles.actions}>{actions}</View>}
@@ -49,15 +53,16 @@ export function LinkRow(props: LinkRowProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
+  card: {
     borderRadius: RADII.row,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.fill,
   },
+  row: { flexDirection: "row" },
   selected: { backgroundColor: colors.accentFill, borderColor: colors.accent },
-  link: { flex: 1, minHeight: 60, flexDirection: "row", alignItems: "center", gap: 12, padding: 12 },
+  besideActions: { flex: 1 },
+  link: { minHeight: 60, flexDirection: "row", alignItems: "center", gap: 12, padding: 12 },
   text: { flex: 1, gap: 2 },
-  actions: { flexDirection: "row", alignItems: "center", paddingRight: SPACING.xs },
+  actions: { flexDirection: "row", justifyContent: "flex-end", alignItems: "center", paddingRight: SPACING.xs },
 }));

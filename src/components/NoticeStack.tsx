@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { usePanelLayout } from "@/hooks/usePanelLayout";
 import { useNotices, type Notice } from "@/state/NoticeProvider";
 import { useStoreValue } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
@@ -40,9 +41,13 @@ function TimedNotice({ notice }: { notice: Notice }): ReactElement {
 export function NoticeStack(): ReactElement {
   const notices = useStoreValue(useNotices().notices);
   const insets = useSafeAreaInsets();
-  const offset = useStoreValue(noticeOffsetStore) ?? insets.top + PAGE_OFFSET;
+  const { isAtSide, width } = usePanelLayout();
+  const skyOffset = useStoreValue(noticeOffsetStore);
+  const top = (skyOffset ?? insets.top + PAGE_OFFSET) + SPACING.sm;
+  // Where the sky's top bar stands at the left, notices follow it and leave the centre clear.
+  const columnStyle = skyOffset !== null && isAtSide ? { left: insets.left, width } : styles.fullWidth;
   return (
-    <View role="status" style={[styles.stack, { top: offset + SPACING.sm }]}>
+    <View role="status" style={[styles.stack, columnStyle, { top }]}>
       {notices.map((notice) => (
         <TimedNotice key={notice.message} notice={notice} />
       ))}
@@ -51,5 +56,6 @@ export function NoticeStack(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stack: { position: "absolute", left: SPACING.md, right: SPACING.md, gap: SPACING.sm, pointerEvents: "box-none" },
+  stack: { position: "absolute", gap: SPACING.sm, paddingHorizontal: SPACING.md, pointerEvents: "box-none" },
+  fullWidth: { left: 0, right: 0 },
 });

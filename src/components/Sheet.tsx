@@ -1,32 +1,22 @@
 import { useRef, type ReactElement, type ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useDismissKey } from "@/hooks/useDismissKey";
 import { useHistoryEntry } from "@/hooks/useHistoryEntry";
-import { usePanelLayout } from "@/hooks/usePanelLayout";
-import { ACTION_BAR_HEIGHT, MAX_OVERLAY_FONT_SCALE, MAX_OVERLAY_WIDTH, RADII, SPACING } from "@/theme/metrics";
+import { MAX_OVERLAY_WIDTH, RADII, SPACING } from "@/theme/metrics";
+import { getMaxSkyFontScale } from "@/theme/skyLayout";
 import { createThemedStyles } from "@/theme/theme";
 
-import { AppText } from "./AppText";
 import { FormScrollView } from "./keyboard/FormScrollView";
-import { useIsKeyboardVisible } from "./keyboard/useIsKeyboardVisible";
 import { MaxFontScaleContext } from "./MaxFontScaleContext";
 import { useModalLayerProps } from "./modal/modalStack";
 import { useDialogFocus } from "./modal/useDialogFocus";
 import { Overlay } from "./Overlay";
-import { RoundButton } from "./RoundButton";
+import { SheetHeader, type SheetHeaderProps } from "./SheetHeader";
 import { SlideIn } from "./SlideIn";
+import { useSheetPlacement } from "./useSheetPlacement";
 
-interface SheetProps {
-  title: string;
-  caption?: string;
-  /** Shown in place of the title, which remains the accessible name. */
-  headerContent?: ReactNode;
-  /** A control beside the close button. */
-  headerAction?: ReactNode;
-  /** Called by the close button, the scrim, Back and Escape. */
-  onClose(): void;
+interface SheetProps extends SheetHeaderProps {
   /** False makes it a low panel that rests on the action bar and leaves the screen behind it undimmed and usable. */
   isModal?: boolean;
   onHeightChange?(height: number): void;
@@ -35,34 +25,14 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-function SheetContent(props: SheetProps): ReactElement {
-  const {
-    title,
-    caption,
-    headerContent,
-    headerAction,
-    onClose,
-    onHeightChange,
-    isModal = true,
-    footer,
-    children,
-  } = props;
+function SheetContent({ isModal = true, onHeightChange, footer, children, ...headerProps }: SheetProps): ReactElement {
+  const { title, onClose } = headerProps;
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const dialogRef = useRef<View>(null);
   const layerProps = useModalLayerProps(isModal);
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const { isAtSide, width } = usePanelLayout();
+  const { containerStyle, sheetStyle } = useSheetPlacement(isModal);
   useDialogFocus(dialogRef, isModal);
   useDismissKey(onClose);
-
-  const panelStyle = isAtSide
-    ? [styles.sidePanel, { width, marginRight: Math.max(insets.right, SPACING.sm) }]
-    : styles.panel;
-  // A keyboard covers the bottom inset and replaces the action bar.
-  const restingStyle = isModal
-    ? { paddingBottom: insets.bottom }
-    : [panelStyle, { marginBottom: insets.bottom + ACTION_BAR_HEIGHT }];
 
   return (
     <View
@@ -72,25 +42,15 @@ function SheetContent(props: SheetProps): ReactElement {
       aria-modal={isModal && !layerProps["aria-hidden"]}
       role="dialog"
       aria-label={title}
-      style={[styles.overlay, { paddingTop: insets.top + SPACING.sm }]}
+      onAccessibilityEscape={onClose}
+      style={[styles.container, containerStyle]}
     >
       {isModal && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />}
       <SlideIn
-        style={[styles.sheet, !isKeyboardVisible && restingStyle]}
+        style={[styles.sheet, sheetStyle]}
         onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
       >
-        <View style={styles.header}>
-          <View style={styles.headerText}>
-            {headerContent ?? (
-              <AppText variant="cardTitle" color="accentLight" role="heading" aria-level={2}>
-                {title}
-              </AppText>
-            )}
-            {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
-          </View>
-          {headerAction}
-          <RoundButton label="Close" icon="close" variant="plain" onPress={onClose} />
-        </View>
+        <SheetHeader {...headerProps} />
         <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </SlideIn>
@@ -99,15 +59,16 @@ function SheetContent(props: SheetProps): ReactElement {
 }
 
 /**
- * A bottom sheet, shown while it is mounted. When it holds text fields, wrap the component that owns their state in
+ * A sheet or dialog, shown while it is mounted. When it holds text fields, wrap the component that owns their state in
  * `Overlay`: props cross into the overlay one render late, which moves the caret of a controlled input.
  */
 export function Sheet(props: SheetProps): ReactElement {
+  const { height } = useWindowDimensions();
   // Outside the overlay, which mounts one render after its screen regains focus.
   useHistoryEntry(props.onClose);
   return (
     <Overlay>
-      <MaxFontScaleContext value={props.isModal === false ? MAX_OVERLAY_FONT_SCALE : undefined}>
+      <MaxFontScaleContext value={props.isModal === false ? getMaxSkyFontScale(height) : undefined}>
         <SheetContent {...props} />
       </MaxFontScaleContext>
     </Overlay>
@@ -115,13 +76,7 @@ export function Sheet(props: SheetProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  overlay: {
-    ...StyleSheet.absoluteFill,
-    justifyContent: "flex-end",
-    alignItems: "center",
-    overflow: "hidden",
-    pointerEvents: "box-none",
-  },
+  container: { ...StyleSheet.absoluteFill, alignItems: "center", overflow: "hidden", pointerEvents: "box-none" },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
@@ -134,17 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
-  panel: { maxHeight: "56%" },
-  sidePanel: { alignSelf: "flex-end" },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: SPACING.gutter,
-    paddingRight: SPACING.sm,
-    paddingTop: 10,
-    paddingBottom: SPACING.sm,
-  },
-  headerText: { flex: 1 },
   content: { gap: SPACING.betweenCards, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
   footer: { paddingTop: SPACING.betweenCards, borderTopWidth: 1, borderTopColor: colors.divider },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { useIsRowNarrow } from "@/hooks/useIsRowNarrow";
 import { RADII } from "@/theme/metrics";
 import { createThemedStyles, useTheme } from "@/theme/theme";
 
@@ -13,11 +14,12 @@ import { Touchable } from "./Touchable";
 export function SwitchRow(props: SwitchProps): ReactElement {
   const { label, caption, icon, value } = props;
   const styles = useStyles();
+  const isNarrow = useIsRowNarrow();
   // A column of solid red tracks would be the brightest thing on the screen.
   const isFilled = !useTheme().isNight && value;
   return (
     <Touchable {...getSwitchProps(props)} style={styles.row}>
-      {icon && <Icon name={icon} color={value ? "accent" : "textSecondary"} />}
+      {icon && !isNarrow && <Icon name={icon} color={value ? "accent" : "textSecondary"} />}
       <View style={styles.text}>
         <AppText variant="rowTitle">{label}</AppText>
         {caption !== undefined && <AppText variant="caption">{caption}</AppText>}

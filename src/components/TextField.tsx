@@ -71,7 +71,11 @@ export function TextField({
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isNight && inputProps.value === "" && styles.nightPlaceholder,
+          ]}
         />
         {unit !== undefined && (
           <AppText color="textSecondary" style={styles.unit}>
@@ -110,6 +114,8 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
+  // Every red that is legible looks like typed text.
+  nightPlaceholder: { fontStyle: "italic", fontWeight: "300" },
   multiline: { minHeight: 96, paddingVertical: 12, paddingRight: 12, textAlignVertical: "top" },
   unit: { paddingRight: 12 },
 }));

@@ -18,6 +18,7 @@ interface NumberGridProps {
   formatOption?(value: number): string;
   /** Separates the grid from one above it. */
   hasDivider?: boolean;
+  maxFontScale?: number;
 }
 
 /** Returns `count` numbers from `first`, `step` apart. */
@@ -26,7 +27,7 @@ export function listNumbers(first: number, count: number, step = 1): number[] {
 }
 
 export function NumberGrid(props: NumberGridProps): ReactElement {
-  const { label, columnCount, options, value, onChange, formatOption = String, hasDivider } = props;
+  const { label, columnCount, options, value, onChange, formatOption = String, hasDivider, maxFontScale = 1.3 } = props;
   const styles = useStyles();
 
   function renderCell(index: number): ReactElement {
@@ -45,7 +46,7 @@ export function NumberGrid(props: NumberGridProps): ReactElement {
         <AppText
           variant="rowTitle"
           color={isSelected ? "accentLight" : "textBody"}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={maxFontScale}
           style={!isSelected && styles.unselectedLabel}
         >
           {formatOption(option)}

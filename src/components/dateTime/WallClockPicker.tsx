@@ -22,6 +22,9 @@ export interface WallClockPickerProps {
 /** The height of a six-week calendar. Reserving it keeps the tabs still when the picker under them changes. */
 const PICKER_HEIGHT = 6 * MIN_TARGET_SIZE + 17;
 
+/** Five tabs must fit across the narrowest phone. */
+const MAX_TAB_FONT_SCALE = 1.1;
+
 /** Sets any supported date and time by taps alone, because a keyboard cannot be made red for night mode. */
 export function WallClockPicker({ wallClock, onChange }: WallClockPickerProps): ReactElement {
   const styles = useStyles();
@@ -81,13 +84,13 @@ export function WallClockPicker({ wallClock, onChange }: WallClockPickerProps): 
             onPress={() => setTabIndex(index)}
             style={[styles.tab, index === tabIndex && styles.selectedTab]}
           >
-            <AppText variant="tag" maxFontSizeMultiplier={1.2}>
+            <AppText variant="tag" maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}>
               {label}
             </AppText>
             <AppText
               variant="readout"
               color={index === tabIndex ? "accent" : "textPrimary"}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
             >
               {text}
             </AppText>

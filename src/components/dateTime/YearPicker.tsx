@@ -19,6 +19,7 @@ export function YearPicker({ year, onChange }: YearPickerProps): ReactElement {
     <>
       <NumberGrid
         label="Century"
+        maxFontScale={1}
         columnCount={5}
         options={listNumbers(MIN_YEAR, CENTURY_COUNT, 100)}
         formatOption={(option) => (option === MAX_YEAR ? String(option) : `${option}s`)}

@@ -75,7 +75,7 @@ export function AutoLocationRow({ isSelected }: AutoLocationRowProps): ReactElem
           {status === "blocked" ? (
             <Button variant="text" label="Open settings" onPress={openSettings} />
           ) : (
-            <Button variant="text" label="Try again" onPress={selectAutoLocation} />
+            <Button variant="text" label="Retry" onPress={selectAutoLocation} />
           )}
         </View>
       )}

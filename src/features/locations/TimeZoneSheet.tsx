@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { SearchField } from "@/components/SearchField";
 import { Sheet } from "@/components/Sheet";
-import { searchTimeZones } from "@/core/time/searchTimeZones";
+import { MAX_TIME_ZONE_COUNT, searchTimeZones } from "@/core/time/searchTimeZones";
+import { SPACING } from "@/theme/metrics";
 
 import { TimeZoneRow } from "./TimeZoneRow";
 
@@ -12,12 +14,20 @@ interface TimeZoneSheetProps {
   onClose(): void;
 }
 
+const ROW_PITCH = 74;
+
 function TimeZoneSearch({ onSelect }: Pick<TimeZoneSheetProps, "onSelect">): ReactElement {
   const [query, setQuery] = useState("");
   const timeZones = searchTimeZones(query);
   return (
-    <>
-      <SearchField label="Search time zones" placeholder="Search time zones" query={query} onChange={setQuery} />
+    <View style={styles.search}>
+      <SearchField
+        autoFocus
+        label="Search time zones"
+        placeholder="Search time zones"
+        query={query}
+        onChange={setQuery}
+      />
       {timeZones.map((timeZone) => (
         <TimeZoneRow key={timeZone} timeZone={timeZone} onPress={() => onSelect(timeZone)} />
       ))}
@@ -27,7 +37,7 @@ function TimeZoneSearch({ onSelect }: Pick<TimeZoneSheetProps, "onSelect">): Rea
           Each zone is named after a large city, such as Denver or Madrid. You can also type UTC.
         </AppText>
       )}
-    </>
+    </View>
   );
 }
 
@@ -38,3 +48,8 @@ export function TimeZoneSheet({ onSelect, onClose }: TimeZoneSheetProps): ReactE
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Room for the field and every row keeps the field still while the number of matches changes.
+  search: { minHeight: (1 + MAX_TIME_ZONE_COUNT) * ROW_PITCH, gap: SPACING.sm },
+});

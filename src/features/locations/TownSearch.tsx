@@ -30,7 +30,7 @@ function TownResults({ query, onSelect }: { query: string; onSelect(town: Town):
     return (
       <>
         <ErrorText message="The list of towns could not be read" />
-        <Button label="Try again" onPress={search.retry} />
+        <Button label="Retry" onPress={search.retry} />
       </>
     );
   }

@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
-import { clampNumber } from "@/core/math/scalar";
 import type { DisplayToggleKey } from "@/core/records/displaySettings";
 import { usePanelLayout } from "@/hooks/usePanelLayout";
-import { MAX_OVERLAY_FONT_SCALE, MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
+import { MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
+import { getMaxSkyFontScale } from "@/theme/skyLayout";
 
 import { OptionControl } from "./OptionControl";
 
@@ -32,6 +32,7 @@ const LAYER_KEYS: readonly DisplayToggleKey[] = [
   "showAsterisms",
   "showBoundaries",
   "showEcliptic",
+  "showMeridian",
 ];
 
 /** Large text takes more rows rather than leaving these out. */
@@ -43,14 +44,19 @@ const MIN_TILE_WIDTH = 75;
 /** The distance from the grid to each side of the sheet. */
 const GRID_INSET = 4;
 
-const MIN_WINDOW_HEIGHT_FOR_SLIDER = 720;
+/** A window of this height has room for the slider and, beside the centre of the sky, for every layer. */
+const MIN_TALL_WINDOW_HEIGHT = 720;
 
 export function LayersSheet({ onClose, onHeightChange }: LayersSheetProps): ReactElement {
   const navigation = useNavigation();
   const { height, fontScale } = useWindowDimensions();
-  const gridWidth = usePanelLayout().width - 2 * GRID_INSET;
-  const minTileWidth = MIN_TILE_WIDTH * Math.min(fontScale, MAX_OVERLAY_FONT_SCALE);
-  const columnCount = clampNumber(Math.floor(gridWidth / minTileWidth), 1, LAYER_KEYS.length / 2);
+  const { isAtSide, width } = usePanelLayout();
+  const gridWidth = width - 2 * GRID_INSET;
+  const minTileWidth = MIN_TILE_WIDTH * Math.min(fontScale, getMaxSkyFontScale(height));
+  const columnCount = Math.max(1, Math.floor(gridWidth / minTileWidth));
+  const isTall = height >= MIN_TALL_WINDOW_HEIGHT;
+  const rowCount = Math.max(2, Math.ceil(MIN_LAYER_COUNT / columnCount));
+  const shownKeys = isAtSide && isTall ? LAYER_KEYS : LAYER_KEYS.slice(0, rowCount * columnCount);
 
   function openSettings(): void {
     onClose();
@@ -66,13 +72,13 @@ export function LayersSheet({ onClose, onHeightChange }: LayersSheetProps): Reac
       onHeightChange={onHeightChange}
     >
       <View style={styles.grid}>
-        {LAYER_KEYS.slice(0, Math.max(MIN_LAYER_COUNT, 2 * columnCount)).map((key) => (
+        {shownKeys.map((key) => (
           <View key={key} style={{ width: Math.floor(gridWidth / columnCount) }}>
             <OptionControl optionKey={key} isCompact />
           </View>
         ))}
       </View>
-      {height >= MIN_WINDOW_HEIGHT_FOR_SLIDER && <OptionControl optionKey="limitingMag" isCompact />}
+      {isTall && <OptionControl optionKey="limitingMag" isCompact />}
     </Sheet>
   );
 }

@@ -77,6 +77,7 @@ export function SkyLayout({ renderSky, topContent, bottomContent, sheetHeight }:
             styles.column,
             { width, bottom: 0, paddingBottom: barHeight + SPACING.sm },
             isAtSide && { right: insets.right },
+            sheetHeight > 0 && styles.hidden,
           ]}
           onLayout={(event) => setPanelsHeight(event.nativeEvent.layout.height)}
         >
@@ -89,5 +90,6 @@ export function SkyLayout({ renderSky, topContent, bottomContent, sheetHeight }:
 
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: "center", overflow: "hidden" },
+  hidden: { display: "none" },
   column: { position: "absolute", gap: 6, paddingHorizontal: 10, pointerEvents: "box-none" },
 });

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 
 import { AppText } from "@/components/AppText";
 import { findTwilightBands } from "@/core/astro/twilight";
-import { formatTimeOfDay } from "@/core/time/formatTime";
+import { formatTimeOfDay, type TimeFormat } from "@/core/time/formatTime";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "@/core/time/units";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
@@ -25,6 +25,12 @@ export const RAIL_BAND_HEIGHT = 26;
 /** Covers the widest sheet when the needle is furthest from the centre. */
 const HALF_SPAN_MS = 8 * MS_PER_HOUR;
 const HOUR_WIDTH = MS_PER_HOUR / RAIL_MS_PER_POINT;
+
+/** Returns "21:00" or "9 pm". With their minutes, 12-hour labels would touch. */
+function formatHourLabel(utcMs: number, format: TimeFormat): string {
+  const label = formatTimeOfDay(utcMs, format);
+  return format.uses24HourClock ? label : label.replace(":00", "");
+}
 
 /** Hours over bands of daylight and twilight. It slides on the UI thread and renders only when it is recentred. */
 export const TimeRailScale = memo(function TimeRailScale({
@@ -67,7 +73,7 @@ export const TimeRailScale = memo(function TimeRailScale({
           maxFontSizeMultiplier={1.1}
           style={[styles.hourLabel, { left: getX(utcMs) - HOUR_WIDTH / 2 }]}
         >
-          {formatTimeOfDay(utcMs, format)}
+          {formatHourLabel(utcMs, format)}
         </AppText>
       ))}
     </Animated.View>
