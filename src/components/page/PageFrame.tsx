@@ -14,6 +14,7 @@ import { Icon } from "../Icon";
 import { MaxFontScaleContext } from "../MaxFontScaleContext";
 import { Touchable } from "../Touchable";
 import { Wordmark } from "../Wordmark";
+import { BackSwipeDetector } from "./BackSwipeDetector";
 
 interface PageFrameProps {
   /** Round buttons at the end of the navigation row. They replace the wordmark. */
@@ -31,24 +32,27 @@ export function PageFrame({ actions, children }: PageFrameProps): ReactElement {
   const goBack = useGoBack();
   useDismissKey(goBack, useIsFocused());
   return (
-    <LinearGradient
-      role="main"
-      colors={[colors.background, colors.surface]}
-      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
-      <MaxFontScaleContext value={MAX_NAVIGATION_FONT_SCALE}>
-        <View style={styles.navigationRow}>
-          <Touchable aria-label="Back" onPress={goBack} style={styles.backLink}>
-            <Icon name="chevron-back" />
-            <AppText variant="rowTitle" color="accent">
-              Back
-            </AppText>
-          </Touchable>
-          <View style={styles.actions}>{actions ?? <Wordmark />}</View>
-        </View>
-      </MaxFontScaleContext>
-      {children}
-    </LinearGradient>
+    <BackSwipeDetector onSwipe={goBack}>
+      <LinearGradient
+        role="main"
+        onAccessibilityEscape={goBack}
+        colors={[colors.background, colors.surface]}
+        style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+      >
+        <MaxFontScaleContext value={MAX_NAVIGATION_FONT_SCALE}>
+          <View style={styles.navigationRow}>
+            <Touchable aria-label="Back" onPress={goBack} style={styles.backLink}>
+              <Icon name="chevron-back" />
+              <AppText variant="rowTitle" color="accent">
+                Back
+              </AppText>
+            </Touchable>
+            <View style={styles.actions}>{actions ?? <Wordmark />}</View>
+          </View>
+        </MaxFontScaleContext>
+        {children}
+      </LinearGradient>
+    </BackSwipeDetector>
   );
 }
 
