@@ -10,6 +10,7 @@ import { useCameraController } from "@/state/camera/CameraProvider";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useSkyGetter } from "@/state/clock/useSkyTime";
 import { useNotices } from "@/state/NoticeProvider";
+import { usePointingStores } from "@/state/pointing/PointingProvider";
 import { useRecordPatch, useRecordStore } from "@/state/records/useRecord";
 import { useSkyViewStores } from "@/state/SkyViewProvider";
 
@@ -20,6 +21,12 @@ interface SkyRequest extends CameraDestination {
   utcMs?: number;
 }
 
+function shouldClosePanel(panelName: string | undefined, { object, utcMs, ...destination }: SkyRequest): boolean {
+  if (object === undefined && Object.keys(destination).length === 0) return false;
+  // Measure takes a selection as its second object, unless it comes with another time. The others frame their own.
+  return panelName === "measure" ? utcMs !== undefined : panelName === "starHop" || panelName === "eyepiece";
+}
+
 /** Returns a function that opens Sky View and flies to the requested view. */
 export function useShowInSky(): (request: SkyRequest) => void {
   const navigation = useNavigation();
@@ -27,28 +34,28 @@ export function useShowInSky(): (request: SkyRequest) => void {
   const clock = useSkyClock();
   const getSky = useSkyGetter();
   const { activePanel, selectedObject } = useSkyViewStores();
+  const { telescopeSync } = usePointingStores();
   const { showNotice } = useNotices();
   const session = useRecordStore(sessionRecord);
   const patchSession = useRecordPatch(sessionRecord);
 
   return useCallback(
-    ({ object, utcMs, ...destination }) => {
+    (request) => {
+      const { object, utcMs, ...destination } = request;
       if (utcMs !== undefined && !clock.pauseAt(utcMs)) return showNotice(OUT_OF_RANGE_MESSAGE);
       navigation.navigate("Sky");
 
-      // These tools frame their own object, so only a request that changes nothing but the time leaves them open.
       const panelName = activePanel.getValue()?.name;
-      const changesView = object !== undefined || Object.keys(destination).length > 0;
-      if (changesView && (panelName === "starHop" || panelName === "eyepiece")) activePanel.setValue(null);
+      if (shouldClosePanel(panelName, request)) activePanel.setValue(null);
       if (object) selectedObject.setValue(object);
-      // While pointing, the arrow leads to the selection. Another time cannot be pointed at, so it ends the mode.
-      if (session.getValue().pointMode) {
-        if (utcMs === undefined) return;
-        patchSession({ pointMode: false });
-      }
+      // While the sensors drive the view, a guide leads to the selection. Another time ends Point-to-sky.
+      const { pointMode } = session.getValue();
+      const isTelescopeGuided = panelName === "pushTo" && telescopeSync.getValue() !== null;
+      if ((pointMode || isTelescopeGuided) && utcMs === undefined) return;
+      if (pointMode) patchSession({ pointMode: false });
       const fovDeg = destination.fovDeg ?? (object && getFramingFovDeg(object, getSky()));
       camera.flyTo({ target: object?.target, ...destination, fovDeg });
     },
-    [navigation, camera, clock, getSky, activePanel, selectedObject, showNotice, session, patchSession],
+    [navigation, camera, clock, getSky, activePanel, selectedObject, telescopeSync, showNotice, session, patchSession],
   );
 }

@@ -98,7 +98,8 @@ test("Align asks to return to the present sky first", async () => {
   expect(await screen.findByText("Confirm")).toBeOnTheScreen();
 });
 
-test("Push-to aligns a skewed phone on two stars and gives the way to the target", async () => {
+/** Aligns a skewed phone on two stars, with M42 selected. Returns the function that aims it. */
+async function startAlignedPushTo() {
   const { motion, aimAtObject } = createFakePhone({ azErrorDeg: 25, altErrorDeg: -70 });
   await renderApp({ link: "sky?fov=40&select=M42", motion });
   await startPushTo();
@@ -108,9 +109,23 @@ test("Push-to aligns a skewed phone on two stars and gives the way to the target
     await aimAtObject(instruction.props.children.match(/centre (.+) \(/i)[1]);
     await pressButton("It’s centred");
   }
+  return aimAtObject;
+}
+
+test("Push-to aligns a skewed phone on two stars and gives the way to the target", async () => {
+  const aimAtObject = await startAlignedPushTo();
   await aimAtObject("M42", { rightDeg: 20, upDeg: -12 });
   expect(screen.getByLabelText("Left 20°")).toBeOnTheScreen();
   expect(screen.getByLabelText("Up 12°")).toBeOnTheScreen();
+});
+
+test("a target from Search leaves the field of Push-to as it is", async () => {
+  await startAlignedPushTo();
+  await pressButton("Search");
+  fireEvent.changeText(await screen.findByLabelText("Search the sky"), "M57");
+  fireEvent.press(await screen.findByText("Ring Nebula"));
+  await advanceTime(3000);
+  expect(screen.getByTestId("bearing")).toHaveTextContent(/Field 40.0°/);
 });
 
 test("turning Point-to-sky on closes Push-to", async () => {
