@@ -27,6 +27,18 @@ export const BACKUP_FILE_ERRORS = {
   newerVersion: "This backup was made by a newer version of Alidade. Update the app, then try again.",
 };
 
+/** Matches the start of a log entry as `encodeBackup` writes it. */
+const ENTRY_LINE_PATTERN = /^\{"id":"[^"]*","objectId":/;
+
+const jsonSchema = v.pipe(v.string(), v.parseJson());
+
+const entryLineSchema = v.pipe(
+  v.string(),
+  v.transform((line) => line.slice(0, line.lastIndexOf("}") + 1)),
+  v.parseJson(),
+  logEntrySchema,
+);
+
 const headerSchema = v.object({ format: v.literal(FORMAT_NAME), schemaVersion: v.number() });
 
 const backupSchema = v.object({
@@ -38,15 +50,20 @@ const backupSchema = v.object({
   log: v.array(v.unknown()),
 });
 
-export function encodeBackup({ records, logPages }: DeviceData, utcMs: number): string {
+/** Writes JSON with each log entry on its own line, so that `parseBackup` can read a long log in slices. */
+export function* encodeBackup({ records, logPages }: DeviceData, utcMs: number): Generator<void, string, void> {
   const createdAt = new Date(utcMs).toISOString();
-  return JSON.stringify({
-    format: FORMAT_NAME,
-    schemaVersion: SCHEMA_VERSION,
-    createdAt,
-    records,
-    log: logPages.flat(),
-  });
+  const headText = JSON.stringify({ format: FORMAT_NAME, schemaVersion: SCHEMA_VERSION, createdAt, records });
+  const entryLines: string[] = [];
+  for (const page of logPages) {
+    entryLines.push(...page.map((entry) => JSON.stringify(entry)));
+    yield;
+  }
+  return `${headText.slice(0, -1)},"log":[\n${entryLines.join(",\n")}\n]}`;
+}
+
+function isEntryLine(line: string): boolean {
+  return ENTRY_LINE_PATTERN.test(line);
 }
 
 function startsLikeBackup(text: string): boolean {
@@ -64,13 +81,18 @@ function describeDamage(pathKeys: readonly unknown[]): string {
   return `This backup is damaged: ${subject} cannot be read.`;
 }
 
-/** Accepts only a wholly valid backup. Yields before each log entry. */
+/** Accepts only a wholly valid backup. Yields between steps, and before each log entry. */
 export function* parseBackup(fileText: string): Generator<void, InputResult<Backup>, void> {
   // Trimming also removes a byte order mark.
   const text = fileText.trim();
   if (text === "") return rejectInput(BACKUP_FILE_ERRORS.empty);
 
-  const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
+  const lines = text.split("\n");
+  yield;
+  const entryLines = lines.filter(isEntryLine);
+  yield;
+  const json = v.safeParse(jsonSchema, lines.filter((line) => !isEntryLine(line)).join("\n"));
+  yield;
   if (!json.success) return rejectInput(BACKUP_FILE_ERRORS[startsLikeBackup(text) ? "truncated" : "wrongFormat"]);
 
   const header = v.safeParse(headerSchema, json.output);
@@ -81,9 +103,10 @@ export function* parseBackup(fileText: string): Generator<void, InputResult<Back
   if (!backup.success) return rejectInput(describeDamage(backup.issues[0].path?.map(({ key }) => key) ?? []));
 
   const log: LogEntry[] = [];
-  for (const [index, value] of backup.output.log.entries()) {
+  // In a file with any other layout, the entries were parsed with the rest.
+  for (const [index, value] of [...backup.output.log, ...entryLines].entries()) {
     yield;
-    const entry = v.safeParse(logEntrySchema, value);
+    const entry = v.safeParse(index < backup.output.log.length ? logEntrySchema : entryLineSchema, value);
     if (!entry.success) return rejectInput(describeDamage(["log", index]));
     log.push(entry.output);
   }
