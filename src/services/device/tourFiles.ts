@@ -8,6 +8,7 @@ import type { TourMedia } from "@/core/tours/tour";
 import type { DownloadOptions, TourFiles } from "../tours";
 import { fetchText } from "./tourHttp";
 
+/** On iOS, modules/tour-storage excludes this directory from backups. The system could empty a cache directory. */
 function getRootDirectory(): Directory {
   return new Directory(Paths.document, "tours");
 }

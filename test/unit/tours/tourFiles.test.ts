@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -38,6 +39,19 @@ function downloadTour({ id = "orion", ...options } = {}) {
 test("saves the video", async () => {
   const { videoUrl } = tourFiles.getMedia(await downloadTour());
   expect(fs.readFileSync(videoUrl).equals(VIDEO)).toBe(true);
+});
+
+test("saves under the directory that the iOS module excludes from backups", async () => {
+  const swiftSource = fs.readFileSync("modules/tour-storage/ios/TourStorageSubscriber.swift", "utf8");
+  const [, directoryName] = /documentsDirectory\.appendingPathComponent\("(\w+)"/.exec(swiftSource);
+  await downloadTour();
+  expect(fs.readdirSync(Paths.document)).toEqual([directoryName]);
+});
+
+test("an iOS build links the module that excludes downloads from backups", () => {
+  const cliArguments = [require.resolve("expo/bin/autolinking"), "resolve", "--platform", "apple", "--json"];
+  const { modules } = JSON.parse(execFileSync(process.execPath, cliArguments, { encoding: "utf8" }));
+  expect(modules.flatMap((module) => module.appDelegateSubscribers)).toContain("TourStorageSubscriber");
 });
 
 test("saves the captions with the video", async () => {
