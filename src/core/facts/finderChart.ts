@@ -65,7 +65,8 @@ function createSceneInput(object: SkyObject, options: FinderChartOptions): Scene
       showDeepSky: object.type === "deepSky" || object.type === "point",
       showLines: !hasFigure(object),
       showArtwork: object.type === "constellation",
-      artworkOpacity: 50,
+      // In night mode the labels and the artwork are both red, and only brightness separates them.
+      artworkOpacity: options.palette.bodies.usesNightImages ? 28 : 50,
       artworkStyle,
       labelDensity: object.type === "asterism" ? "low" : "medium",
       labelSize: "small",

@@ -47,7 +47,8 @@ export function formatObjectSummary(object: SkyObject, sky: Sky, alias?: string)
   const parts = [object.typeLabel];
   if (otherName !== object.name) parts.unshift(otherName);
   if (magnitude !== null) parts.push(formatMagnitudeTag(magnitude));
-  return parts.join(" · ");
+  // The non-breaking space keeps a dot from starting a line.
+  return parts.join("\u00A0· ");
 }
 
 /** Returns "mag 3.4", with a non-breaking space. */

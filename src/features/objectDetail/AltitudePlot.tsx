@@ -14,7 +14,9 @@ import { useTheme } from "@/theme/theme";
 
 interface AltitudePlotProps {
   chart: AltitudeChart;
+  /** The sample at the sky's time. */
   now: AltitudeSample;
+  nowLabel: string;
   timeFormat: TimeFormat;
   width: number;
 }
@@ -49,7 +51,7 @@ function AxisLabel({ text, x, y, color }: AxisLabelProps): ReactElement {
 }
 
 /** Altitude against time, over bands of daylight, twilight and darkness. The bottom edge is the horizon. */
-export function AltitudePlot({ chart, now, timeFormat, width }: AltitudePlotProps): ReactElement {
+export function AltitudePlot({ chart, now, nowLabel, timeFormat, width }: AltitudePlotProps): ReactElement {
   const { colors } = useTheme();
   const { interval, bands, samples } = chart;
   const areaWidth = width - MARGIN.left;
@@ -100,7 +102,7 @@ export function AltitudePlot({ chart, now, timeFormat, width }: AltitudePlotProp
           y={AREA_HEIGHT + MARGIN.bottom - LABEL_HEIGHT / 2}
         />
       ))}
-      {isNowShown && <AxisLabel text="Now" color="accentLight" x={getX(now.utcMs)} y={-MARGIN.top / 2} />}
+      {isNowShown && <AxisLabel text={nowLabel} color="accentLight" x={getX(now.utcMs)} y={-MARGIN.top / 2} />}
     </View>
   );
 }

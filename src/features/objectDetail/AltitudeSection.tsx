@@ -5,9 +5,12 @@ import { AppText } from "@/components/AppText";
 import { Group } from "@/components/Group";
 import { getAltitudeSample, type Track } from "@/core/astro/track";
 import { buildAltitudeChart } from "@/core/facts/altitudeChart";
+import { formatTimeOfDay } from "@/core/time/formatTime";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "@/core/time/units";
 import { useLayoutWidth } from "@/hooks/useLayoutWidth";
+import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useSkyTime, useTimeFormat } from "@/state/clock/useSkyTime";
+import { useStoreSelector } from "@/state/store";
 
 import { AltitudePlot, PLOT_HEIGHT } from "./AltitudePlot";
 import { TwilightLegend } from "./TwilightLegend";
@@ -19,6 +22,7 @@ interface AltitudeSectionProps {
 export function AltitudeSection({ track }: AltitudeSectionProps): ReactElement {
   const timeFormat = useTimeFormat();
   const utcMs = useSkyTime(MS_PER_MINUTE);
+  const isLive = useStoreSelector(useSkyClock(), ({ timeMode }) => timeMode === "live");
   const hourUtcMs = Math.floor(utcMs / MS_PER_HOUR) * MS_PER_HOUR;
   const chart = useMemo(() => buildAltitudeChart(track, hourUtcMs, timeFormat), [track, hourUtcMs, timeFormat]);
   const [width, handleLayout] = useLayoutWidth();
@@ -35,7 +39,13 @@ export function AltitudeSection({ track }: AltitudeSectionProps): ReactElement {
           style={styles.plot}
         >
           {width > 0 && (
-            <AltitudePlot chart={chart} now={getAltitudeSample(track, utcMs)} timeFormat={timeFormat} width={width} />
+            <AltitudePlot
+              chart={chart}
+              now={getAltitudeSample(track, utcMs)}
+              nowLabel={isLive ? "Now" : formatTimeOfDay(utcMs, timeFormat)}
+              timeFormat={timeFormat}
+              width={width}
+            />
           )}
         </View>
         <TwilightLegend />

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { Columns } from "@/components/Columns";
 import { DataRow } from "@/components/DataRow";
 import { Group } from "@/components/Group";
 import type { SkyObject } from "@/core/catalog/types";
@@ -22,9 +23,9 @@ export function FactGroups({ object }: FactGroupsProps): ReactElement {
   const sky = useSky(object.target.kind === "body" ? MS_PER_SECOND : MS_PER_MINUTE);
   const constellation = findHostConstellation(object, sky, useCatalog().constellations);
   return (
-    <>
-      <Group title="Facts">{listObjectFacts(object, sky, constellation).map(renderFact)}</Group>
-      <Group title="Coordinates">{listCoordinateFacts(object.target, sky).map(renderFact)}</Group>
-    </>
+    <Columns
+      first={<Group title="Facts">{listObjectFacts(object, sky, constellation).map(renderFact)}</Group>}
+      second={<Group title="Coordinates">{listCoordinateFacts(object.target, sky).map(renderFact)}</Group>}
+    />
   );
 }

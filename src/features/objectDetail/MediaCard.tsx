@@ -26,7 +26,7 @@ export function MediaCard({ caption, children }: MediaCardProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: 6 },
+  card: { flexGrow: 1, gap: 6 },
   frame: {
     aspectRatio: CHART_ASPECT_RATIO,
     overflow: "hidden",

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { Page } from "@/components/page/Page";
@@ -13,7 +14,6 @@ import { LogObservationButton } from "@/features/log/LogObservationButton";
 import { getObjectPicture } from "@/features/objects/objectPicture";
 import { StarHopButton } from "@/features/telescope/StarHopButton";
 import { PlayTourButton } from "@/features/tours/PlayTourButton";
-import { useIsFirstRenderDone } from "@/hooks/useIsFirstRenderDone";
 import { useShowInSky } from "@/navigation/useShowInSky";
 import { useCatalog } from "@/state/catalog";
 import { useSky } from "@/state/clock/useSkyTime";
@@ -44,7 +44,6 @@ export const ObjectPage = memo(function ObjectPage({ object }: ObjectPageProps):
   const constellation = findHostConstellation(object, sky, useCatalog().constellations);
   const picture = getObjectPicture(object);
   const otherNames = listOtherNames(object);
-  const isFirstRenderDone = useIsFirstRenderDone();
 
   return (
     <Page
@@ -92,13 +91,11 @@ export const ObjectPage = memo(function ObjectPage({ object }: ObjectPageProps):
         }
       />
       {/* On a phone these start below the first screen, which does not wait for them. */}
-      {isFirstRenderDone && (
-        <>
-          <AboutSection object={object} constellation={constellation} />
-          <AltitudeSection track={track} /> <FactGroups object={object} />
-          <RelatedObjects object={object} constellation={constellation} />
-        </>
-      )}
+      <AfterFirstPaint>
+        <AboutSection object={object} constellation={constellation} />
+        <AltitudeSection track={track} /> <FactGroups object={object} />
+        <RelatedObjects object={object} constellation={constellation} />
+      </AfterFirstPaint>
     </Page>
   );
 });

@@ -29,7 +29,7 @@ export function PictureCard({ picture, name }: PictureCardProps): ReactElement {
         onPress={() => setIsViewerOpen(true)}
         style={styles.fill}
       >
-        <PictureImage picture={picture} contentFit={picture.canCrop ? "cover" : "contain"} />
+        <PictureImage picture={picture} contentFit={picture.isGlobe ? "contain" : "cover"} />
         <View style={styles.badge}>
           <Icon name="expand-outline" size={16} />
         </View>

@@ -9,7 +9,7 @@ import { RoundButton } from "@/components/RoundButton";
 import { formatCredit } from "@/core/format/formatCredit";
 import type { ObjectPicture } from "@/features/objects/objectPicture";
 import { PictureImage } from "@/features/objects/PictureImage";
-import { useDismissKey } from "@/hooks/useDismissKey";
+import { useCloseOnBack } from "@/hooks/useCloseOnBack";
 import { SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
@@ -25,7 +25,7 @@ export function PictureViewer({ picture, name, onClose }: PictureViewerProps): R
   const dialogRef = useRef<View>(null);
   const layerProps = useModalLayerProps(true);
   useDialogFocus(dialogRef, true);
-  useDismissKey(onClose);
+  useCloseOnBack(onClose);
   return (
     <View ref={dialogRef} {...layerProps} aria-modal role="dialog" aria-label={name} style={styles.viewer}>
       <SafeAreaView style={styles.fill}>

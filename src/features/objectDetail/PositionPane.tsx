@@ -78,7 +78,8 @@ export function PositionPane({ track, isFigure }: PositionPaneProps): ReactEleme
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  pane: { gap: 10 },
+  // Beside the picture it grows, so that the buttons under the two columns line up.
+  pane: { flexGrow: 1, justifyContent: "space-between", gap: 10 },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -3,14 +3,16 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
+import { useIsRowNarrow } from "@/hooks/useIsRowNarrow";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
 export function SunWarning(): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsRowNarrow();
   return (
     <View accessible role="note" style={styles.card}>
-      <Icon name="warning-outline" size={22} color="danger" />
+      {!isNarrow && <Icon name="warning-outline" size={22} color="danger" />}
       <View style={styles.text}>
         <AppText variant="rowTitle" color="danger">
           Never look directly at the Sun

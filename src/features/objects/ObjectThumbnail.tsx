@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import type { SkyObject } from "@/core/catalog/types";
-import { useIsFirstRenderDone } from "@/hooks/useIsFirstRenderDone";
 import { createThemedStyles } from "@/theme/theme";
 
 import { ObjectEmblem } from "./emblems/ObjectEmblem";
@@ -23,10 +23,11 @@ function ThumbnailContent({ object }: Pick<ObjectThumbnailProps, "object">): Rea
 /** A decorative square with the object's picture or emblem. It fills in after the text beside it is shown. */
 export const ObjectThumbnail = memo(function ObjectThumbnail({ object, size }: ObjectThumbnailProps): ReactElement {
   const styles = useStyles();
-  const isFirstRenderDone = useIsFirstRenderDone();
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size, borderRadius: size / 4 }]}>
-      {isFirstRenderDone && <ThumbnailContent object={object} />}
+      <AfterFirstPaint>
+        <ThumbnailContent object={object} />
+      </AfterFirstPaint>
     </View>
   );
 });

@@ -55,13 +55,7 @@ export function SelectionCard({ object }: SelectionCardProps): ReactElement {
           {width / fontScale >= THUMBNAIL_MIN_WINDOW_WIDTH && <ObjectThumbnail object={object} size={THUMBNAIL_SIZE} />}
           <View style={styles.text}>
             <View style={styles.nameRow}>
-              <AppText
-                variant="cardTitle"
-                color="accent"
-                numberOfLines={2}
-
-                style={styles.name}
-              >
+              <AppText variant="cardTitle" color="accent" numberOfLines={2} style={styles.name}>
                 {object.name}
               </AppText>
               <Icon name="chevron-forward" size={16} />

@@ -3,13 +3,13 @@ import { getBodyPicture } from "@/features/bodies/getBodyPicture";
 import { getDeepSkyPicture, type DeepSkyPicture } from "@/features/pictures/deepSkyPicture";
 
 export interface ObjectPicture extends DeepSkyPicture {
-  /** False when the subject fills the picture, so that cropping would cut it. */
-  canCrop: boolean;
+  /** True for the Sun, a moon or a planet, which fills its picture and must not be cropped. */
+  isGlobe: boolean;
 }
 
 /** Returns undefined for an object that has no bundled picture. */
 export function getObjectPicture(object: SkyObject): ObjectPicture | undefined {
-  if (object.target.kind === "body") return { ...getBodyPicture(object.target.bodyId), canCrop: false };
+  if (object.target.kind === "body") return { ...getBodyPicture(object.target.bodyId), isGlobe: true };
   const picture = object.type === "deepSky" ? getDeepSkyPicture(object.id) : undefined;
-  return picture && { ...picture, canCrop: true };
+  return picture && { ...picture, isGlobe: false };
 }

@@ -14,6 +14,11 @@ interface SearchResultRowProps {
   sky: Sky;
 }
 
+/** Compares ids, because each search decodes its objects afresh. */
+function arePropsEqual(previous: SearchResultRowProps, next: SearchResultRowProps): boolean {
+  return previous.object.id === next.object.id && previous.alias === next.alias && previous.sky === next.sky;
+}
+
 /** Memoised, so that a keystroke renders only the rows that it changes. */
 export const SearchResultRow = memo(function SearchResultRow({
   object,
@@ -50,4 +55,4 @@ export const SearchResultRow = memo(function SearchResultRow({
       testID="search-result"
     />
   );
-});
+}, arePropsEqual);

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
 
 import { Button } from "@/components/Button";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
@@ -14,6 +15,8 @@ interface DownloadButtonProps {
   isConnected: boolean;
   /** Shows only the icon, for use in a row. */
   isCompact?: boolean;
+  /** Applies to the full button. */
+  style?: StyleProp<ViewStyle>;
 }
 
 interface DownloadAction {
@@ -24,14 +27,15 @@ interface DownloadAction {
 }
 
 /** Starts, cancels or removes the download of `tour`. */
-export function DownloadButton({ tour, isConnected, isCompact }: DownloadButtonProps): ReactElement {
+export function DownloadButton({ tour, isConnected, isCompact, style }: DownloadButtonProps): ReactElement {
   const { progress, startDownload, cancelDownload, removeDownload } = useTourDownload(tour);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function getAction(): DownloadAction {
     if (progress) return { label: "Cancel download", icon: "close-circle-outline", onPress: cancelDownload };
-    if (tour.downloaded)
+    if (tour.downloaded) {
       return { label: "Remove download", icon: "trash-outline", onPress: () => setIsConfirming(true) };
+    }
     return { label: "Download", icon: "download-outline", onPress: startDownload, disabled: !isConnected };
   }
 
@@ -47,7 +51,7 @@ export function DownloadButton({ tour, isConnected, isCompact }: DownloadButtonP
       {isCompact ? (
         <RoundButton {...action} variant="plain" label={`${action.label}: ${tour.title}`} />
       ) : (
-        <Button {...action} label={action.label + sizeSuffix} />
+        <Button {...action} label={action.label + sizeSuffix} style={style} />
       )}
       {isConfirming && (
         <ConfirmSheet

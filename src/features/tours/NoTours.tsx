@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { IconBadge } from "@/components/IconBadge";
 import { Pane } from "@/components/Pane";
 import { Spinner } from "@/components/Spinner";
+import { useIsRowNarrow } from "@/hooks/useIsRowNarrow";
 import { useTourLibrary } from "@/state/tours/ToursProvider";
 import type { TourList } from "@/state/tours/useTours";
 import { SPACING } from "@/theme/metrics";
@@ -30,12 +31,13 @@ const CONTENT_BY_STATUS = {
 /** Takes the place of an empty list of video tours. */
 export function NoTours({ status }: NoToursProps): ReactElement {
   const { refreshManifest } = useTourLibrary();
+  const isNarrow = useIsRowNarrow();
   if (status === "loading") return <Spinner label="Looking for video tours" />;
   const { icon, title, message } = CONTENT_BY_STATUS[status];
   return (
     <Pane style={styles.pane}>
       <View style={styles.summary}>
-        <IconBadge name={icon} size={44} />
+        {!isNarrow && <IconBadge name={icon} size={44} />}
         <View style={styles.text}>
           <AppText variant="rowTitle">{title}</AppText>
           <AppText variant="caption">{message}</AppText>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -8,6 +8,7 @@ import { Thumbnail } from "@/components/Thumbnail";
 import type { Tour } from "@/core/tours/tour";
 import { useShowInSky } from "@/navigation/useShowInSky";
 import { useIsConnected } from "@/state/tours/useTours";
+import { SPACING } from "@/theme/metrics";
 
 import { DownloadButton } from "./DownloadButton";
 import { DownloadProgressBar } from "./DownloadProgressBar";
@@ -50,11 +51,25 @@ export function TourPlayer({ tour }: TourPlayerProps): ReactElement {
           </VideoMessage>
         </VideoFrame>
       )}
-      {object && (
-        <Button variant="primary" label="Show in sky" icon="locate-outline" onPress={() => showInSky({ object })} />
-      )}
-      {download.isSupported && <DownloadButton tour={tour} isConnected={isConnected} />}
+      <View style={styles.buttons}>
+        {object && (
+          <Button
+            variant="primary"
+            label="Show in sky"
+            icon="locate-outline"
+            onPress={() => showInSky({ object })}
+            style={styles.button}
+          />
+        )}
+        {download.isSupported && <DownloadButton tour={tour} isConnected={isConnected} style={styles.button} />}
+      </View>
       {download.progress && <DownloadProgressBar {...download.progress} />}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.betweenCards },
+  // Two fit in a row on a tablet, but not on a phone.
+  button: { flexGrow: 1, flexBasis: 260 },
+});

@@ -1,25 +1,15 @@
-import { VideoView } from "expo-video";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/Button";
-import { Icon } from "@/components/Icon";
-import { NightFilter } from "@/components/NightFilter";
 import { RoundButton } from "@/components/RoundButton";
-import { Spinner } from "@/components/Spinner";
-import { Thumbnail } from "@/components/Thumbnail";
-import { Touchable } from "@/components/Touchable";
 import { tourPreferencesRecord } from "@/core/records/tours";
 import type { Tour } from "@/core/tours/tour";
 import { useRecordField, useRecordPatch } from "@/state/records/useRecord";
-import { RADII } from "@/theme/metrics";
-import { createThemedStyles } from "@/theme/theme";
 
 import { Captions } from "./Captions";
 import { PlayerControls } from "./PlayerControls";
+import { PlayerLayout } from "./PlayerLayout";
 import { usePlayback } from "./usePlayback";
-import { VideoFrame } from "./VideoFrame";
-import { VideoMessage } from "./VideoMessage";
+import { VideoSurface } from "./VideoSurface";
 
 interface TourVideoProps {
   tour: Tour;
@@ -29,78 +19,33 @@ interface TourVideoProps {
 
 /** The video under the app's own controls and captions, since the system's cannot turn red. */
 export function TourVideo({ tour, videoUrl, onRetry }: TourVideoProps): ReactElement {
-  const styles = useStyles();
   const playback = usePlayback(videoUrl, tour.durationSec);
   const showCaptions = useRecordField(tourPreferencesRecord, "showCaptions");
   const patchPreferences = useRecordPatch(tourPreferencesRecord);
-  const { isPlaying, isLoading, positionSec } = playback;
   const { captionsUrl } = tour;
-  const isAtStart = !isPlaying && positionSec === 0;
 
   return (
-    <>
-      <VideoFrame>
-        <NightFilter style={StyleSheet.absoluteFill}>
-          {/* Android can blend the night filter with a texture view, but not with its default surface view. */}
-          <VideoView
-            player={playback.player}
-            surfaceType="textureView"
-            contentFit="contain"
-            nativeControls={false}
-            allowsVideoFrameAnalysis={false}
-            playsInline
-            style={styles.video}
-          />
-        </NightFilter>
-        {isAtStart && <Thumbnail source={tour.thumbUrl} style={StyleSheet.absoluteFill} />}
-        {playback.hasFailed ? (
-          <VideoMessage icon="alert-circle-outline" message="This tour could not be played">
-            <Button label="Retry" icon="refresh-outline" onPress={onRetry} />
-          </VideoMessage>
-        ) : (
-          // Repeats the Play button for touch, so it is hidden from screen readers and the keyboard.
-          <Touchable aria-hidden tabIndex={-1} onPress={playback.togglePlaying} style={styles.tapArea}>
-            {(isLoading || isAtStart) && (
-              <View style={styles.badge}>
-                {isLoading ? <Spinner isLabelHidden label="Loading the video" /> : <Icon name="play" size={28} />}
-              </View>
+    <PlayerLayout
+      video={<VideoSurface playback={playback} thumbUrl={tour.thumbUrl} onRetry={onRetry} />}
+      controls={
+        !playback.hasFailed && (
+          <>
+            <PlayerControls playback={playback}>
+              {captionsUrl && (
+                <RoundButton
+                  label="Captions"
+                  icon="chatbox-ellipses-outline"
+                  isOn={showCaptions}
+                  onPress={() => patchPreferences({ showCaptions: !showCaptions })}
+                />
+              )}
+            </PlayerControls>
+            {captionsUrl && showCaptions && !playback.hasEnded && (
+              <Captions captionsUrl={captionsUrl} localPath={tour.localPath} positionSec={playback.positionSec} />
             )}
-          </Touchable>
-        )}
-      </VideoFrame>
-
-      {!playback.hasFailed && (
-        <>
-          <PlayerControls playback={playback}>
-            {captionsUrl && (
-              <RoundButton
-                label="Captions"
-                icon="chatbox-ellipses-outline"
-                isOn={showCaptions}
-                onPress={() => patchPreferences({ showCaptions: !showCaptions })}
-              />
-            )}
-          </PlayerControls>
-          {captionsUrl && showCaptions && !playback.hasEnded && (
-            <Captions captionsUrl={captionsUrl} localPath={tour.localPath} positionSec={positionSec} />
-          )}
-        </>
-      )}
-    </>
+          </>
+        )
+      }
+    />
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  video: { width: "100%", height: "100%" },
-  tapArea: { ...StyleSheet.absoluteFill, alignItems: "center", justifyContent: "center" },
-  badge: {
-    width: 60,
-    height: 60,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: colors.accent,
-    backgroundColor: colors.glassThin,
-  },
-}));

@@ -1,10 +1,9 @@
 import { useMemo, useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Pane } from "@/components/Pane";
 import { RoundButton } from "@/components/RoundButton";
-import { useScrollProps } from "@/components/useScrollProps";
 import { sessionRecord } from "@/core/records/session";
 import { tourPreferencesRecord } from "@/core/records/tours";
 import { describeStopTime } from "@/core/walks/describeTiming";
@@ -18,6 +17,7 @@ import { useRecordField, useRecordPatch } from "@/state/records/useRecord";
 import { SPACING } from "@/theme/metrics";
 
 import { StopDots } from "./StopDots";
+import { StopText } from "./StopText";
 import { useNarration } from "./useNarration";
 import { useStopView } from "./useStopView";
 
@@ -26,16 +26,9 @@ interface WalkGuideProps {
   onLeave(): void;
 }
 
-/** With large text, the sentences scroll rather than take more than this share of the window's long side. */
-const MAX_TEXT_HEIGHT_FRACTION = 0.2;
-const MAX_TEXT_FONT_SCALE = 2;
-
 export function WalkGuide({ walk, onLeave }: WalkGuideProps): ReactElement {
   const { site } = useActiveLocation();
   const timeFormat = useTimeFormat();
-  const scrollProps = useScrollProps();
-  const { width, height } = useWindowDimensions();
-  const maxTextHeight = Math.max(width, height) * MAX_TEXT_HEIGHT_FRACTION;
   const isPointing = useRecordField(sessionRecord, "pointMode");
   const readAloud = useRecordField(tourPreferencesRecord, "readAloud");
   const patchPreferences = useRecordPatch(tourPreferencesRecord);
@@ -71,11 +64,7 @@ export function WalkGuide({ walk, onLeave }: WalkGuideProps): ReactElement {
         </View>
         <RoundButton variant="plain" label="Leave walk" icon="close-outline" onPress={onLeave} />
       </View>
-      <ScrollView key={stopIndex} {...scrollProps} style={{ maxHeight: maxTextHeight }}>
-        <AppText color="textPrimary" maxFontSizeMultiplier={MAX_TEXT_FONT_SCALE} style={styles.text}>
-          {stop.text}
-        </AppText>
-      </ScrollView>
+      <StopText key={stopIndex} text={stop.text} />
       <View style={styles.controls}>
         <RoundButton
           variant="plain"
@@ -112,6 +101,5 @@ const styles = StyleSheet.create({
   pane: { padding: SPACING.xs },
   header: { flexDirection: "row", alignItems: "center" },
   heading: { flex: 1, paddingLeft: 10 },
-  text: { lineHeight: 19, paddingHorizontal: 10 },
   controls: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, padding: 2, marginTop: 2 },
 });

@@ -21,8 +21,9 @@ import { WalkRow } from "./WalkRow";
 
 const ROW_GAP = 10;
 const TYPICAL_ROW_HEIGHT = 86;
-/** A shorter window previews two walks rather than three, so that the video tours start on the first screen. */
-const TALL_WINDOW_HEIGHT = 700;
+/** The height that the preview leaves for the bars, the headings and the first video tours. */
+const RESERVED_WINDOW_HEIGHT = 520;
+const MIN_PREVIEW_COUNT = 2;
 
 /** The "Guided walks" section of Tours: the best walks for tonight, which expands to all of them. */
 export function WalkList(): ReactElement {
@@ -31,7 +32,8 @@ export function WalkList(): ReactElement {
   // Updated at each visit and rarely otherwise, so that playing time does not move the rows under a finger.
   const utcMs = useSkyTime(MS_PER_DAY);
   const [isExpanded, setIsExpanded] = useState(false);
-  const previewCount = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 2 : 3;
+  const previewHeight = useWindowDimensions().height - RESERVED_WINDOW_HEIGHT;
+  const previewCount = Math.max(MIN_PREVIEW_COUNT, Math.round(previewHeight / (TYPICAL_ROW_HEIGHT + ROW_GAP)));
   const walks = useAsyncValue(useCallback(() => Promise.all(WALKS.map((walk) => loadWalk(catalog, walk))), [catalog]));
   const ranking = useMemo(() => walks.value && rankWalks(walks.value, site, utcMs), [walks.value, site, utcMs]);
 

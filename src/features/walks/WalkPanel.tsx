@@ -6,7 +6,7 @@ import { SlideIn } from "@/components/SlideIn";
 import { loadWalk } from "@/core/walks/loadWalk";
 import { getWalk } from "@/core/walks/walks";
 import { useAsyncValue } from "@/hooks/useAsyncValue";
-import { useDismissKey } from "@/hooks/useDismissKey";
+import { useCloseOnBack } from "@/hooks/useCloseOnBack";
 import { useCatalog } from "@/state/catalog";
 import { useSkyViewStores } from "@/state/SkyViewProvider";
 
@@ -23,12 +23,13 @@ export function WalkPanel({ walkId }: WalkPanelProps): ReactElement | null {
   const walk = useAsyncValue(useCallback(() => loadWalk(catalog, getWalk(walkId)), [catalog, walkId]));
   const leaveWalk = useCallback(() => activePanel.setValue(null), [activePanel]);
 
-  useDismissKey(leaveWalk);
+  useCloseOnBack(leaveWalk);
   // Other screens must show the user's own time, not the walk's.
   useEffect(() => navigation.addListener("blur", leaveWalk), [navigation, leaveWalk]);
 
-  if (walk.status === "failed")
+  if (walk.status === "failed") {
     return <Hint message="This walk could not be loaded" action={{ label: "Close", onPress: leaveWalk }} />;
+  }
   if (!walk.value) return null;
   return (
     <SlideIn>
