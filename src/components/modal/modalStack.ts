@@ -7,6 +7,10 @@ import { createStore, useStoreSelector } from "@/state/store";
 /** The ids of the open modal sheets, topmost last. */
 const modalStack = createStore<readonly string[]>([]);
 
+export function useHasModalSheet(): boolean {
+  return useStoreSelector(modalStack, (ids) => ids.length > 0);
+}
+
 /**
  * Returns the props that hide a layer from screen readers and keyboard focus while a modal sheet covers it. With
  * `isModal`, the caller is such a sheet for as long as it is mounted.
