@@ -44,6 +44,16 @@ test("a video that fails can be retried", async () => {
   expect(await screen.findByLabelText("Pause")).toBeOnTheScreen();
 });
 
+test("a retried video resumes at the position of the failure", async () => {
+  await openPlayer();
+  act(() => getPlayer().emit("timeUpdate", { currentTime: 31 }));
+  act(() => getPlayer().emit("statusChange", { status: "error" }));
+  await pressButton("Retry");
+  act(() => getPlayer().emit("timeUpdate", { currentTime: 0 }));
+  act(() => getPlayer().emit("statusChange", { status: "readyToPlay" }));
+  expect(getPlayer().currentTime).toBe(31);
+});
+
 test("a download whose file has gone is offered again", async () => {
   const tours = createFakeTourServices();
   const { storage } = await renderApp({ link: "tours", tours });

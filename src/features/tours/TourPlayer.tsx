@@ -7,6 +7,7 @@ import { Page } from "@/components/page/Page";
 import { Thumbnail } from "@/components/Thumbnail";
 import type { Tour } from "@/core/tours/tour";
 import { useShowInSky } from "@/navigation/useShowInSky";
+import { createStore } from "@/state/store";
 import { useIsConnected } from "@/state/tours/useTours";
 import { SPACING } from "@/theme/metrics";
 
@@ -28,6 +29,8 @@ export function TourPlayer({ tour }: TourPlayerProps): ReactElement {
   const isConnected = useIsConnected();
   const download = useTourDownload(tour);
   const [attempt, setAttempt] = useState({ index: 0, tour });
+  // Outlives the video, so that playback resumes after a failure or a lost connection.
+  const [positionStore] = useState(() => createStore(0));
   // A download that finishes during playback does not restart the video.
   const keepsStreaming = tour.downloaded && !attempt.tour.downloaded && isConnected;
   const { videoUrl } = keepsStreaming ? attempt.tour : tour;
@@ -39,6 +42,7 @@ export function TourPlayer({ tour }: TourPlayerProps): ReactElement {
           key={`${attempt.index} ${videoUrl}`}
           tour={tour}
           videoUrl={videoUrl}
+          positionStore={positionStore}
           onRetry={() => setAttempt({ index: attempt.index + 1, tour })}
         />
       ) : (

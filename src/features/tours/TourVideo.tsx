@@ -4,6 +4,7 @@ import { RoundButton } from "@/components/RoundButton";
 import { tourPreferencesRecord } from "@/core/records/tours";
 import type { Tour } from "@/core/tours/tour";
 import { useRecordField, useRecordPatch } from "@/state/records/useRecord";
+import type { Store } from "@/state/store";
 
 import { Captions } from "./Captions";
 import { PlayerControls } from "./PlayerControls";
@@ -14,12 +15,14 @@ import { VideoSurface } from "./VideoSurface";
 interface TourVideoProps {
   tour: Tour;
   videoUrl: string;
+  /** The playback position in seconds. */
+  positionStore: Store<number>;
   onRetry(): void;
 }
 
 /** The video under the app's own controls and captions, since the system's cannot turn red. */
-export function TourVideo({ tour, videoUrl, onRetry }: TourVideoProps): ReactElement {
-  const playback = usePlayback(videoUrl, tour.durationSec);
+export function TourVideo({ tour, videoUrl, positionStore, onRetry }: TourVideoProps): ReactElement {
+  const playback = usePlayback(videoUrl, tour.durationSec, positionStore);
   const showCaptions = useRecordField(tourPreferencesRecord, "showCaptions");
   const patchPreferences = useRecordPatch(tourPreferencesRecord);
   const { captionsUrl } = tour;

@@ -1,8 +1,9 @@
 import { useEvent, useEventListener } from "expo";
 import { useVideoPlayer, type VideoPlayer } from "expo-video";
-import { useEffect, useLayoutEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 
 import { useIsScreenActive } from "@/hooks/useIsScreenActive";
+import { useStoreValue, type Store } from "@/state/store";
 
 export interface Playback {
   player: VideoPlayer;
@@ -24,21 +25,42 @@ function configurePlayer(player: VideoPlayer, properties: Partial<VideoPlayer>):
   Object.assign(player, properties);
 }
 
-/** Plays `videoUrl`, and pauses when the screen is left. A browser waits for a tap before it starts. */
-export function usePlayback(videoUrl: string, expectedDurationSec: number): Playback {
+/**
+ * Plays `videoUrl` from the time in `positionStore`, which it keeps up to date, and pauses when the screen is left.
+ * A browser waits for a tap before it starts.
+ */
+export function usePlayback(videoUrl: string, expectedDurationSec: number, positionStore: Store<number>): Playback {
   const isActive = useIsScreenActive();
   const player = useVideoPlayer(videoUrl, (newPlayer) => isActive && newPlayer.play());
   const { isPlaying } = useEvent(player, "playingChange", { isPlaying: player.playing });
   const { status } = useEvent(player, "statusChange", { status: player.status });
-  const [positionSec, setPositionSec] = useState(0);
+  const positionSec = useStoreValue(positionStore);
+  const isResumePendingRef = useRef(positionSec > 0);
   const [durationSec, setDurationSec] = useState(expectedDurationSec);
   const [hasEnded, setHasEnded] = useState(false);
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
-  useEventListener(player, "timeUpdate", ({ currentTime }) => setPositionSec(currentTime));
+  function seekTo(targetSec: number): void {
+    configurePlayer(player, { currentTime: targetSec });
+    isResumePendingRef.current = false;
+    positionStore.setValue(targetSec);
+    setHasEnded(targetSec >= durationSec);
+  }
+
+  function togglePlaying(): void {
+    if (isPlaying) return player.pause();
+    if (hasEnded) seekTo(0);
+    player.play();
+  }
+
+  useEventListener(player, "timeUpdate", ({ currentTime }) => {
+    // A player that is still loading reports 0, which must not replace the position to resume at.
+    if (currentTime > 0) positionStore.setValue(currentTime);
+  });
   useEventListener(player, "playToEnd", () => setHasEnded(true));
-  useEventListener(player, "statusChange", () => {
+  useEventListener(player, "statusChange", (event) => {
     setHasTimedOut(false);
+    if (event.status === "readyToPlay" && isResumePendingRef.current) seekTo(positionSec);
     if (player.duration > 0 && Number.isFinite(player.duration)) setDurationSec(player.duration);
   });
 
@@ -57,18 +79,6 @@ export function usePlayback(videoUrl: string, expectedDurationSec: number): Play
     const timer = setTimeout(() => setHasTimedOut(true), LOADING_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [status]);
-
-  function seekTo(targetSec: number): void {
-    configurePlayer(player, { currentTime: targetSec });
-    setPositionSec(targetSec);
-    setHasEnded(targetSec >= durationSec);
-  }
-
-  function togglePlaying(): void {
-    if (isPlaying) return player.pause();
-    if (hasEnded) seekTo(0);
-    player.play();
-  }
 
   const hasFailed = status === "error" || hasTimedOut;
   return {

@@ -54,7 +54,7 @@ describe("isCompleteMp4", () => {
 describe("findObjectTour", () => {
   const nebula = { id: "m42", name: "Orion Nebula", aliases: ["NGC 1976"] };
 
-  test.each(["m42", "M 42", "orion nebula", "NGC1976"])("matches the objectId %j", (objectId) => {
+  test.each(["m42", "M 42", "Messier 42", "orion nebula", "NGC1976"])("matches the objectId %j", (objectId) => {
     const tours = [createEntry({ objectId: "m4" }), createEntry({ objectId })];
     expect(findObjectTour(tours, nebula)).toBe(tours[1]);
   });
