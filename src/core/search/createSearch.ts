@@ -5,6 +5,7 @@ import { createLazyJson, createLazyText } from "@/core/catalog/storage/lazyAsset
 import type { LazyValue } from "@/core/catalog/storage/lazyValue";
 import type { Catalog, SkyObject } from "@/core/catalog/types";
 
+import { describeMissingSubject } from "./describeMissingSubject";
 import { completeHdNumber, findHdIds, parseHdDigits } from "./hdNumbers";
 import { findBareNumberIds, findCompletionIds, findExactIds } from "./nameTable";
 import { createNameKey, parseDesignation, splitNameWords } from "./nameWords";
@@ -45,8 +46,9 @@ export function createSearch(
 
   async function findObjects(words: readonly string[], filter: SearchFilter, limit: number): Promise<SkyObject[]> {
     const hdDigits = parseHdDigits(words);
-    if (hdDigits !== undefined)
+    if (hdDigits !== undefined) {
       return loadObjects(completeHdNumber(await lazyStarIndex.load(), hdDigits, limit), filter, limit);
+    }
 
     const [nameTable, { wordLists }] = await Promise.all([lazyNameTable.load(), lazyWordIndex.load()]);
     const designation = parseDesignation(words);
@@ -82,6 +84,8 @@ export function createSearch(
     let objects = await findObjects(words, filter, limit);
     if (objects.length === 0) objects = await findRelaxedMatches(words, filter, limit);
     if (objects.length > 0) return { objects };
+    const notice = describeMissingSubject(words);
+    if (notice !== undefined) return { objects, notice };
     const { spellings } = await lazyWordIndex.load();
     return { objects, suggestion: suggestSpelling(spellings, createNameKey(words), filter) };
   }

@@ -15,6 +15,6 @@ export interface SearchResult {
   objects: readonly SkyObject[];
   /** When nothing matches, a name with a similar spelling. */
   suggestion?: string;
-  /** When the query itself is invalid, the reason in the user's words. */
+  /** When the query is invalid or its subject is not in the catalogue, the reason in the user's words. */
   notice?: string;
 }

@@ -31,5 +31,5 @@ export function PictureImage({ picture, contentFit }: PictureImageProps): ReactE
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  dimmed: { opacity: 0.55 },
+  dimmed: { opacity: 0.65 },
 });

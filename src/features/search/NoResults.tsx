@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
-import type { Listing } from "@/core/facts/searchListing";
+import type { Listing } from "@/core/search/searchListing";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useFavourites } from "@/state/useFavourites";
 

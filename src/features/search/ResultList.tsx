@@ -4,7 +4,7 @@ import { FlatList, Platform, StyleSheet, View } from "react-native";
 import { usePageContentStyle } from "@/components/page/usePageContentStyle";
 import { SectionHeading } from "@/components/SectionHeading";
 import { useScrollProps } from "@/components/useScrollProps";
-import type { Listing, ListingEntry } from "@/core/facts/searchListing";
+import type { Listing, ListingEntry } from "@/core/search/searchListing";
 import type { SearchFilter } from "@/core/search/types";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { useSky } from "@/state/clock/useSkyTime";

@@ -1,9 +1,10 @@
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import type { FlatList } from "react-native";
 
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { ErrorState } from "@/components/ErrorState";
 import { Spinner } from "@/components/Spinner";
-import type { ListingEntry } from "@/core/facts/searchListing";
+import type { ListingEntry } from "@/core/search/searchListing";
 import type { SearchFilter } from "@/core/search/types";
 import { useLatestLoadedValue } from "@/hooks/useLatestLoadedValue";
 import { useStoreValue, type Store } from "@/state/store";
@@ -55,14 +56,17 @@ export function SearchResults({ tab, queryStore, onTabChange }: SearchResultsPro
     return <NoResults listing={listing} criteria={criteria} onChange={patchCriteria} />;
   }
 
+  // The list mounts while the catalogue is being read, rather than before the read starts.
   return (
-    <ResultList
-      ref={listRef}
-      listing={listing}
-      paging={paging}
-      filter={filter}
-      onFilterChange={setFilter}
-      emptyContent={listing?.entries.length ? null : renderEmptyList()}
-    />
+    <AfterFirstPaint>
+      <ResultList
+        ref={listRef}
+        listing={listing}
+        paging={paging}
+        filter={filter}
+        onFilterChange={setFilter}
+        emptyContent={listing?.entries.length ? null : renderEmptyList()}
+      />
+    </AfterFirstPaint>
   );
 }

@@ -1,12 +1,13 @@
 import { useCallback } from "react";
 
+import { FILTER_CATEGORIES } from "@/core/search/categories";
 import {
   loadCategoryListing,
   loadFavouriteListing,
   loadMatchListing,
   loadUpNowListing,
   type Listing,
-} from "@/core/facts/searchListing";
+} from "@/core/search/searchListing";
 import type { SearchFilter } from "@/core/search/types";
 import { MS_PER_MINUTE } from "@/core/time/units";
 import { useAsyncValue, type AsyncValue } from "@/hooks/useAsyncValue";
@@ -43,7 +44,10 @@ export function useSearchListing({ tab, query, filter }: SearchCriteria, limit: 
     [catalog, trimmedQuery, filter, limit],
   );
   const loadSuggestions = useCallback(
-    () => (filter === "all" ? loadUpNowListing(catalog, sky, location) : loadCategoryListing(catalog, filter)),
+    () =>
+      filter === "all"
+        ? loadUpNowListing(catalog, sky, location)
+        : loadCategoryListing(catalog, FILTER_CATEGORIES[filter]),
     [catalog, filter, sky, location],
   );
 

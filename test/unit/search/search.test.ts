@@ -159,3 +159,12 @@ test("any text gives distinct results", async () => {
     ),
   );
 });
+
+test.each([
+  ["ISS", /satellites/],
+  ["Halley’s Comet", /comets/],
+  ["Titan", /only moons/],
+  ["Perseids", /Events/],
+])("%p, which is not in the catalogue, gets a reason and no spelling suggestion", async (query, expectedNotice) => {
+  expect(await catalog.search(query)).toEqual({ objects: [], notice: expect.stringMatching(expectedNotice) });
+});

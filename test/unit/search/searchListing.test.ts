@@ -1,12 +1,13 @@
 import { observeTarget } from "@/core/astro/observation";
+import { FILTER_CATEGORIES } from "@/core/search/categories";
 import {
   loadCategoryListing,
   loadFavouriteListing,
   loadMatchListing,
   loadUpNowListing,
-} from "@/core/facts/searchListing";
+} from "@/core/search/searchListing";
 
-import { catalogPromise, loadScenario } from "./factsTestSupport";
+import { catalogPromise, loadScenario } from "../facts/factsTestSupport";
 
 const FAVOURITES = ["m31", "jupiter", "removed-object", "hip32349"].map((objectId) => ({ objectId }));
 
@@ -19,8 +20,24 @@ test("everything listed as up now is above the horizon", async () => {
 });
 
 test("the Messier category lists M1 to M110 in order", async () => {
-  const listing = await loadCategoryListing(await catalogPromise, "messier");
+  const listing = await loadCategoryListing(await catalogPromise, FILTER_CATEGORIES.messier);
   expect(listIds(listing)).toEqual(Array.from({ length: 110 }, (_, index) => `m${index + 1}`));
+});
+
+test.each([
+  ["The planets", "neptune"],
+  ["galaxies", "m31"],
+  ["nebulae", "m57"],
+  ["open clusters", "m45"],
+  ["Globular cluster", "m13"],
+  ["supernova remnants", "m1"],
+])("a search for the type %p lists %s", async (query, expectedId) => {
+  expect(listIds(await loadMatchListing(await catalogPromise, query, "all", 8))).toContain(expectedId);
+});
+
+test("the Messier chip narrows a search for planetary nebulae to Messier's four", async () => {
+  const listing = await loadMatchListing(await catalogPromise, "planetary nebulae", "messier", 8);
+  expect(listIds(listing).sort()).toEqual(["m27", "m57", "m76", "m97"]);
 });
 
 test.each([

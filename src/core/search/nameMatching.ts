@@ -1,7 +1,7 @@
 import type { SkyObject } from "@/core/catalog/types";
-import { splitNameWords } from "@/core/search/nameWords";
+import { listOtherNames } from "@/core/facts/objectSummary";
 
-import { listOtherNames } from "./objectSummary";
+import { splitNameWords } from "./nameWords";
 
 /** Returns the first name of `object`, main name first, that has a word beginning with each word of `query`. */
 export function findMatchingName(object: SkyObject, query: string): string | undefined {
