@@ -29,22 +29,29 @@ export const FIELD_SETTINGS_BY_SHAPE: Record<OpticalField["shape"], Partial<Disp
   frame: INSTRUMENT_VIEW_SETTINGS,
 };
 
-// Margins are in layout points.
+interface VerticalFit {
+  /** In layout points, above and below. */
+  margin: number;
+  /** In a low viewport the panels stand at the side and the margins give way, so that this share of its height is used. */
+  minHeightFraction: number;
+}
+
 const HORIZONTAL_MARGIN = 8;
-/** Clears the top bar, and the eyepiece panel above the action bar. */
-const EYEPIECE_VERTICAL_MARGIN = 132;
+/** Clears the top bar and the eyepiece panel. A circle has no corners, so it can reach further between them. */
+const EYEPIECE_FITS: Record<OpticalField["shape"], VerticalFit> = {
+  circle: { margin: 132, minHeightFraction: 0.56 },
+  frame: { margin: 132, minHeightFraction: 0.36 },
+};
 /** Clears the taller panel of a star hop or a measurement. */
-const PANEL_VERTICAL_MARGIN = 190;
-/** In a very low viewport the vertical margins give way, so that this share of its height is used. */
-const MIN_HEIGHT_FRACTION = 0.36;
+const PANEL_FIT: VerticalFit = { margin: 190, minHeightFraction: 0.42 };
 
 /** Returns the camera's field at which a centred area of the sky just fits inside the margins of `viewport`. */
 function getFittingFovDeg(
   area: { widthDeg: number; heightDeg: number },
   { width, height }: Viewport,
-  verticalMargin: number,
+  { margin, minHeightFraction }: VerticalFit,
 ): number {
-  const usableHeight = Math.max(height - 2 * verticalMargin, height * MIN_HEIGHT_FRACTION);
+  const usableHeight = Math.max(height - 2 * margin, height * minHeightFraction);
   // In the stereographic projection a centred span is proportional to the tangent of a quarter of its angle.
   const tangentPerPoint = Math.max(
     Math.tan((area.widthDeg * RAD_PER_DEG) / 4) / (width - 2 * HORIZONTAL_MARGIN),
@@ -55,10 +62,10 @@ function getFittingFovDeg(
 
 export function getEyepieceFovDeg(field: OpticalField, viewport: Viewport): number {
   const area = field.shape === "circle" ? { widthDeg: field.diameterDeg, heightDeg: field.diameterDeg } : field;
-  return getFittingFovDeg(area, viewport, EYEPIECE_VERTICAL_MARGIN);
+  return getFittingFovDeg(area, viewport, EYEPIECE_FITS[field.shape]);
 }
 
 /** Returns the camera's field at which a circle `spanDeg` across stays clear of a tool's panel. */
 export function getPanelFovDeg(spanDeg: number, viewport: Viewport): number {
-  return getFittingFovDeg({ widthDeg: spanDeg, heightDeg: spanDeg }, viewport, PANEL_VERTICAL_MARGIN);
+  return getFittingFovDeg({ widthDeg: spanDeg, heightDeg: spanDeg }, viewport, PANEL_FIT);
 }

@@ -16,8 +16,9 @@ export function StarHopButton({ object }: StarHopButtonProps): ReactNode {
   const openTool = useOpenTool();
 
   function startHop(): void {
-    selectedObject.setValue(object);
+    // In this order, because Measure takes any selection that is made while it is open.
     openTool("starHop");
+    selectedObject.setValue(object);
   }
 
   return isHopTarget(object) && <Button label="Star hop to it" icon="analytics-outline" onPress={startHop} />;

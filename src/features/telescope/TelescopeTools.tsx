@@ -21,13 +21,13 @@ export function TelescopeTools(): ReactElement {
   const panelName = useStoreValue(stores.activePanel)?.name;
   const isPointing = useRecordField(sessionRecord, "pointMode");
   const [{ showField, showTelrad }] = useRecord(equipmentChoiceRecord);
-  // Every other panel draws its own marks.
-  const canShowOverlays = panelName === undefined || panelName === "pushTo";
+  // Point-to-sky and every other panel draw their own marks.
+  const canShowOverlays = !isPointing && (panelName === undefined || panelName === "pushTo");
   useSkyOverlay(showTelrad && canShowOverlays ? buildTelradRings : null);
 
   return (
     <>
-      {showField && canShowOverlays && <FieldOverlay hasShortcut={!panelName && !openSheet && !isPointing} />}
+      {showField && canShowOverlays && <FieldOverlay hasShortcut={!panelName && !openSheet} />}
       {panelName === "eyepiece" && <EyepiecePanel />}
       {panelName === "starHop" && <StarHopPanel />}
       {panelName === "pushTo" && <PushToPanel />}

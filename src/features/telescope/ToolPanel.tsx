@@ -1,11 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Pane } from "@/components/Pane";
 import { RoundButton } from "@/components/RoundButton";
-import { useDismissKey } from "@/hooks/useDismissKey";
+import { useCloseOnBack } from "@/hooks/useCloseOnBack";
 import { useSkyViewStores } from "@/state/SkyViewProvider";
 import { SPACING } from "@/theme/metrics";
 import type { TextVariant } from "@/theme/typography";
@@ -22,10 +21,8 @@ interface ToolPanelProps {
   children?: ReactNode;
 }
 
-/** Larger text would cover the sky. */
-export const MAX_PANEL_FONT_SCALE = 1.4;
-
-function FocusedToolPanel({
+/** The frame of a tool's panel on Sky View. */
+export function ToolPanel({
   label,
   caption,
   title,
@@ -35,15 +32,15 @@ function FocusedToolPanel({
 }: ToolPanelProps): ReactElement {
   const { activePanel } = useSkyViewStores();
   const closePanel = (): void => activePanel.setValue(null);
-  useDismissKey(closePanel);
+  useCloseOnBack(closePanel);
   return (
     <Pane role="region" aria-label={label} style={styles.pane}>
       <View style={styles.header}>
         <View accessible style={styles.heading}>
-          <AppText variant="tag" numberOfLines={1} maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}>
+          <AppText variant="tag" numberOfLines={1}>
             {caption}
           </AppText>
-          <AppText variant={titleVariant} color="accent" numberOfLines={1} maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}>
+          <AppText variant={titleVariant} color="accent" numberOfLines={1}>
             {title}
           </AppText>
         </View>
@@ -53,11 +50,6 @@ function FocusedToolPanel({
       {children && <View style={styles.content}>{children}</View>}
     </Pane>
   );
-}
-
-/** The frame of a tool's panel. On other screens it is unmounted, so that Back navigates there. */
-export function ToolPanel(props: ToolPanelProps): ReactNode {
-  return useIsFocused() && <FocusedToolPanel {...props} />;
 }
 
 const styles = StyleSheet.create({

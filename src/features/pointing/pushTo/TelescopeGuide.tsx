@@ -13,6 +13,7 @@ import type { TelescopeSync } from "@/state/pointing/PointingProvider";
 import { useSensorCamera } from "@/state/pointing/useSensorCamera";
 import { useSelectedObject, useSkyOverlay } from "@/state/SkyViewProvider";
 
+import { useWidenCloseUp } from "../useWidenCloseUp";
 import { SyncControls } from "./SyncControls";
 import { TargetFigures } from "./TargetFigures";
 
@@ -25,6 +26,7 @@ export function TelescopeGuide({ sync }: TelescopeGuideProps): ReactElement {
   const target = useSelectedObject();
   const sky = useSky(MS_PER_MINUTE);
   useSkyOverlay(buildReticleRing);
+  useWidenCloseUp(true);
   useSensorCamera(
     useCallback(
       ({ attitude }: PhonePose) => ({

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 
 import { sessionRecord } from "@/core/records/session";
 import { useIsAppActive } from "@/hooks/useIsAppActive";
+import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { usePointingStores } from "@/state/pointing/PointingProvider";
 import { useMotionTracking } from "@/state/pointing/useMotionTracking";
 import { useRecordField, useRecordPatch, useRecordStore } from "@/state/records/useRecord";
@@ -12,6 +13,7 @@ import { useRecordField, useRecordPatch, useRecordStore } from "@/state/records/
  */
 export function usePushToSensors(onEnd: () => void): void {
   const { telescopeSync } = usePointingStores();
+  const { site } = useActiveLocation();
   const session = useRecordStore(sessionRecord);
   const patchSession = useRecordPatch(sessionRecord);
   const isPointing = useRecordField(sessionRecord, "pointMode");
@@ -27,11 +29,12 @@ export function usePushToSensors(onEnd: () => void): void {
 
   useMotionTracking(isTracking, onEnd);
 
+  // The alignment holds only for the sensor run and the site in which it was made.
   useEffect(() => {
     if (!isTracking) return;
     return () => {
       const sync = telescopeSync.getValue();
       if (sync) telescopeSync.setValue({ ...sync, syncedUtcMs: null });
     };
-  }, [isTracking, telescopeSync]);
+  }, [isTracking, site, telescopeSync]);
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { ErrorText } from "@/components/ErrorText";
 import { RoundButton } from "@/components/RoundButton";
@@ -13,6 +14,7 @@ import { useSelectedObject } from "@/state/SkyViewProvider";
 
 import { ToolPanel } from "../ToolPanel";
 import { useEyepieceView } from "./useEyepieceView";
+import { useEyepieceWarning } from "./useEyepieceWarning";
 
 interface EyepieceControlsProps {
   field: OpticalField;
@@ -22,12 +24,16 @@ interface EyepieceControlsProps {
 
 /** The angle of a focuser, diagonal or camera rotates the image, so the user can rotate the map to match. */
 const ROTATION_STEP_DEG = 30;
+/** In a narrower window the buttons would cut off even a short name. */
+const MIN_WINDOW_WIDTH_FOR_NAME = 360;
 
 export function EyepieceControls({ field, item }: EyepieceControlsProps): ReactElement {
   const [equipment] = useRecord(equipmentRecord);
   const patchChoice = useRecordPatch(equipmentChoiceRecord);
   const [extraRollDeg, setExtraRollDeg] = useState(0);
   const selectedObject = useSelectedObject();
+  const warning = useEyepieceWarning(selectedObject);
+  const hasRoomForName = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_NAME;
   const eyepieces = listEyepieces(equipment);
   const orientation = extraRollDeg === 0 ? IMAGE_TYPE_LABELS[field.imageType] : `Rotated ${extraRollDeg}°`;
   useEyepieceView(field, extraRollDeg);
@@ -41,7 +47,7 @@ export function EyepieceControls({ field, item }: EyepieceControlsProps): ReactE
   return (
     <ToolPanel
       label={getViewName(field)}
-      caption={`${orientation} · ${item.name}`}
+      caption={hasRoomForName ? `${orientation} · ${item.name}` : orientation}
       title={formatField(field)}
       actions={
         <>
@@ -58,9 +64,7 @@ export function EyepieceControls({ field, item }: EyepieceControlsProps): ReactE
         </>
       }
     >
-      {selectedObject?.type === "sun" && (
-        <ErrorText message="Without a certified solar filter, the Sun blinds at once." />
-      )}
+      {warning !== null && <ErrorText message={warning} />}
     </ToolPanel>
   );
 }

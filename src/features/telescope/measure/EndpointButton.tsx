@@ -7,8 +7,6 @@ import type { SkyObject } from "@/core/catalog/types";
 import { MIN_TARGET_SIZE, RADII } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
-import { MAX_PANEL_FONT_SCALE } from "../ToolPanel";
-
 interface EndpointButtonProps {
   label: string;
   object: SkyObject | null;
@@ -21,13 +19,7 @@ export function EndpointButton({ label, object, onPress }: EndpointButtonProps):
   return (
     <Touchable aria-label={`${label}: ${object?.name ?? "search"}`} onPress={onPress} style={styles.button}>
       <Icon name="search-outline" size={15} />
-      <AppText
-        variant="label"
-        color={object ? "textPrimary" : "textSecondary"}
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
-        style={styles.name}
-      >
+      <AppText variant="label" color={object ? "textPrimary" : "textSecondary"} numberOfLines={2} style={styles.name}>
         {object?.name ?? label}
       </AppText>
     </Touchable>

@@ -14,6 +14,7 @@ import { useSky } from "@/state/clock/useSkyTime";
 import { useSkyOverlay, useSkyViewStores } from "@/state/SkyViewProvider";
 
 import { ToolPanel } from "../ToolPanel";
+import { useSuspendedSelection } from "../useSuspendedSelection";
 import { EndpointButton } from "./EndpointButton";
 
 type Endpoints = Record<"from" | "to", SkyObject | null>;
@@ -32,23 +33,26 @@ function describeMeasurement({ from, to }: Endpoints, sky: Sky): { caption: stri
 }
 
 export function MeasurePanel(): ReactElement {
-  const { selectedObject } = useSkyViewStores();
+  const { activePanel, selectedObject } = useSkyViewStores();
   const sky = useSky(MS_PER_MINUTE);
   const showInSky = useShowInSky();
-  const [endpoints, setEndpoints] = useState<Endpoints>({ from: selectedObject.getValue(), to: null });
+  const [initialSelection] = useState(selectedObject.getValue);
+  const [endpoints, setEndpoints] = useState<Endpoints>({ from: initialSelection, to: null });
   const [searchedEndpoint, setSearchedEndpoint] = useState<keyof Endpoints | null>(null);
   const { from, to } = endpoints;
 
   useSkyOverlay(useMemo(() => createMeasureLayer([from, to].filter((object) => object !== null)), [from, to]));
-  // A selection becomes an endpoint and is cleared, so that its marker does not compete with the line.
+  useSuspendedSelection(initialSelection);
+
+  // Each later selection becomes an endpoint and is cleared too.
   useEffect(() => {
-    selectedObject.setValue(null);
     return selectedObject.subscribe(() => {
       const object = selectedObject.getValue();
-      if (object) setEndpoints((current) => addEndpoint(current, object));
+      if (!object || activePanel.getValue()?.name !== "measure") return;
+      setEndpoints((current) => addEndpoint(current, object));
       selectedObject.setValue(null);
     });
-  }, [selectedObject]);
+  }, [activePanel, selectedObject]);
 
   function applySearchResult(endpoint: keyof Endpoints, object: SkyObject): void {
     const other = endpoint === "from" ? to : from;

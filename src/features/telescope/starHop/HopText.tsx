@@ -4,8 +4,6 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/AppText";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
-import { MAX_PANEL_FONT_SCALE } from "../ToolPanel";
-
 interface HopTextProps {
   text: string;
 }
@@ -13,7 +11,7 @@ interface HopTextProps {
 export function HopText({ text }: HopTextProps): ReactElement {
   useAnnouncement(text);
   return (
-    <AppText role="status" color="textPrimary" maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE} style={styles.text}>
+    <AppText role="status" color="textPrimary" style={styles.text}>
       {text}
     </AppText>
   );

@@ -8,16 +8,16 @@ import { sessionRecord } from "@/core/records/session";
 import { useCameraController } from "@/state/camera/CameraProvider";
 import { useSkyGetter } from "@/state/clock/useSkyTime";
 import { useRecordField } from "@/state/records/useRecord";
-import { useSettingsOverride, useSkyOverlay, useSkyViewStores } from "@/state/SkyViewProvider";
+import { useSettingsOverride, useSkyOverlay } from "@/state/SkyViewProvider";
 
 import { useImageOrientation } from "../useImageOrientation";
+import { useSuspendedSelection } from "../useSuspendedSelection";
 
 /** Shows the start as the eye sees it, and each later step as the finder does. */
 export function useHopView(route: HopRoute, stepIndex: number, { fieldDeg, imageType }: Finder): void {
   const camera = useCameraController();
   const getSky = useSkyGetter();
-  const { selectedObject } = useSkyViewStores();
-  const target = route[route.length - 1];
+
   // A hand cannot hold a finder's field steady, so Point-to-sky keeps the overview.
   const framedStepIndex = useRecordField(sessionRecord, "pointMode") ? 0 : stepIndex;
   const isOverview = framedStepIndex === 0;
@@ -25,12 +25,7 @@ export function useHopView(route: HopRoute, stepIndex: number, { fieldDeg, image
   useSkyOverlay(useMemo(() => createHopLayer(route, stepIndex, fieldDeg), [route, stepIndex, fieldDeg]));
   useSettingsOverride(isOverview ? OVERVIEW_SETTINGS : FINDER_VIEW_SETTINGS);
   useImageOrientation(isOverview ? "upright" : imageType);
-
-  // The selection marker could be mistaken for the finder's field, so the target is deselected until the hop ends.
-  useEffect(() => {
-    selectedObject.setValue(null);
-    return () => selectedObject.setValue(selectedObject.getValue() ?? target);
-  }, [selectedObject, target]);
+  useSuspendedSelection(route[route.length - 1]);
 
   useEffect(() => {
     camera.flyTo(getHopView(route, framedStepIndex, { sky: getSky(), fieldDeg, viewport: Dimensions.get("window") }));
