@@ -24,16 +24,16 @@ const SKY_DESCRIPTIONS: Record<LightPollution, string> = {
 export function TonightScreen({ navigation }: ScreenProps<"Tonight">): ReactElement {
   const clock = useSkyClock();
   const { timeZone, lightPollution } = useActiveLocation();
-  const { session, skyEpochDay, presentEpochDay, selectNight } = useSelectedNight();
+  const { session, defaultEpochDay, presentEpochDay, selectNight, resetNight } = useSelectedNight();
   const { night } = session;
-  const isSkyNight = night.epochDay === skyEpochDay;
+  const isDefaultNight = night.epochDay === defaultEpochDay;
   const { startUtcMs, endUtcMs } = night.interval;
   const zoneNames = new Set([startUtcMs, endUtcMs].map((utcMs) => getZoneAbbreviation(utcMs, timeZone)));
 
   return (
     <Page
       kicker={night.moonPhase.name}
-      title={isSkyNight ? "Tonight" : getNightName(night.epochDay)}
+      title={isDefaultNight ? "Tonight" : getNightName(night.epochDay)}
       actions={
         <>
           <PageLink label="Events" icon="calendar-outline" onPress={() => navigation.navigate("Events")} />
@@ -48,15 +48,10 @@ export function TonightScreen({ navigation }: ScreenProps<"Tonight">): ReactElem
     >
       <LocationLink detail={`${SKY_DESCRIPTIONS[lightPollution]} · ${[...zoneNames].join(", then ")}`} />
       <NightCard night={night} onSelectNight={selectNight} />
-      {!isSkyNight && (
-        <Button
-          label="Return to tonight"
-          variant="text"
-          icon="arrow-undo-outline"
-          onPress={() => selectNight(skyEpochDay)}
-        />
+      {!isDefaultNight && (
+        <Button label="Return to tonight" variant="text" icon="arrow-undo-outline" onPress={resetNight} />
       )}
-      {isSkyNight && skyEpochDay !== presentEpochDay && (
+      {isDefaultNight && defaultEpochDay !== presentEpochDay && (
         <Button label="Return to today’s date" variant="text" icon="arrow-undo-outline" onPress={clock.returnToNow} />
       )}
       <TargetTabs session={session} />

@@ -48,3 +48,22 @@ test("during the night, a target that is setting is best now and opens the live 
   await page.getByRole("button", { name: /^Show Moon in sky. Best now/ }).click();
   await expect(page.getByTestId("clock")).toContainText("Live");
 });
+
+test.describe("a target opened from the next night", () => {
+  test.beforeEach(async ({ page }) => {
+    await page.clock.setSystemTime("2027-01-15T12:00:00Z");
+    await openApp(page, "/tonight?lat=51.5074&lon=-0.1278");
+    await getButton(page, "Next night").click();
+    await page.getByRole("button", { name: /^Moon Its/ }).click();
+    await expect(page.getByTestId("fact-altitude")).toBeVisible();
+  });
+
+  test("is described on that night", async ({ page }) => {
+    await expect(page.getByText(/London · Sat 16 Jan 2027/)).toBeVisible();
+  });
+
+  test("leaves a way back to tonight and the live sky", async ({ page }) => {
+    for (const name of ["Back", "Return to tonight", "Time"]) await getButton(page, name).click();
+    await expect(page.getByTestId("clock")).toContainText(/15 Jan 2027.*Live/);
+  });
+});

@@ -26,7 +26,14 @@ export function NightCard({ night, onSelectNight }: NightCardProps): ReactElemen
   return (
     <View style={styles.card}>
       <NightStepper epochDay={night.epochDay} onSelect={onSelectNight} />
-      <AppText variant="prose" color="textPrimary" aria-live="polite" style={styles.verdict} testID="verdict">
+      <AppText
+        variant="prose"
+        color="textPrimary"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.5}
+        style={styles.verdict}
+        testID="verdict"
+      >
         {describeNightVerdict(night, timeFormat)}
       </AppText>
       <NightSummary night={night} />

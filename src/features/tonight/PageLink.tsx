@@ -19,7 +19,7 @@ export function PageLink({ label, accessibleName, icon, onPress }: PageLinkProps
   return (
     <Touchable aria-label={accessibleName ?? label} onPress={onPress} style={useStyles().link}>
       <Icon name={icon} size={17} />
-      <AppText variant="label" color="accentLight" maxFontSizeMultiplier={1.3}>
+      <AppText variant="label" color="accentLight">
         {label}
       </AppText>
     </Touchable>

@@ -68,6 +68,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   row: { minHeight: MIN_TARGET_SIZE, flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  hint: { flex: 1 },
+  hint: { flex: 1, paddingVertical: SPACING.sm },
   details: { gap: SPACING.sm, paddingBottom: SPACING.md },
 }));

@@ -1,6 +1,7 @@
 import { createSky } from "@/core/astro/sky";
 import type { TimeInterval } from "@/core/astro/types";
 import type { SkyObject } from "@/core/catalog/types";
+import { formatRoundedTimeOfDay, formatTimeRange, type TimeFormat } from "@/core/time/formatTime";
 
 import { getPhaseBoundaries, type Night } from "../night/night";
 import { evaluateTargets, getBestView, type ObservingSession } from "./evaluateTargets";
@@ -55,4 +56,12 @@ export function* planObservations(
     steps: steps.sort(compareSteps).map((step) => excludeBrightTwilight(step, session.night)),
     unobservableObjects: objects.filter((object) => !plannedObjects.has(object)),
   };
+}
+
+/** Returns "In view 21:00 to 03:15" or, for a `window` that is already open, "In view until 03:15". */
+export function describePlanWindow(window: TimeInterval, session: ObservingSession, format: TimeFormat): string {
+  if (window.startUtcMs === window.endUtcMs) return "In view only briefly";
+  return window.startUtcMs === session.startUtcMs
+    ? `In view until ${formatRoundedTimeOfDay(window.endUtcMs, format)}`
+    : `In view ${formatTimeRange(window, format)}`;
 }

@@ -104,5 +104,6 @@ export function getTargetProfile(object: SkyObject, instrument: Instrument, sky:
 export function getChosenObjectProfile(object: SkyObject, sky: Sky): TargetProfile {
   if (object.type === "deepSky") return { object, appeal: 1, minLimitMag: FIRST_STARS_LIMIT_MAG, idealLimitMag: 7 };
 
-  return createPointProfile(object, 1, Math.min(getObjectMagnitude(object, sky) ?? Infinity, FIRST_STARS_LIMIT_MAG));
+  const minLimitMag = (getObjectMagnitude(object, sky) ?? Infinity) + DETECTION_MARGIN_MAG;
+  return createPointProfile(object, 1, Math.min(minLimitMag, FIRST_STARS_LIMIT_MAG));
 }

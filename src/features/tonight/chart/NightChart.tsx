@@ -12,7 +12,7 @@ import { useSkyTime, useTimeFormat } from "@/state/clock/useSkyTime";
 
 import { useShowMoment } from "../useShowMoment";
 import { BodyLanes } from "./BodyLanes";
-import { createChartScale, PANORAMA_HEIGHT } from "./chartScale";
+import { createChartScale } from "./chartScale";
 import { HourScale } from "./HourScale";
 import { SkyPanorama } from "./SkyPanorama";
 import { TimeCursor } from "./TimeCursor";
@@ -62,13 +62,16 @@ export function NightChart({ night, timeline }: NightChartProps): ReactElement {
         aria-label={description}
         collapsable={false}
         onLayout={handleLayout}
+        style={width === 0 && styles.unmeasured}
         testID="night-chart"
       >
-        <View style={styles.panorama}>
-          {width > 0 && <SkyPanorama night={night} timeline={timeline} scale={scale} />}
-        </View>
-        <HourScale night={night} scale={scale} />
-        <BodyLanes night={night} timeline={timeline} scale={scale} />
+        {width > 0 && (
+          <>
+            <SkyPanorama night={night} timeline={timeline} scale={scale} />
+            <HourScale night={night} scale={scale} />
+            <BodyLanes night={night} timeline={timeline} scale={scale} />
+          </>
+        )}
         {width > 0 && (touchedUtcMs !== null || isInInterval(skyUtcMs, timeline.axis)) && (
           <TimeCursor utcMs={cursorUtcMs} isTouched={touchedUtcMs !== null} scale={scale} />
         )}
@@ -78,5 +81,6 @@ export function NightChart({ night, timeline }: NightChartProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panorama: { height: PANORAMA_HEIGHT },
+  // Its height at the default text size, so that the page does not move once the chart is drawn.
+  unmeasured: { height: 364 },
 });

@@ -46,6 +46,10 @@ export const SkyPanorama = memo(function SkyPanorama({ night, timeline, scale }:
   const arcPath = `M${arcPoints.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
   const moonPoint = arcPoints
     .filter(({ x, y }) => y < PANORAMA_HEIGHT && x > MOON_HALO_RADIUS && x < width - MOON_HALO_RADIUS)
+    // A young Moon drawn over the setting Sun would look like an eclipse.
+    .filter(({ x, y }) =>
+      sunTimesUtcMs.every((utcMs) => Math.hypot(x - scale.getX(utcMs), y - PANORAMA_HEIGHT) > MOON_HALO_RADIUS),
+    )
     .sort((a, b) => a.y - b.y)
     .at(0);
 

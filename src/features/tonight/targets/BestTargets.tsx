@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -15,7 +16,6 @@ import { useCatalog } from "@/state/catalog";
 import { useRecordField, useRecordPatch } from "@/state/records/useRecord";
 import { SPACING } from "@/theme/metrics";
 
-import { BestViewButton } from "./BestViewButton";
 import { TargetCard } from "./TargetCard";
 import { TargetList } from "./TargetList";
 
@@ -30,6 +30,8 @@ const INSTRUMENT_OPTIONS: readonly { value: Instrument; label: string }[] = [
 ];
 
 const PAGE_SIZE = 10;
+/** No window shows more cards than this under the chart. */
+const FIRST_PAINT_CARD_COUNT = 3;
 
 export function BestTargets({ session }: BestTargetsProps): ReactElement {
   const catalog = useCatalog();
@@ -49,6 +51,12 @@ export function BestTargets({ session }: BestTargetsProps): ReactElement {
     useCallback(() => candidates && rankTargets(candidates, instrument, session), [candidates, instrument, session]),
   );
 
+  const cards = targets
+    .slice(0, shownCount)
+    .map(({ object, reason, view }) => (
+      <TargetCard key={object.id} object={object} caption={reason} session={session} view={view} testID="target" />
+    ));
+
   return (
     <View style={styles.section}>
       <SegmentedControl
@@ -58,11 +66,10 @@ export function BestTargets({ session }: BestTargetsProps): ReactElement {
         onChange={(value) => patchTonight({ instrument: value })}
       />
       <TargetList hasFailed={status === "failed"} onRetry={retry} progress={result ? null : (progress ?? 0)}>
-        {targets.slice(0, shownCount).map(({ object, reason, view }) => (
-          <TargetCard key={object.id} object={object} caption={reason} testID="target">
-            <BestViewButton object={object} view={view} isNow={view.utcMs === session.startUtcMs} />
-          </TargetCard>
-        ))}
+        {cards.slice(0, FIRST_PAINT_CARD_COUNT)}
+        {cards.length > FIRST_PAINT_CARD_COUNT && (
+          <AfterFirstPaint>{cards.slice(FIRST_PAINT_CARD_COUNT)}</AfterFirstPaint>
+        )}
         {targets.length > shownCount && (
           <Button label="Show more" variant="text" onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
         )}

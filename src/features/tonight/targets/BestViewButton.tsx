@@ -5,32 +5,38 @@ import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import type { SkyObject } from "@/core/catalog/types";
 import { describeDirection } from "@/core/format/formatDirection";
+import type { ObservingSession } from "@/core/planning/targets/evaluateTargets";
 import type { BestView } from "@/core/planning/targets/types";
 import { formatTimeOfDay } from "@/core/time/formatTime";
 import { useShowInSky } from "@/navigation/useShowInSky";
 import { useSkyClock } from "@/state/clock/SkyClockProvider";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
+import { useSkyViewStores } from "@/state/SkyViewProvider";
 import { MIN_TARGET_SIZE, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
 interface BestViewButtonProps {
   object: SkyObject;
   view: BestView;
-  /** Whether the best time is the present, in which case the sky opens live instead of paused. */
-  isNow: boolean;
+  session: ObservingSession;
 }
 
-export function BestViewButton({ object, view, isNow }: BestViewButtonProps): ReactElement {
+export function BestViewButton({ object, view, session }: BestViewButtonProps): ReactElement {
   const styles = useStyles();
   const clock = useSkyClock();
   const timeFormat = useTimeFormat();
   const showInSky = useShowInSky();
+  const { activePanel } = useSkyViewStores();
+  const isNow = view.utcMs === session.startUtcMs;
   const time = `Best ${isNow ? "now" : formatTimeOfDay(view.utcMs, timeFormat)}`;
   const direction = describeDirection(view);
 
   function showBestView(): void {
-    if (isNow) clock.returnToNow();
-    showInSky({ object, utcMs: isNow ? undefined : view.utcMs });
+    // Push-to needs the live sky, so it leads to a target of the present night at once.
+    const isPushToTarget = activePanel.getValue()?.name === "pushTo" && Number.isFinite(session.startUtcMs);
+    const isLive = isNow || isPushToTarget;
+    if (isLive) clock.returnToNow();
+    showInSky({ object, utcMs: isLive ? undefined : view.utcMs });
   }
 
   return (
@@ -58,6 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 6,
     paddingLeft: SPACING.md,
     paddingRight: 16,
+    paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },

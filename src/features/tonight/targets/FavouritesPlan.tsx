@@ -4,15 +4,13 @@ import { AppText } from "@/components/AppText";
 import { EmptyState } from "@/components/EmptyState";
 import { SectionHeading } from "@/components/SectionHeading";
 import type { ObservingSession } from "@/core/planning/targets/evaluateTargets";
-import { planObservations } from "@/core/planning/targets/planObservations";
-import { formatTimeRange } from "@/core/time/formatTime";
+import { describePlanWindow, planObservations } from "@/core/planning/targets/planObservations";
 import { useAsyncValue } from "@/hooks/useAsyncValue";
 import { useTimeSlicedTask } from "@/hooks/useTimeSlicedTask";
 import { useCatalog } from "@/state/catalog";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useFavourites } from "@/state/useFavourites";
 
-import { BestViewButton } from "./BestViewButton";
 import { TargetCard } from "./TargetCard";
 import { TargetList } from "./TargetList";
 
@@ -55,15 +53,11 @@ export function FavouritesPlan({ session }: FavouritesPlanProps): ReactElement {
         <TargetCard
           key={object.id}
           object={object}
-          caption={
-            window.startUtcMs === window.endUtcMs
-              ? "In view only briefly"
-              : `In view ${formatTimeRange(window, timeFormat)}`
-          }
+          caption={describePlanWindow(window, session, timeFormat)}
+          session={session}
+          view={view}
           testID="plan-step"
-        >
-          <BestViewButton object={object} view={view} isNow={view.utcMs === session.startUtcMs} />
-        </TargetCard>
+        />
       ))}
       {unobservableObjects.length > 0 && <SectionHeading title="Not this night" />}
       {unobservableObjects.map((object) => (
@@ -71,6 +65,7 @@ export function FavouritesPlan({ session }: FavouritesPlanProps): ReactElement {
           key={object.id}
           object={object}
           caption="Not clear of your horizon while the sky is dark"
+          session={session}
           testID="plan-omission"
         />
       ))}

@@ -1,28 +1,41 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { RoundButton } from "@/components/RoundButton";
 import { Touchable } from "@/components/Touchable";
 import type { SkyObject } from "@/core/catalog/types";
+import type { ObservingSession } from "@/core/planning/targets/evaluateTargets";
+import type { BestView } from "@/core/planning/targets/types";
 import { ObjectThumbnail } from "@/features/objects/ObjectThumbnail";
-import { useOpenObjectDetail } from "@/navigation/useOpenObjectDetail";
+import { useIsRowNarrow } from "@/hooks/useIsRowNarrow";
 import { useNotices } from "@/state/NoticeProvider";
 import { useFavourites } from "@/state/useFavourites";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
+import { BestViewButton } from "./BestViewButton";
+import { useOpenTarget } from "./useOpenTarget";
+
 interface TargetCardProps {
   object: SkyObject;
   caption: string;
-  /** The footer. */
-  children?: ReactNode;
+  session: ObservingSession;
+  /** Undefined when the object cannot be observed during `session`. */
+  view?: BestView;
   testID: string;
 }
 
-export function TargetCard({ object, caption, children, testID }: TargetCardProps): ReactElement {
+export const TargetCard = memo(function TargetCard({
+  object,
+  caption,
+  session,
+  view,
+  testID,
+}: TargetCardProps): ReactElement {
   const styles = useStyles();
-  const openObjectDetail = useOpenObjectDetail();
+  const isNarrow = useIsRowNarrow();
+  const openTarget = useOpenTarget(session.night);
   const { showNotice } = useNotices();
   const { isFavourite, setFavourite } = useFavourites();
   const isPlanned = isFavourite(object.id);
@@ -39,8 +52,12 @@ export function TargetCard({ object, caption, children, testID }: TargetCardProp
   return (
     <View style={styles.card} testID={testID}>
       <View style={styles.header}>
-        <Touchable accessibilityHint="Opens its page" onPress={() => openObjectDetail(object.id)} style={styles.link}>
-          <ObjectThumbnail object={object} size={56} />
+        <Touchable
+          accessibilityHint="Opens its page"
+          onPress={() => openTarget(object.id, view?.utcMs)}
+          style={styles.link}
+        >
+          {!isNarrow && <ObjectThumbnail object={object} size={56} />}
           <View style={styles.text}>
             <AppText variant="rowTitle">{object.name}</AppText>
             <AppText variant="caption">{caption}</AppText>
@@ -53,10 +70,10 @@ export function TargetCard({ object, caption, children, testID }: TargetCardProp
           onPress={togglePlanned}
         />
       </View>
-      {children}
+      {view && <BestViewButton object={object} view={view} session={session} />}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderRadius: RADII.glass, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.fill },

@@ -36,7 +36,11 @@ export function TargetTabs({ session }: TargetTabsProps): ReactElement {
             onPress={() => setSelectedTab(name)}
             style={[styles.tab, name === selectedTab && styles.selectedTab]}
           >
-            <AppText variant="sectionLabel" color={name === selectedTab ? "accentLight" : "textSecondary"}>
+            <AppText
+              variant="sectionLabel"
+              maxFontSizeMultiplier={1.3}
+              color={name === selectedTab ? "accentLight" : "textSecondary"}
+            >
               {label}
             </AppText>
           </Touchable>
