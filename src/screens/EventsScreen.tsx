@@ -33,12 +33,14 @@ export function EventsScreen(): ReactElement {
 
   return (
     <ListPage
+      // A new start date returns the list to its top.
+      key={startUtcMs}
       kicker="Coming up"
       title="Events"
       data={events}
       keyExtractor={({ id }) => id}
       renderItem={renderEvent}
-      initialNumToRender={4}
+      initialNumToRender={3}
       maxToRenderPerBatch={4}
       // After an empty page the end is still in view, so continuing unasked could search for centuries.
       onEndReached={feedState.isLastPageEmpty ? undefined : feedState.loadMore}

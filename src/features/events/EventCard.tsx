@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { describeEventVisibility, listContactRows } from "@/core/planning/events/eventTimes";
@@ -8,6 +9,7 @@ import { describeEvent, SOLAR_ECLIPSE_WARNING } from "@/core/planning/events/eve
 import type { SkyEvent } from "@/core/planning/events/types";
 import { formatTimeOfDay, formatDate, roundToMinute } from "@/core/time/formatTime";
 import { getZoneAbbreviation } from "@/core/time/timeZone";
+import { useIsRowNarrow } from "@/hooks/useIsRowNarrow";
 import { useTimeFormat } from "@/state/clock/useSkyTime";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
 import { RADII, SPACING } from "@/theme/metrics";
@@ -15,7 +17,7 @@ import { createThemedStyles } from "@/theme/theme";
 
 import { CardAction } from "./CardAction";
 import { ContactTable } from "./ContactTable";
-import { EventEmblem } from "./EventEmblem";
+import { EMBLEM_SIZE, EventEmblem } from "./EventEmblem";
 import { useAddToCalendar } from "./useAddToCalendar";
 
 interface EventCardProps {
@@ -25,6 +27,7 @@ interface EventCardProps {
 
 export const EventCard = memo(function EventCard({ event, onShow }: EventCardProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsRowNarrow();
   const { site, timeZone } = useActiveLocation();
   const timeFormat = useTimeFormat();
   const addToCalendar = useAddToCalendar();
@@ -38,7 +41,13 @@ export const EventCard = memo(function EventCard({ event, onShow }: EventCardPro
     <View style={[styles.card, isVisible && contactRows.length > 0 && styles.highlighted]} testID="event">
       <View style={styles.content}>
         <View style={styles.header}>
-          <EventEmblem event={event} />
+          {!isNarrow && (
+            <View style={styles.emblem}>
+              <AfterFirstPaint>
+                <EventEmblem event={event} />
+              </AfterFirstPaint>
+            </View>
+          )}
           <View accessible style={styles.text}>
             <AppText variant="tag" color="accent">
               {formatDate(utcMs, timeZone)} · {formatTimeOfDay(utcMs, timeFormat)}{" "}
@@ -91,6 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
   highlighted: { borderColor: colors.accent },
   content: { gap: 10, padding: SPACING.md, paddingBottom: SPACING.betweenCards },
   header: { flexDirection: "row", gap: SPACING.betweenCards },
+  emblem: { width: EMBLEM_SIZE, height: EMBLEM_SIZE },
   title: { fontSize: 17, lineHeight: 22 },
   text: { flex: 1, gap: 1 },
   note: { flexDirection: "row", gap: SPACING.sm },

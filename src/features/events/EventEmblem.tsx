@@ -4,7 +4,6 @@ import Svg, { Circle, ClipPath, Defs, Ellipse, G, Path, RadialGradient, Rect, St
 import { MoonDisc } from "@/components/MoonDisc";
 import { getMoonPhase } from "@/core/astro/moonPhase";
 import type { Site } from "@/core/astro/types";
-import { getSolarSystemObject } from "@/core/catalog/solarSystem";
 import type { EventObject, LunarEclipseEvent, SkyEvent, SolarEclipseEvent } from "@/core/planning/events/types";
 import { ObjectThumbnail } from "@/features/objects/ObjectThumbnail";
 import { useActiveLocation } from "@/state/location/ActiveLocationProvider";
@@ -21,7 +20,7 @@ interface EmblemStyle extends Theme {
   discClipPath: string;
 }
 
-const SIZE = 56;
+export const EMBLEM_SIZE = 56;
 const DISC_RADIUS = 16;
 
 const METEOR_PATH = "M4 -6L-18 16M2 -12L-19 -5M10 -3L3 19M16 -5L19 8M5 -17L-6 -19";
@@ -54,7 +53,7 @@ function renderSolarEclipse({ local, globalType }: SolarEclipseEvent, style: Emb
   const moonRadius = type === "annular" ? 0.87 * DISC_RADIUS : DISC_RADIUS;
   return (
     <G transform="rotate(-35)">
-      <Circle r={SIZE / 2} fill={style.glowFill} opacity={type === "total" || type === "hybrid" ? 1 : 0.35} />
+      <Circle r={EMBLEM_SIZE / 2} fill={style.glowFill} opacity={type === "total" || type === "hybrid" ? 1 : 0.35} />
       <Circle r={DISC_RADIUS} fill={style.colors.warning} />
       <Circle cx={offset} r={moonRadius} fill={style.colors.darkness} />
     </G>
@@ -126,10 +125,10 @@ export function EventEmblem({ event }: EventEmblemProps): ReactElement {
   const { site } = useActiveLocation();
   const id = useId();
   if (event.kind === "opposition" || event.kind === "elongation") {
-    return <ObjectThumbnail object={getSolarSystemObject(event.object.target.bodyId)} size={SIZE} />;
+    return <ObjectThumbnail object={event.object} size={EMBLEM_SIZE} />;
   }
   return (
-    <Svg aria-hidden width={SIZE} height={SIZE}>
+    <Svg aria-hidden width={EMBLEM_SIZE} height={EMBLEM_SIZE}>
       <Defs>
         <RadialGradient id={`${id}glow`}>
           <Stop offset={0.4} stopColor={theme.colors.accentLight} />
@@ -140,8 +139,8 @@ export function EventEmblem({ event }: EventEmblemProps): ReactElement {
           <Circle r={DISC_RADIUS} />
         </ClipPath>
       </Defs>
-      <Rect width={SIZE} height={SIZE} rx={SIZE / 4} fill={theme.colors.darkness} />
-      <G transform={`translate(${SIZE / 2} ${SIZE / 2})`} opacity={theme.isNight ? 0.75 : 1}>
+      <Rect width={EMBLEM_SIZE} height={EMBLEM_SIZE} rx={EMBLEM_SIZE / 4} fill={theme.colors.darkness} />
+      <G transform={`translate(${EMBLEM_SIZE / 2} ${EMBLEM_SIZE / 2})`} opacity={theme.isNight ? 0.75 : 1}>
         {renderEvent(event, site, { ...theme, glowFill: `url(#${id}glow)`, discClipPath: `url(#${id}disc)` })}
       </G>
     </Svg>

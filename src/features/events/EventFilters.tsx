@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/Chip";
@@ -26,7 +26,7 @@ const CATEGORIES: readonly { label: string; kinds?: readonly EventKind[] }[] = [
   { label: "Seasons", kinds: ["season"] },
 ];
 
-export function EventFilters({ filter, onChange }: EventFiltersProps): ReactElement {
+export const EventFilters = memo(function EventFilters({ filter, onChange }: EventFiltersProps): ReactElement {
   return (
     <View>
       <ScrollView horizontal {...useScrollProps()} style={styles.scroller}>
@@ -49,7 +49,7 @@ export function EventFilters({ filter, onChange }: EventFiltersProps): ReactElem
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SPACING.gutter },

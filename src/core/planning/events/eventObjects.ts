@@ -1,7 +1,6 @@
-import { createBodyTarget } from "@/core/astro/bodies";
-import type { BodyId } from "@/core/astro/types";
+import { getSolarSystemObject } from "@/core/catalog/solarSystem";
 
-import type { EventBody, EventKind } from "./types";
+import type { EventKind } from "./types";
 
 /** Every star brighter than magnitude 2.1 that the Moon can cover, and the brightest of the Pleiades. */
 export const EVENT_STAR_IDS: readonly string[] = [
@@ -14,14 +13,10 @@ export const EVENT_STAR_IDS: readonly string[] = [
   "hip92855", // Nunki
 ];
 
-export function createBodyObject(bodyId: BodyId): EventBody {
-  return { id: bodyId, name: bodyId[0].toUpperCase() + bodyId.slice(1), target: createBodyTarget(bodyId) };
-}
-
-export const SUN = createBodyObject("sun");
-export const MOON = createBodyObject("moon");
-export const BRIGHT_PLANETS = (["mercury", "venus", "mars", "jupiter", "saturn"] as const).map(createBodyObject);
-export const FAINT_PLANETS = (["uranus", "neptune"] as const).map(createBodyObject);
+export const SUN = getSolarSystemObject("sun");
+export const MOON = getSolarSystemObject("moon");
+export const BRIGHT_PLANETS = (["mercury", "venus", "mars", "jupiter", "saturn"] as const).map(getSolarSystemObject);
+export const FAINT_PLANETS = (["uranus", "neptune"] as const).map(getSolarSystemObject);
 
 /** `geocentricUtcMs` must not depend on the site, so that the id does not either. */
 export function createEventId(kind: EventKind, subject: string, geocentricUtcMs: number): string {

@@ -41,7 +41,7 @@ const MIN_NOTICEABLE_PENUMBRAL_MAGNITUDE = 0.6;
 /** Never rounds a partial eclipse to none or to a total one. */
 function formatCover(fraction: number): string {
   if (fraction < 0.01) return "under 1%";
-  return fraction > 0.99 ? "over 99%" : `${formatPercent(fraction)}`;
+  return fraction > 0.99 ? "over 99%" : formatPercent(fraction);
 }
 
 function describeSolarEclipse({ globalType, local }: SolarEclipseEvent): EventText {

@@ -1,5 +1,6 @@
 import type { AltitudeSample } from "@/core/astro/track";
-import type { BodyTarget, Target, TimeInterval } from "@/core/astro/types";
+import type { Target, TimeInterval } from "@/core/astro/types";
+import type { SolarSystemObject } from "@/core/catalog/types";
 
 import type { MeteorShower } from "./meteorShowers";
 
@@ -8,10 +9,6 @@ export interface EventObject {
   id: string;
   name: string;
   target: Target;
-}
-
-export interface EventBody extends EventObject {
-  target: BodyTarget;
 }
 
 /**
@@ -55,7 +52,7 @@ export interface MoonPhaseEvent extends EventBase {
   phase: "new" | "firstQuarter" | "full" | "lastQuarter";
 }
 
-export type SolarEclipseType = "partial" | "annular" | "total";
+type SolarEclipseType = "partial" | "annular" | "total";
 
 export interface SolarEclipseCover {
   type: SolarEclipseType;
@@ -65,7 +62,7 @@ export interface SolarEclipseCover {
   obscuration: number;
 }
 
-export interface LocalSolarEclipse {
+interface LocalSolarEclipse {
   peak: AltitudeSample;
   partialContacts: Contacts;
   /** Of totality or annularity. */
@@ -110,18 +107,16 @@ export interface OccultationEvent extends EventBase {
 
 export interface OppositionEvent extends EventBase {
   kind: "opposition";
-  object: EventBody;
+  object: SolarSystemObject;
   magnitude: number;
-  distanceAu: number;
 }
 
 export interface ElongationEvent extends EventBase {
   kind: "elongation";
-  object: EventBody;
+  object: SolarSystemObject;
   /** East of the Sun is the evening sky. */
   side: "east" | "west";
   elongationDeg: number;
-  magnitude: number;
 }
 
 export interface ConjunctionEvent extends EventBase {
