@@ -40,8 +40,6 @@ export function BackupScreen(): ReactElement {
       </AppText>
       {isNight && <AppText variant="label">Saving and restoring open a system screen that is not red.</AppText>}
 
-      {nonZeroCounts.length > 0 && <ItemCountGroup title="On this device" counts={nonZeroCounts} />}
-      {!counts && countRequest.status === "loading" && <Spinner label="Reading your records" />}
       {countRequest.status === "failed" ? (
         <>
           <ErrorText message={DEVICE_UNREADABLE_MESSAGE} />
@@ -62,6 +60,9 @@ export function BackupScreen(): ReactElement {
         A backup is added to what is already here, and nothing is deleted. You see what will change first.
       </AppText>
       <RestoreButton onRestored={reloadCounts} />
+
+      {nonZeroCounts.length > 0 && <ItemCountGroup title="On this device" counts={nonZeroCounts} />}
+      {!counts && countRequest.status === "loading" && <Spinner label="Reading your records" />}
     </Page>
   );
 }

@@ -2,6 +2,7 @@ import { Fragment, useState, type ReactElement } from "react";
 
 import { ActionTiles } from "@/components/ActionTiles";
 import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
 import { Page } from "@/components/page/Page";
 import { SectionHeading } from "@/components/SectionHeading";
 import { equipmentRecord, type EquipmentKind } from "@/core/records/equipment";
@@ -12,14 +13,15 @@ import { EQUIPMENT_ICONS } from "@/features/equipment/equipmentIcons";
 import { EquipmentRow } from "@/features/equipment/EquipmentRow";
 import { SetupSummary } from "@/features/telescope/SetupSummary";
 import { useOpenTool } from "@/features/telescope/useOpenTool";
+import { useAsyncValue } from "@/hooks/useAsyncValue";
 import { useEquipmentActions } from "@/state/equipment/useEquipmentActions";
-import { useIsRecordLoading, useRecord } from "@/state/records/useRecord";
+import { useRecord, useRecordStore } from "@/state/records/useRecord";
 
 const KINDS: readonly EquipmentKind[] = ["telescope", "eyepiece", "binoculars", "camera"];
 
 export function EquipmentScreen(): ReactElement {
   const [equipment] = useRecord(equipmentRecord);
-  const isLoading = useIsRecordLoading(equipmentRecord);
+  const { status, retry } = useAsyncValue(useRecordStore(equipmentRecord).loadValue);
   const { addItem } = useEquipmentActions();
   const openTool = useOpenTool();
   const [newKind, setNewKind] = useState<EquipmentKind | null>(null);
@@ -34,7 +36,10 @@ export function EquipmentScreen(): ReactElement {
   return (
     <Page kicker="What you observe with" title="Equipment">
       {equipment.length > 0 && <SetupSummary onOpenView={() => openTool("eyepiece")} />}
-      {equipment.length === 0 && !isLoading && (
+      {status === "failed" && (
+        <ErrorState title="Your equipment could not be read" message="What you saved is untouched." onRetry={retry} />
+      )}
+      {equipment.length === 0 && status === "loaded" && (
         <EmptyState
           icon="telescope-outline"
           title="No equipment yet"
@@ -43,6 +48,7 @@ export function EquipmentScreen(): ReactElement {
       )}
       <ActionTiles
         columnCount={2}
+        isCompact={equipment.length > 0}
         actions={KINDS.map((kind) => ({
           label: `Add ${EQUIPMENT_FORM_TEXTS[kind].noun}`,
           icon: EQUIPMENT_ICONS[kind],

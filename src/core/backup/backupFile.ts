@@ -66,10 +66,11 @@ function isEntryLine(line: string): boolean {
   return ENTRY_LINE_PATTERN.test(line);
 }
 
-function startsLikeBackup(text: string): boolean {
+/** Whether the start of `text` names the format, or is cut off before it could. */
+function resemblesBackup(text: string): boolean {
   const expectedStart = `{"format":"${FORMAT_NAME}"`;
-  const actualStart = text.slice(0, 200).replace(/\s/g, "").slice(0, expectedStart.length);
-  return expectedStart.startsWith(actualStart);
+  const actualStart = text.slice(0, 200).replace(/\s/g, "");
+  return actualStart.includes(expectedStart) || expectedStart.startsWith(actualStart);
 }
 
 /** `pathKeys` lead from the root of the file to the invalid value. */
@@ -93,10 +94,8 @@ export function* parseBackup(fileText: string): Generator<void, InputResult<Back
   yield;
   const json = v.safeParse(jsonSchema, lines.filter((line) => !isEntryLine(line)).join("\n"));
   yield;
-  if (!json.success) return rejectInput(BACKUP_FILE_ERRORS[startsLikeBackup(text) ? "truncated" : "wrongFormat"]);
-
   const header = v.safeParse(headerSchema, json.output);
-  if (!header.success) return rejectInput(BACKUP_FILE_ERRORS.wrongFormat);
+  if (!header.success) return rejectInput(BACKUP_FILE_ERRORS[resemblesBackup(text) ? "truncated" : "wrongFormat"]);
   if (header.output.schemaVersion > SCHEMA_VERSION) return rejectInput(BACKUP_FILE_ERRORS.newerVersion);
 
   const backup = v.safeParse(backupSchema, json.output, { abortEarly: true });

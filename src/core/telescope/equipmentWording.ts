@@ -1,5 +1,5 @@
 import { formatNumber, formatSignificant } from "@/core/format/formatNumber";
-import type { EquipmentSpecification, ImageType } from "@/core/records/equipment";
+import type { Equipment, EquipmentSpecification, ImageType } from "@/core/records/equipment";
 
 import type { OpticalField, OpticalSetup } from "./opticalSetup";
 
@@ -47,24 +47,30 @@ export function describeSetup(setup: OpticalSetup): string {
   return attachment && field?.shape === "circle" ? `${names}, ${formatMagnification(field.magnification)}` : names;
 }
 
-/** Returns the line under an item's name. */
-export function describeSpecification(item: EquipmentSpecification): string {
+function listSpecificationPhrases(item: EquipmentSpecification): string[] {
   switch (item.kind) {
     case "telescope":
       return [
         `${formatMillimeters(item.apertureMm)} ${formatFocalRatio(item.focalLengthMm / item.apertureMm)}`,
         IMAGE_TYPE_LABELS[item.imageType].toLowerCase(),
-      ].join(" · ");
+      ];
     case "eyepiece":
-      return `${formatMillimeters(item.focalLengthMm)} · ${formatFieldAngle(item.apparentFieldDeg)} apparent field`;
+      return [formatMillimeters(item.focalLengthMm), `${formatFieldAngle(item.apparentFieldDeg)} apparent field`];
     case "binoculars":
-      return `${item.magnification}×${item.apertureMm} · ${formatFieldAngle(item.fieldDeg)} field`;
+      return [`${item.magnification}×${item.apertureMm}`, `${formatFieldAngle(item.fieldDeg)} field`];
     case "camera":
       return [
         `${item.sensorWidthMm} × ${formatMillimeters(item.sensorHeightMm)}`,
         item.lensFocalLengthMm === null ? "on a telescope" : `${formatMillimeters(item.lensFocalLengthMm)} lens`,
-      ].join(" · ");
+      ];
   }
+}
+
+/** Returns the line under an item's name, without what the name already begins with. */
+export function describeSpecification(item: Equipment): string {
+  return listSpecificationPhrases(item)
+    .filter((phrase) => !item.name.startsWith(phrase))
+    .join(" · ");
 }
 
 /** Returns the name of an item that the user has not named. */

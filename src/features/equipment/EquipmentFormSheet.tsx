@@ -10,6 +10,7 @@ import {
   type EquipmentDetails,
   type EquipmentDraft,
 } from "@/core/telescope/equipmentForm";
+import { useUnloadWarning } from "@/hooks/useUnloadWarning";
 import { createStore, useStoreValue } from "@/state/store";
 
 import { EquipmentTextFields, type EquipmentTextFieldsHandle } from "./EquipmentTextFields";
@@ -33,9 +34,11 @@ export function EquipmentFormSheet(props: EquipmentFormSheetProps): ReactElement
   const textFields = useRef<EquipmentTextFieldsHandle>(null);
   const draft = useStoreValue(draftStore);
   const validation = validateEquipmentDraft(draft, otherNames);
+  const isEdited = JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  useUnloadWarning(isEdited);
 
   function requestClose(): void {
-    if (JSON.stringify(draft) === JSON.stringify(initialDraft)) return onClose();
+    if (!isEdited) return onClose();
     Keyboard.dismiss();
     setIsConfirmingDiscard(true);
   }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Chip } from "@/components/Chip";
 import type { EquipmentDraft } from "@/core/telescope/equipmentForm";
@@ -11,10 +11,18 @@ interface SizeSuggestionsProps {
   onChange(draft: EquipmentDraft): void;
 }
 
+/** Fits the longest label at the default text size. */
+const MIN_CHIP_WIDTH = 104;
+
 /** Common sizes that fill in the form. A name that the user typed is kept. */
 export function SizeSuggestions({ draft, onChange }: SizeSuggestionsProps): ReactElement {
   const suggestions = Object.entries(EQUIPMENT_FORM_TEXTS[draft.kind].suggestions);
   const hasTypedName = draft.name !== "" && !suggestions.some(([, { name }]) => name === draft.name);
+  const chipSize = {
+    flexBasis: suggestions.length % 3 === 0 ? "30%" : "40%",
+    minWidth: MIN_CHIP_WIDTH * useWindowDimensions().fontScale,
+  } as const;
+
   return (
     <View role="group" aria-label="Common sizes" style={styles.group}>
       {suggestions.map(([label, values]) => {
@@ -26,7 +34,7 @@ export function SizeSuggestions({ draft, onChange }: SizeSuggestionsProps): Reac
             label={label}
             isSelected={isSelected}
             onPress={() => onChange(filledDraft)}
-            style={styles.chip}
+            style={[styles.chip, chipSize]}
           />
         );
       })}

@@ -54,7 +54,11 @@ export const LogEntryRow = memo(function LogEntryRow({
         }
         onPress={() => onPress(entry)}
       >
-        {context !== "" && <AppText variant="caption">{context}</AppText>}
+        {context !== "" && (
+          <AppText variant="caption" numberOfLines={2}>
+            {context}
+          </AppText>
+        )}
         {rating !== null && (
           <View role="img" aria-label={`Rated ${rating} of ${RATINGS.length}`} style={styles.stars}>
             {RATINGS.map((value) => (

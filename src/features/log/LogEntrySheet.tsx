@@ -8,6 +8,7 @@ import { RoundButton } from "@/components/RoundButton";
 import { Sheet } from "@/components/Sheet";
 import { editLogEntry, hasEdits, validateLogDraft, type LogEntryEdits, type LogEntryErrors } from "@/core/log/logEntry";
 import type { LogEntry } from "@/core/records/log";
+import { useUnloadWarning } from "@/hooks/useUnloadWarning";
 import { useObservingLog } from "@/state/log/ObservingLogProvider";
 import { createStore, useStoreValue } from "@/state/store";
 
@@ -30,6 +31,7 @@ export function LogEntrySheet({ entry, onClose, onOpenObject }: LogEntrySheetPro
   const [openDialog, setOpenDialog] = useState<"time" | "discard" | null>(null);
   const draft = useStoreValue(draftStore);
   const isEdited = hasEdits(initialEntry, draft);
+  useUnloadWarning(isEdited);
 
   function patchDraft(edits: LogEntryEdits): void {
     draftStore.setValue({ ...draftStore.getValue(), ...edits });

@@ -54,6 +54,7 @@ test.each([
   ["an invalid place", editBackupText((file) => (file.records.locations[1].latDeg = 95)), /item 2 of its places/],
   ["an invalid entry", editBackupText((file) => (file.log[2].rating = 6)), /item 3 of its log entries/],
   ["a broken entry line", SAVED_TEXT.replace('"rating":3', '"rating":'), /item 3 of its log entries/],
+  ["a backup with a line added above it", `// My copy\n${SAVED_TEXT}`, /damaged/],
   ["a missing list", editBackupText((file) => delete file.records.favourites), /its favourites/],
   ["an invalid setting", editBackupText((file) => (file.records.displaySettings.limitingMag = 99)), /its settings/],
 ])("%s is rejected with its cause", (_, text, expectedMessage) => {
