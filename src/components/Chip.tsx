@@ -40,6 +40,7 @@ export function Chip({ label, isSelected, onPress, role = "button", style }: Chi
 const useStyles = createThemedStyles((colors) => ({
   chip: {
     minWidth: MIN_TARGET_SIZE,
+    maxWidth: "100%",
     minHeight: MIN_TARGET_SIZE,
     justifyContent: "center",
     paddingHorizontal: 12,

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { SPACING } from "@/theme/metrics";
+import { LOW_WINDOW_HEIGHT, SPACING } from "@/theme/metrics";
 
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import type { IconName } from "./Icon";
 import { IconBadge } from "./IconBadge";
+import { useIsKeyboardVisible } from "./keyboard/useIsKeyboardVisible";
 
 interface EmptyStateProps {
   icon: IconName;
@@ -17,9 +18,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+  const { height } = useWindowDimensions();
+  const isCompact = useIsKeyboardVisible() || height < LOW_WINDOW_HEIGHT;
   return (
-    <View style={styles.container}>
-      <IconBadge name={icon} size={64} />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      {!isCompact && <IconBadge name={icon} size={64} />}
       <AppText variant="cardTitle" style={styles.title}>
         {title}
       </AppText>
@@ -33,6 +36,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
 
 const styles = StyleSheet.create({
   container: { alignItems: "center", gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxl },
+  compact: { paddingVertical: SPACING.md },
   title: { marginTop: SPACING.sm, textAlign: "center" },
   message: { maxWidth: 320, textAlign: "center" },
   action: { minWidth: 160, marginTop: SPACING.betweenCards },

@@ -11,6 +11,9 @@ export const MAX_PAGE_WIDTH = 680;
 /** Sheets, cards and bars over the sky stop widening here. */
 export const MAX_OVERLAY_WIDTH = 520;
 
+/** A lower window is a small phone, or a phone on its side. */
+export const LOW_WINDOW_HEIGHT = 600;
+
 /** Excludes the bottom safe-area inset. */
 export const ACTION_BAR_HEIGHT = 60;
 

@@ -1,6 +1,6 @@
 import { clampNumber } from "@/core/math/scalar";
 
-import { MAX_OVERLAY_FONT_SCALE, MAX_OVERLAY_WIDTH } from "./metrics";
+import { LOW_WINDOW_HEIGHT, MAX_OVERLAY_FONT_SCALE, MAX_OVERLAY_WIDTH } from "./metrics";
 
 export interface PanelLayout {
   /** True when panels stand at the right of the sky instead of across its foot. */
@@ -13,7 +13,6 @@ const CENTER_CLEARANCE = 48;
 const MIN_SIDE_PANEL_WIDTH = 320;
 const MAX_SIDE_PANEL_WIDTH = 420;
 
-const LOW_WINDOW_HEIGHT = 600;
 const LOW_WINDOW_MAX_FONT_SCALE = 1.15;
 
 /** In a low window, the hints above and below the centre would meet at the usual limit. */

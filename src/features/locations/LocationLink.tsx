@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.lg,
     marginBottom: -SPACING.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });
