@@ -31,7 +31,10 @@ export function useTimeSlicedTask<Progress, Result>(
       try {
         const step = runTimeSlice(generator);
         if (step.done) return setState({ generator, isDone: true, result: step.value, latestResult: step.value });
-        setState(({ latestResult }) => ({ generator, progress: step.value, latestResult }));
+        setState((previous) => {
+          const isUnchanged = previous.generator === generator && previous.progress === step.value;
+          return isUnchanged ? previous : { generator, progress: step.value, latestResult: previous.latestResult };
+        });
         timer = setTimeout(runNextSlice);
       } catch (error) {
         setFailure({ error });
