@@ -27,13 +27,11 @@ export const BACKUP_FILE_ERRORS = {
   newerVersion: "This backup was made by a newer version of Alidade. Update the app, then try again.",
 };
 
-/** Matches the start of a log entry as `encodeBackup` writes it. */
-const ENTRY_LINE_PATTERN = /^\{"id":"[^"]*","objectId":/;
-
 const jsonSchema = v.pipe(v.string(), v.parseJson());
 
 const entryLineSchema = v.pipe(
   v.string(),
+  // Removes the comma and any carriage return.
   v.transform((line) => line.slice(0, line.lastIndexOf("}") + 1)),
   v.parseJson(),
   logEntrySchema,
@@ -62,8 +60,9 @@ export function* encodeBackup({ records, logPages }: DeviceData, utcMs: number):
   return `${headText.slice(0, -1)},"log":[\n${entryLines.join(",\n")}\n]}`;
 }
 
+/** Whether `line` is a log entry as `encodeBackup` writes it. */
 function isEntryLine(line: string): boolean {
-  return ENTRY_LINE_PATTERN.test(line);
+  return line.startsWith('{"id":') && line.includes('"objectId":');
 }
 
 /** Whether the start of `text` names the format, or is cut off before it could. */

@@ -53,7 +53,8 @@ function listRemarks(merge: RecordsMerge, log: LogMerge, changedNames: readonly 
   ].filter((remark) => remark !== false);
 }
 
-export function planRestore(device: DeviceData, backup: Backup): InputResult<RestorePlan> {
+/** Yields before it measures each changed record. */
+export function* planRestore(device: DeviceData, backup: Backup): Generator<void, InputResult<RestorePlan>, void> {
   if (Object.values(backup.records).some(isTooLarge)) return rejectInput(OVER_CAPACITY_MESSAGE);
 
   const merge = mergeRecords(device.records, backup);
@@ -73,7 +74,10 @@ export function planRestore(device: DeviceData, backup: Backup): InputResult<Res
       }))
       .filter(({ baseValue, value }) => value !== baseValue),
   ];
-  if (changes.some(({ value }) => isTooLarge(value))) return rejectInput(OVER_CAPACITY_MESSAGE);
+  for (const { value } of changes) {
+    yield;
+    if (isTooLarge(value)) return rejectInput(OVER_CAPACITY_MESSAGE);
+  }
 
   const previousCounts = countItems(device);
   const additions = countItems({ records: merge.records, logPages: log.pages })

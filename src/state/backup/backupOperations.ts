@@ -46,7 +46,7 @@ export async function pickBackup(documents: Documents): Promise<InputResult<Back
 
 export function loadRestorePlan(stores: UserDataStores, backup: Backup): Promise<InputResult<RestorePlan>> {
   return loadDeviceData(stores).then(
-    (device) => planRestore(device, backup),
+    (device) => runInTimeSlices(planRestore(device, backup)),
     () => rejectInput(DEVICE_UNREADABLE_MESSAGE),
   );
 }

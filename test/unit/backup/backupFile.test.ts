@@ -27,11 +27,11 @@ test.each([0, 4])("a saved backup with %i entries is plain JSON, as earlier rele
   expect(JSON.parse(encodeLog(log))).toMatchObject({ ...BACKUP, log });
 });
 
-test("any notes survive a backup", () => {
-  const notesArbitrary = fc.oneof(fc.string({ unit: "binary" }), fc.constant(`\n${JSON.stringify(BACKUP.log[0])},\n`));
+test("any text in an entry survives a backup", () => {
+  const textArbitrary = fc.oneof(fc.string({ unit: "binary" }), fc.constant(`\n${JSON.stringify(BACKUP.log[0])},\n`));
   fc.assert(
-    fc.property(notesArbitrary, (notes) => {
-      const log = [{ ...BACKUP.log[0], notes }];
+    fc.property(textArbitrary, (text) => {
+      const log = [{ ...BACKUP.log[0], id: text, notes: text }];
       expect(runToCompletion(parseBackup(encodeLog(log))).value.log).toEqual(log);
     }),
   );

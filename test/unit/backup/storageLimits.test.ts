@@ -7,6 +7,7 @@ import { MAX_NOTES_LENGTH } from "@/core/records/log";
 import { encodeRecord } from "@/core/records/recordDefinition";
 
 import { expo as appConfig } from "../../../app.json";
+import { runToCompletion } from "../../support/runToCompletion";
 import { createEntries } from "../log/logTestSupport";
 import { BACKUP, createRecords } from "./backupTestSupport";
 
@@ -44,9 +45,8 @@ test("a list that Android could not read back is refused", () => {
     objectId: `hip${index}`,
     addedAt: BACKUP.createdAt,
   }));
-  const plan = planRestore(
-    { records: createRecords(), logPages: [] },
-    { ...BACKUP, records: createRecords({ favourites }) },
+  const plan = runToCompletion(
+    planRestore({ records: createRecords(), logPages: [] }, { ...BACKUP, records: createRecords({ favourites }) }),
   );
   expect(plan.message).toContain("too large");
 });
