@@ -5,14 +5,18 @@ import { SHOWPIECES } from "./showpieces";
 
 /** Loads the several hundred objects from which targets are picked. The result depends on no time or location. */
 export async function loadTargetCandidates(catalog: Catalog): Promise<readonly SkyObject[]> {
-  const [deepSkyObjects, { brightStars, doubleStars }] = await Promise.all([
+  const [deepSkyObjects, { brightStars, doubleStars }, showpieces] = await Promise.all([
     catalog.loadNotableDeepSkyObjects(),
     catalog.loadNotableStars(),
+    Promise.all(Object.keys(SHOWPIECES).map((id) => catalog.loadObject(id))),
   ]);
   const namedDoubleStars = doubleStars.filter(({ name }) => !name.startsWith("HIP "));
-  const objects = [...SOLAR_SYSTEM_OBJECTS, ...deepSkyObjects, ...brightStars, ...namedDoubleStars];
-  const objectsById = new Map<string, SkyObject>(objects.map((object) => [object.id, object]));
-  const missingIds = Object.keys(SHOWPIECES).filter((id) => !objectsById.has(id));
-  const otherShowpieces = await Promise.all(missingIds.map((id) => catalog.loadObject(id)));
-  return [...objectsById.values(), ...otherShowpieces.filter((object) => object !== undefined)];
+  const objects = [
+    ...SOLAR_SYSTEM_OBJECTS,
+    ...deepSkyObjects,
+    ...brightStars,
+    ...namedDoubleStars,
+    ...showpieces,
+  ].filter((object) => object !== undefined);
+  return [...new Map(objects.map((object) => [object.id, object])).values()];
 }
