@@ -30,8 +30,7 @@ export function createWaypointLabel(
   const previous = points[index - 1] ?? label;
   const next = points[index + 1] ?? label;
   const isLineSteep = Math.abs(next.y - previous.y) >= Math.abs(next.x - previous.x);
-  const isLineEnd = (previous === label) !== (next === label);
-  if ((isLineSteep && !isLineEnd) || !projection.isOnScreen(label)) return label;
+  if (isLineSteep || !projection.isOnScreen(label)) return label;
 
   const { width, height } = estimateLabelSize(name, label.kind, settings.labelSize);
   const minX = width / 2 + VIEWPORT_MARGIN;

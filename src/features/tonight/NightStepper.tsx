@@ -29,7 +29,7 @@ export function NightStepper({ epochDay, onSelect }: NightStepperProps): ReactEl
         onPress={() => onSelect(epochDay - 1)}
       />
       <Touchable aria-label={`${date}, choose a night`} onPress={() => setIsMonthOpen(true)} style={styles.dateButton}>
-        <AppText variant="rowTitle" color="accentLight" style={styles.date}>
+        <AppText variant="rowTitle" color="accentLight" maxFontSizeMultiplier={1.4} style={styles.date}>
           {date}
         </AppText>
         <Icon name="chevron-down" size={15} />
