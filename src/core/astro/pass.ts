@@ -10,7 +10,7 @@ import type { BodyId, TimeInterval } from "./types";
  * - `upAllDay`, `downAllDay`: it does so later, like the Sun in polar day or night.
  * - `neverSets`, `neverRises`: a fixed target that stays on one side of the horizon.
  */
-export type PassState = "up" | "upAllDay" | "neverSets" | "down" | "downAllDay" | "neverRises";
+type PassState = "up" | "upAllDay" | "neverSets" | "down" | "downAllDay" | "neverRises";
 
 /**
  * One stay above the horizon. A rise or set is null if it lies beyond the search limit: 30 days for a planet and 2 for

@@ -4,7 +4,7 @@ import { DEG_PER_RAD } from "@/core/math/scalar";
 import { addVectors, getDotProduct, normalizeVector, scaleVector, type Vector } from "@/core/math/vector";
 import type { ScreenPoint } from "@/core/scene/viewProjection";
 
-/** The smallest north-up rectangle that holds a figure. */
+/** The smallest north-up rectangle that holds a figure and its artwork. */
 interface FigureFrame {
   center: Vector<"j2000">;
   widthDeg: number;
@@ -23,13 +23,17 @@ function getExtent(values: readonly number[]): Extent {
 }
 
 /** Stereographic, with x to the east and y to the north. A vertex θ from the centre lies at the radius tan(θ/2). */
-function projectVertices({ vertices, bounds: { center } }: Figure): {
+function projectVertices(
+  { vertices, bounds: { center } }: Figure,
+  extraDirections: readonly Vector<"j2000">[] = [],
+): {
   points: ScreenPoint[];
   xExtent: Extent;
   yExtent: Extent;
 } {
   const { east, north } = getTangentBasis(center);
-  const points = vertices.map(({ direction }) => {
+  const directions = [...vertices.map(({ direction }) => direction), ...extraDirections];
+  const points = directions.map((direction) => {
     const divisor = 1 + getDotProduct(direction, center);
     return { x: getDotProduct(direction, east) / divisor, y: getDotProduct(direction, north) / divisor };
   });
@@ -43,8 +47,8 @@ export function projectFigure(figure: Figure, size: number): ScreenPoint[] {
   return points.map(({ x, y }) => ({ x: (xExtent.middle - x) * scale, y: (yExtent.middle - y) * scale }));
 }
 
-export function getFigureFrame(figure: Figure): FigureFrame {
-  const { xExtent, yExtent } = projectVertices(figure);
+export function getFigureFrame(figure: Figure, artworkEdges: readonly Vector<"j2000">[]): FigureFrame {
+  const { xExtent, yExtent } = projectVertices(figure, artworkEdges);
   const { east, north } = getTangentBasis(figure.bounds.center);
   const offset = addVectors(scaleVector(east, xExtent.middle), scaleVector(north, yExtent.middle));
   const getSpanDeg = (length: number) => 4 * Math.atan(length / 2) * DEG_PER_RAD;

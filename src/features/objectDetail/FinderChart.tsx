@@ -5,7 +5,8 @@ import { Hint } from "@/components/Hint";
 import { Spinner } from "@/components/Spinner";
 import type { Sky } from "@/core/astro/types";
 import type { SkyObject } from "@/core/catalog/types";
-import { CHART_ASPECT_RATIO, getChartFovDeg, loadFinderChart } from "@/core/facts/finderChart";
+import { CHART_ASPECT_RATIO, getChartView } from "@/core/facts/chartView";
+import { loadFinderChart } from "@/core/facts/finderChart";
 import { formatCredit } from "@/core/format/formatCredit";
 import { formatSignificant } from "@/core/format/formatNumber";
 import { displaySettingsRecord } from "@/core/records/displaySettings";
@@ -64,7 +65,7 @@ export function FinderChart({ object }: FinderChartProps): ReactElement {
   const caption =
     object.type === "constellation"
       ? formatCredit(getArtworkCredit(object.abbreviation, artworkStyle))
-      : `Finder chart · ${formatSignificant(getChartFovDeg(object, sky), 2)}° wide · north is up`;
+      : `Finder chart · ${formatSignificant(getChartView(object, sky, artworkStyle).fovDeg, 2)}° wide · north is up`;
   return (
     <MediaCard caption={caption}>
       <View onLayout={handleLayout} style={styles.fill}>

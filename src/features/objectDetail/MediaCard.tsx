@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View, type ViewProps } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { CHART_ASPECT_RATIO } from "@/core/facts/finderChart";
+import { CHART_ASPECT_RATIO } from "@/core/facts/chartView";
 import { RADII, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 

@@ -32,6 +32,12 @@ test("north is up and east is left, even from Sydney: Betelgeuse is above and le
   expect(betelgeuse.y).toBeLessThan(rigel.y);
 });
 
+test("the chart of Aries reaches the feet of the drawn ram, near μ Ceti", async () => {
+  const { catalog, projection } = await loadChart("Aries");
+  const star = await catalog.loadObject("Mu Ceti");
+  expect(projection.isOnScreen(projection.projectTarget(star.target))).toBe(true);
+});
+
 test.each(["Hydra", "Eridanus", "Serpens", "Octans", "Crux"])("the whole figure of %s fits its chart", async (name) => {
   const { object, projection } = await loadChart(name);
   const points = object.figure.vertices.map(projection.projectTarget);
