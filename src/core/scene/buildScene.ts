@@ -41,6 +41,8 @@ export interface SceneInput extends Pick<SceneContext, "sky" | "catalog" | "sett
   overlays?: readonly SceneLayer[];
   /** The labels of the previous frame, which keep their positions where they can. */
   previousLabels?: readonly PlacedLabel[];
+  /** Whether this is a moving frame on a device that misses display refreshes. A frame at rest will follow it. */
+  isRunningLate?: boolean;
 }
 
 /** One frame as plain data. The fields from `backgroundColor` to `labels` are in painting order. */
@@ -48,13 +50,14 @@ export interface Scene {
   backgroundColor: string;
   patches: ImagePatch[];
   gradients: GradientShape[];
-  skyPaths: PathShape[];
   glows: Glow[];
+  skyPaths: PathShape[];
   discs: BodyDisc[];
   foregroundPaths: PathShape[];
   labels: PlacedLabel[];
   /** Whether a photograph or a large disc could be behind a label, which then needs a dark backing to be read. */
   hasBrightPictures: boolean;
+  isRunningLate: boolean;
   /** Everything selectable except stars, which picking finds in the catalogue. */
   pickTargets: PickTarget[];
   starCount: number;
@@ -151,6 +154,7 @@ export function buildScene(input: SceneInput): Scene {
       input.camera.fovDeg < CLOSE_UP_FOV_DEG &&
       (opaqueTargets.some((target) => target.radius > LARGE_DISC_RADIUS) ||
         patches.some((patch) => patch.opacity > 0.5)),
+    isRunningLate: input.isRunningLate ?? false,
     pickTargets,
     starCount: stars.starCount,
     context,

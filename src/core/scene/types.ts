@@ -49,9 +49,10 @@ export interface PathShape {
 
 /** A bright point of light: a white core in a halo. */
 export interface Glow extends ScreenPoint {
+  /** Unique in the scene and stable between frames. */
+  key: string;
   radius: number;
-  /** An index into `ScenePalette.starColors`, or `WHITE_COLOR_CLASS`. */
-  colorClass: number;
+  color: string;
 }
 
 /** A path filled with one colour whose opacity varies with the distance from `center`. */

@@ -11,6 +11,7 @@ import { useSkyGesture } from "./input/useSkyGesture";
 import { useWheelAndKeys } from "./input/useWheelAndKeys";
 import { LiveSky } from "./LiveSky";
 import { SkyDescription } from "./SkyDescription";
+import { useFrameLoop } from "./useFrameLoop";
 
 interface InteractiveSkyProps {
   /** Must be memoised. */
@@ -24,6 +25,7 @@ export function InteractiveSky({ coveredRects }: InteractiveSkyProps): ReactElem
   const actions = useSkyActions(viewport);
   const gesture = useSkyGesture(actions);
   useWheelAndKeys(viewRef, actions, useIsFocused());
+  useFrameLoop(viewport, coveredRects);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
@@ -34,7 +36,7 @@ export function InteractiveSky({ coveredRects }: InteractiveSkyProps): ReactElem
 
   return (
     <View ref={viewRef} style={StyleSheet.absoluteFill} onLayout={handleLayout} testID="sky">
-      <LiveSky viewport={viewport} coveredRects={coveredRects} />
+      <LiveSky />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <SkyDescription />

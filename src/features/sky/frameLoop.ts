@@ -1,7 +1,10 @@
 import { buildScene, type Scene, type SceneInput } from "@/core/scene/buildScene";
-import { adaptMotionLimitMag, REST_DELAY_MS } from "@/core/scene/motionLimit";
+import { adaptMotionDetail, applyMotionDetail, type MotionDetail } from "@/core/scene/motionDetail";
+import type { Store } from "@/state/store";
 
 interface FrameLoopOptions {
+  /** The loop keeps it up to date. It describes the device, so it outlives any one loop. */
+  motionDetail: Store<MotionDetail>;
   getInput(): SceneInput;
   /** Returns the device time after which `scene` is visibly out of date; Infinity while time is paused. */
   getRedrawDelayMs(scene: Scene): number;
@@ -17,37 +20,43 @@ export interface FrameLoop {
 
 const DISPLAY_FRAME_MS = 1000 / 60;
 
+/** Frames closer together than this are in motion. This long after the last of them, full detail is drawn. */
+const REST_DELAY_MS = 150;
+
 /** Draws frames only on request, and when the passage of time has visibly moved the sky. */
-export function createFrameLoop({ getInput, getRedrawDelayMs, onScene, onError }: FrameLoopOptions): FrameLoop {
+export function createFrameLoop(options: FrameLoopOptions): FrameLoop {
+  const { motionDetail, getInput, getRedrawDelayMs, onScene, onError } = options;
   let frameRequest: number | null = null;
   let isFrameNeeded = false;
+  let redrawDelayMs = Infinity;
   let redrawTimer: ReturnType<typeof setTimeout> | undefined;
   let previousStartMs = -Infinity;
   let wasMoving = false;
-  let motionLimitMag = Infinity;
 
   function drawFrame(): void {
     const startMs = performance.now();
     const intervalMs = startMs - previousStartMs;
     const isMoving = intervalMs < REST_DELAY_MS;
-    const input = getInput();
-    const { settings } = input;
-    const isReduced = isMoving && motionLimitMag < settings.limitingMag;
-    const scene = buildScene(isReduced ? { ...input, settings: { ...settings, limitingMag: motionLimitMag } } : input);
+    const fullInput = getInput();
+    const input = isMoving ? applyMotionDetail(fullInput, motionDetail.getValue()) : fullInput;
+    const scene = buildScene(input);
     const timing = { buildMs: performance.now() - startMs, intervalMs: isMoving && wasMoving ? intervalMs : 0 };
-    motionLimitMag = adaptMotionLimitMag(motionLimitMag, settings.limitingMag, timing);
+    motionDetail.setValue(adaptMotionDetail(motionDetail.getValue(), fullInput.settings.limitingMag, timing));
     previousStartMs = startMs;
     wasMoving = isMoving;
     onScene(scene);
 
-    const delayMs = Math.min(getRedrawDelayMs(scene), isReduced ? REST_DELAY_MS : Infinity);
-    if (delayMs <= DISPLAY_FRAME_MS) requestFrame();
-    else if (delayMs < Infinity) redrawTimer = setTimeout(requestFrame, delayMs);
+    redrawDelayMs = Math.min(getRedrawDelayMs(scene), input === fullInput ? Infinity : REST_DELAY_MS);
+    if (redrawDelayMs <= DISPLAY_FRAME_MS) requestFrame();
   }
 
   function handleDisplayRefresh(): void {
     frameRequest = null;
-    if (!isFrameNeeded) return;
+    if (!isFrameNeeded) {
+      if (redrawDelayMs < Infinity)
+        redrawTimer = setTimeout(requestFrame, previousStartMs + redrawDelayMs - performance.now());
+      return;
+    }
     isFrameNeeded = false;
     // An animation's request arrives during the next refresh. Without a callback waiting there it would skip a frame.
     frameRequest = requestAnimationFrame(handleDisplayRefresh);
@@ -59,9 +68,10 @@ export function createFrameLoop({ getInput, getRedrawDelayMs, onScene, onError }
   }
 
   function requestFrame(): void {
-    clearTimeout(redrawTimer);
     isFrameNeeded = true;
-    frameRequest ??= requestAnimationFrame(handleDisplayRefresh);
+    if (frameRequest !== null) return;
+    clearTimeout(redrawTimer);
+    frameRequest = requestAnimationFrame(handleDisplayRefresh);
   }
 
   return {

@@ -6,11 +6,11 @@ import { useOnAppDeactivate } from "@/hooks/useOnAppDeactivate";
 import { useSkyGetter } from "../clock/useSkyTime";
 import { createRequiredContext } from "../createRequiredContext";
 import { useRecordPatch, useRecordStore } from "../records/useRecord";
-import { createCameraController, type CameraController } from "./cameraController";
+import { createCameraController, type CameraController, type CameraState } from "./cameraController";
 import { useProgressAnimator } from "./useProgressAnimator";
 
 /** The view is saved once it has been still for this long, which is the end of a gesture, coast or flight. */
-const SAVE_DELAY_MS = 200;
+const SAVE_DELAY_MS = 150;
 
 const [CameraContext, useCameraController] = createRequiredContext<CameraController>("camera");
 export { useCameraController };
@@ -35,10 +35,13 @@ export function CameraProvider({ children }: { children: ReactNode }): ReactElem
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = controller.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(saveView, SAVE_DELAY_MS);
-    });
+    function saveIfUnchanged(previousState?: CameraState): void {
+      const state = controller.getValue();
+      timer = state === previousState ? undefined : setTimeout(() => saveIfUnchanged(state), SAVE_DELAY_MS);
+      if (state === previousState) saveView();
+    }
+    // Polling, because restarting a timer on every frame of a drag costs two native calls.
+    const unsubscribe = controller.subscribe(() => timer === undefined && saveIfUnchanged());
     return () => {
       clearTimeout(timer);
       unsubscribe();

@@ -1,7 +1,8 @@
 import { loadCatalog } from "@/core/catalog/loadCatalog";
-import { adaptMotionLimitMag } from "@/core/scene/motionLimit";
-import { getRedrawDelayMs } from "@/core/scene/redrawDelay";
+import { adaptMotionDetail, FULL_DETAIL } from "@/core/scene/motionDetail";
+import { getRedrawDelayMs, isSkyCurrent } from "@/core/scene/redrawDelay";
 import { createFrameLoop } from "@/features/sky/frameLoop";
+import { createStore } from "@/state/store";
 
 import { fileAssetReader } from "../../../scripts/support/fileAssetReader";
 import { createSceneInput } from "../../support/scenes";
@@ -17,6 +18,7 @@ function startLoop({ speed = 0, frameIntervalMs = 16, ...sceneOptions } = {}) {
   global.requestAnimationFrame = (callback) => setTimeout(callback, frameIntervalMs);
   const scenes = [];
   const loop = createFrameLoop({
+    motionDetail: createStore(FULL_DETAIL),
     getInput: () => createSceneInput(catalog, sceneOptions),
     getRedrawDelayMs: (scene) => getRedrawDelayMs(scene, false) / speed,
     onScene: (scene) => scenes.push(scene),
@@ -87,8 +89,34 @@ test("the full limit returns once motion ends", () => {
   expect(getLastLimit(loop)).toBe(12);
 });
 
+test("frames that are on time are never marked as running late", () => {
+  const loop = startLoop();
+  dragForFrames(loop, 30, 16);
+  expect(loop.scenes.filter((scene) => scene.isRunningLate)).toEqual([]);
+});
+
+test("late frames are followed by one frame in full detail", () => {
+  const loop = startLoop({ frameIntervalMs: 50 });
+  dragForFrames(loop, 30, 50);
+  jest.advanceTimersByTime(60_000);
+  expect(loop.scenes.slice(-2).map((scene) => scene.isRunningLate)).toEqual([true, false]);
+});
+
+test.each([
+  [120, true],
+  [2, false],
+])("in a field of %d°, whether a sky one second old is current is %s", (fovDeg, expected) => {
+  const { sky } = createSceneInput(catalog, {});
+  expect(isSkyCurrent(sky, sky.site, sky.utcMs + 1000, fovDeg)).toBe(expected);
+});
+
+test("the sky of another site is not current", () => {
+  const { sky } = createSceneInput(catalog, {});
+  expect(isSkyCurrent(sky, { ...sky.site, latDeg: -30 }, sky.utcMs, 120)).toBe(false);
+});
+
 test("a slow build lowers the limit of the next moving frame", () => {
-  expect(adaptMotionLimitMag(Infinity, 12, { buildMs: 30, intervalMs: 0 })).toBeLessThan(12);
+  expect(adaptMotionDetail(FULL_DETAIL, 12, { buildMs: 30, intervalMs: 0 }).limitingMag).toBeLessThan(12);
 });
 
 test("a fault while building a frame is reported rather than thrown", () => {

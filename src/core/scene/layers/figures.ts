@@ -29,10 +29,12 @@ function formatFigure({ vertices, segments }: Figure, { projection, sky }: Scene
       (from.y < 0 && to.y < 0) ||
       (from.y > height && to.y > height);
     if (isOffScreen) continue;
-    const gapFraction = LINE_GAP / Math.hypot(to.x - from.x, to.y - from.y);
+    const deltaX = to.x - from.x;
+    const deltaY = to.y - from.y;
+    const gapFraction = LINE_GAP / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
     if (gapFraction >= 0.5) continue;
-    const gapX = (to.x - from.x) * gapFraction;
-    const gapY = (to.y - from.y) * gapFraction;
+    const gapX = deltaX * gapFraction;
+    const gapY = deltaY * gapFraction;
     pathData += formatSegment({ x: from.x + gapX, y: from.y + gapY }, { x: to.x - gapX, y: to.y - gapY });
   }
   return pathData;

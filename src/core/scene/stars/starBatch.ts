@@ -65,10 +65,12 @@ export function createStarBatch({ starScale, settings, palette }: SceneContext):
       }
       if (level === GLOW_LEVEL) {
         glows.push({
+          // Two Tycho-2 stars at one position share an id.
+          key: `${tile.getObjectId(starIndex)}-${starIndex}`,
           x: starColumn / PATH_UNITS_PER_POINT,
           y: starRow / PATH_UNITS_PER_POINT,
           radius: getGlowRadius(magnitude, starScale),
-          colorClass: getShownColorClass(tile.colorIndexes[starIndex]),
+          color: colorBuckets[getShownColorClass(tile.colorIndexes[starIndex])].fill,
         });
         return;
       }

@@ -14,6 +14,8 @@ export interface BackdropProps {
   viewport: Viewport;
   /** Replaces the colour of every pixel of the patches and keeps its alpha. */
   tintColor?: string;
+  /** A browser then draws at a lower resolution. A phone does not need to. */
+  isRunningLate: boolean;
 }
 
 /** The diffuse light behind the stars. Each patch is a view of its own, which the GPU moves. */

@@ -1,52 +1,20 @@
-import { memo, useId, type ReactElement } from "react";
-import { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
+import type { ReactElement } from "react";
 
-import { toPathUnits } from "@/core/scene/pathData";
-import type { ScenePalette } from "@/core/scene/scenePalette";
 import type { Glow } from "@/core/scene/types";
+
+import { GlowImage } from "./GlowImage";
+import { Sprite } from "./Sprite";
 
 interface GlowsProps {
   glows: readonly Glow[];
-  palette: ScenePalette;
+  coreColor: string;
 }
 
-const GlowGradients = memo(function GlowGradients({
-  idPrefix,
-  palette,
-}: {
-  idPrefix: string;
-  palette: ScenePalette;
-}): ReactElement {
-  return (
-    <Defs>
-      {[...palette.starColors, palette.starWhite].map((color, colorClass) => (
-        <RadialGradient key={colorClass} id={idPrefix + colorClass}>
-          <Stop offset={0.11} stopColor={palette.starWhite} />
-          <Stop offset={0.18} stopColor={color} stopOpacity={0.95} />
-          <Stop offset={0.27} stopColor={color} stopOpacity={0.42} />
-          <Stop offset={0.44} stopColor={color} stopOpacity={0.15} />
-          <Stop offset={0.7} stopColor={color} stopOpacity={0.04} />
-          <Stop offset={1} stopColor={color} stopOpacity={0} />
-        </RadialGradient>
-      ))}
-    </Defs>
-  );
-});
-
-export function Glows({ glows, palette }: GlowsProps): ReactElement {
-  const idPrefix = useId();
-  return (
-    <>
-      <GlowGradients idPrefix={idPrefix} palette={palette} />
-      {glows.map(({ x, y, radius, colorClass }, index) => (
-        <Circle
-          key={index}
-          cx={toPathUnits(x)}
-          cy={toPathUnits(y)}
-          r={toPathUnits(radius)}
-          fill={`url(#${idPrefix}${colorClass})`}
-        />
-      ))}
-    </>
-  );
+/** Radii are whole points, so that a glow's box lies evenly about its star and a zoom seldom changes it. */
+export function Glows({ glows, coreColor }: GlowsProps): ReactElement[] {
+  return glows.map(({ key, x, y, radius, color }) => (
+    <Sprite key={key} left={x} top={y}>
+      <GlowImage radius={Math.round(radius)} coreColor={coreColor} haloColor={color} />
+    </Sprite>
+  ));
 }

@@ -7,6 +7,8 @@ import type { PlacedLabel } from "@/core/scene/labels/placeLabels";
 import type { ScenePalette } from "@/core/scene/scenePalette";
 import { FONT_FAMILIES } from "@/theme/typography";
 
+import { Sprite } from "./Sprite";
+
 interface LabelsProps {
   labels: readonly PlacedLabel[];
   palette: ScenePalette;
@@ -49,23 +51,15 @@ const LabelText = memo(function LabelText({
   );
 });
 
-/** Finer than a device pixel, and short to write. */
-const roundPosition = (points: number): number => Math.round(4 * points) / 4;
-
-/** Each label is laid out once and then moved by a transform, which needs no text layout. */
 export function Labels({ labels, palette, isBacked }: LabelsProps): ReactElement[] {
   return labels.map(({ key, left, top, text, kind, size, side, width }) => (
-    <View
-      key={key}
-      style={[styles.label, { transform: [{ translateX: roundPosition(left) }, { translateY: roundPosition(top) }] }]}
-    >
+    <Sprite key={key} left={left} top={top}>
       <LabelText text={text} kind={kind} size={size} side={side} width={width} palette={palette} isBacked={isBacked} />
-    </View>
+    </Sprite>
   ));
 }
 
 const styles = StyleSheet.create({
-  label: { position: "absolute", left: 0, top: 0 },
   alignStart: { alignItems: "flex-start" },
   alignCenter: { alignItems: "center", marginLeft: -OVERFLOW_WIDTH / 2 },
   alignEnd: { alignItems: "flex-end", marginLeft: -OVERFLOW_WIDTH },

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { PixelRatio } from "react-native";
-import { Path } from "react-native-svg";
+import { Path, type StrokeProps } from "react-native-svg";
 
 import { PATH_UNITS_PER_POINT } from "@/core/scene/pathData";
 import type { PathShape } from "@/core/scene/types";
@@ -9,20 +9,26 @@ interface PathsProps {
   paths: readonly PathShape[];
 }
 
+function getStrokeProps({ stroke, strokeWidth, lineCap, dashLength, opacity }: PathShape): StrokeProps {
+  if (stroke === undefined) return {};
+  return {
+    stroke,
+    strokeOpacity: opacity,
+    strokeWidth: (strokeWidth || 1 / PixelRatio.get()) * PATH_UNITS_PER_POINT,
+    strokeLinecap: lineCap,
+    strokeDasharray: dashLength && dashLength * PATH_UNITS_PER_POINT,
+  };
+}
+
 /** Opacity is set on the fill and the stroke, because on phones a node's own opacity allocates an offscreen layer. */
 export function Paths({ paths }: PathsProps): ReactElement[] {
-  const hairlineWidth = 1 / PixelRatio.get();
-  return paths.map(({ key, pathData, fill = "none", stroke, strokeWidth, lineCap, dashLength, opacity }) => (
+  return paths.map((path) => (
     <Path
-      key={key}
-      d={pathData}
-      fill={fill}
-      fillOpacity={opacity}
-      stroke={stroke}
-      strokeOpacity={opacity}
-      strokeWidth={(strokeWidth || hairlineWidth) * PATH_UNITS_PER_POINT}
-      strokeLinecap={lineCap}
-      strokeDasharray={dashLength && dashLength * PATH_UNITS_PER_POINT}
+      key={path.key}
+      d={path.pathData}
+      fill={path.fill ?? "none"}
+      fillOpacity={path.opacity}
+      {...getStrokeProps(path)}
     />
   ));
 }

@@ -2,7 +2,8 @@ import { Asset } from "expo-asset";
 
 import { createStore, type ReadableStore } from "@/state/store";
 
-import { getPatchImage } from "./patchImages";
+import { getPatchImage } from "../patchImages";
+import { copyBitmap } from "./copyBitmap";
 
 /** The whole Milky Way, several figures and a few photographs. */
 const MAX_CACHED_BYTES = 40e6;
@@ -24,9 +25,7 @@ async function loadBitmap(imageId: string, tintColor: string | undefined): Promi
   const bitmap = await createImageBitmap(await response.blob());
   if (tintColor === undefined) return bitmap;
 
-  const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext("2d");
-  if (!context) throw new Error("OffscreenCanvas has no 2d context.");
-  context.drawImage(bitmap, 0, 0);
+  const context = copyBitmap(bitmap, bitmap.width);
   context.globalCompositeOperation = "source-in";
   context.fillStyle = tintColor;
   context.fillRect(0, 0, bitmap.width, bitmap.height);
