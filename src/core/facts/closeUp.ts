@@ -1,7 +1,7 @@
 import type { Sky } from "@/core/astro/types";
 import type { SkyObject } from "@/core/catalog/types";
 import { MIN_FOV_DEG } from "@/core/scene/camera";
-import { getFramingFovDeg } from "@/core/scene/framing";
+import { getDeepSkyFovDeg, getFramingFovDeg } from "@/core/scene/framing";
 
 /** A disc fills most of the short side of a phone when the long side spans this many diameters. */
 const FIELD_DIAMETER_COUNT = 2.8;
@@ -13,6 +13,7 @@ export function getCloseUpFovDeg(object: SkyObject, sky: Sky): number {
   if (object.target.kind === "body") {
     return Math.max(MIN_FOV_DEG, FIELD_DIAMETER_COUNT * sky.getBody(object.target.bodyId).diameterDeg);
   }
+  if (object.type === "deepSky") return getDeepSkyFovDeg(object);
   const framingFovDeg = getFramingFovDeg(object, sky);
   if (object.type !== "star") return framingFovDeg;
   if (object.companions.length === 0) return Math.min(framingFovDeg, SINGLE_STAR_FOV_DEG);

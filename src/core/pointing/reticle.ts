@@ -2,6 +2,7 @@ import { convertApparentToJ2000 } from "@/core/astro/observation";
 import type { Constellation } from "@/core/catalog/types";
 import { findConstellationAt } from "@/core/facts/objectSummary";
 import { clampNumber } from "@/core/math/scalar";
+import { doRectsOverlap } from "@/core/scene/labels/placeLabels";
 import { getViewCenter } from "@/core/scene/overlayShapes";
 import type { Scene } from "@/core/scene/buildScene";
 import { formatCircle, formatCrosshair } from "@/core/scene/pathData";
@@ -19,6 +20,7 @@ export interface ReticleContent {
 export const RETICLE_RADIUS = 22;
 const TICK_LENGTH = 6;
 const RING_PATH_KEY = "reticleRing";
+const TYPICAL_LABEL_SIZE = { width: 170, height: 48 };
 
 const NAMING_RADIUS_DEG = 2;
 /** In layout points. In a narrow field, 2° would reach beyond the screen. */
@@ -56,6 +58,19 @@ export function buildReticleRing({ projection, palette }: SceneContext): LayerCo
   const pathData =
     formatCircle(center, RETICLE_RADIUS) + formatCrosshair(center, RETICLE_RADIUS - TICK_LENGTH, RETICLE_RADIUS);
   return { paths: [{ key: RING_PATH_KEY, pathData, stroke: palette.annotation, strokeWidth: 1.5 }] };
+}
+
+/** Returns how far above the centre the reticle's label ends. With a selection it also clears the guide arrow. */
+export function getReticleLabelOffset(hasSelection: boolean): number {
+  return RETICLE_RADIUS + (hasSelection ? 36 : 12);
+}
+
+/** Keeps the sky's labels out from under the reticle's label. */
+export function reserveReticleLabelSpace({ projection, selectedObject }: SceneContext): LayerContent {
+  const { x, y } = getViewCenter(projection);
+  const { width, height } = TYPICAL_LABEL_SIZE;
+  const top = y - getReticleLabelOffset(selectedObject !== null) - height;
+  return { coversRect: (rect) => doRectsOverlap(rect, { left: x - width / 2, top, width, height }) };
 }
 
 export function hasReticleRing(scene: Scene): boolean {

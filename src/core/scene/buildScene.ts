@@ -55,8 +55,8 @@ export interface Scene {
   discs: BodyDisc[];
   foregroundPaths: PathShape[];
   labels: PlacedLabel[];
-  /** Whether a photograph or a large disc could be behind a label, which then needs a dark backing to be read. */
-  hasBrightPictures: boolean;
+  /** Whether daylight, a photograph or a large disc could be behind a label, which then needs a dark backing to be read. */
+  hasBrightBackground: boolean;
   isRunningLate: boolean;
   /** Everything selectable except stars, which picking finds in the catalogue. */
   pickTargets: PickTarget[];
@@ -85,6 +85,7 @@ const GUIDE_LABEL_KINDS: readonly LabelKind[] = ["compass", "horizontalGrid", "e
 
 const CLOSE_UP_FOV_DEG = 10;
 const LARGE_DISC_RADIUS = 60;
+const BRIGHT_SKY_SUN_ALT_DEG = -8;
 
 export function createSceneContext(input: SceneInput): SceneContext {
   const { sky, catalog, settings, palette, selectedObject, camera } = input;
@@ -117,9 +118,10 @@ export function buildScene(input: SceneInput): Scene {
   const patches = skyLayers.flatMap((layer) => layer.patches ?? []);
   const glows = skyLayers.flatMap((layer) => layer.glows ?? []);
   const pickTargets = skyLayers.flatMap((layer) => layer.pickTargets ?? []);
+  const overlayLayers = overlays.map((buildLayer) => buildLayer(context));
   const foregroundLayers = [
     buildGround(context, atmosphere.colors),
-    ...overlays.map((buildLayer) => buildLayer(context)),
+    ...overlayLayers,
     buildSelectionMarker(context, pickTargets),
   ];
 
@@ -134,6 +136,9 @@ export function buildScene(input: SceneInput): Scene {
     );
   // A later layer's label replaces an earlier one with the same key, as the selection marker's does.
   const uniqueCandidates = [...new Map(candidates.map((label) => [label.key, label])).values()];
+  const hasBrightPictures =
+    input.camera.fovDeg < CLOSE_UP_FOV_DEG &&
+    (opaqueTargets.some((target) => target.radius > LARGE_DISC_RADIUS) || patches.some((patch) => patch.opacity > 0.5));
 
   return {
     backgroundColor: atmosphere.backgroundColor,
@@ -146,14 +151,12 @@ export function buildScene(input: SceneInput): Scene {
     labels: placeLabels(uniqueCandidates, {
       viewport,
       coveredRects,
+      overlays: overlayLayers,
       obstacles: [...glows, ...bodies.pickTargets],
       previousLabels,
       settings,
     }),
-    hasBrightPictures:
-      input.camera.fovDeg < CLOSE_UP_FOV_DEG &&
-      (opaqueTargets.some((target) => target.radius > LARGE_DISC_RADIUS) ||
-        patches.some((patch) => patch.opacity > 0.5)),
+    hasBrightBackground: hasBrightPictures || atmosphere.colors.sunAltDeg > BRIGHT_SKY_SUN_ALT_DEG,
     isRunningLate: input.isRunningLate ?? false,
     pickTargets,
     starCount: stars.starCount,

@@ -3,6 +3,7 @@ import type { Catalog, SkyObject } from "@/core/catalog/types";
 import type { DisplaySettings } from "@/core/records/displaySettings";
 
 import type { LabelKind } from "./labels/labelStyles";
+import type { ScreenRect } from "./labels/placeLabels";
 import type { ScenePalette } from "./scenePalette";
 import type { SkyProjection } from "./skyProjection";
 import type { StarScale } from "./stars/starScale";
@@ -110,6 +111,8 @@ export interface LayerContent {
   glows?: Glow[];
   labels?: LabelCandidate[];
   pickTargets?: PickTarget[];
+  /** Whether an overlay hides or crosses `rect`. Only annotations are placed there. */
+  coversRect?(rect: ScreenRect): boolean;
 }
 
 export type SceneLayer = (context: SceneContext) => LayerContent;

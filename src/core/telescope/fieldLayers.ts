@@ -18,6 +18,8 @@ interface FieldOutline {
 
 const TELRAD_DIAMETERS_DEG = [0.5, 2, 4];
 const MASK_OPACITY = 0.82;
+/** The label of a smaller outline would lie on the selection marker and the Telrad rings. */
+const MIN_LABELLED_RADIUS = 24;
 /** The sides of a wide camera frame are curved on the map. These positions along a side sample the curve. */
 const FRAME_SIDE_POSITIONS = [-1, -0.75, -0.5, -0.25, 0, 0.25, 0.5, 0.75];
 
@@ -63,7 +65,8 @@ export function createFieldLayer(field: OpticalField): SceneLayer {
     const labelPoint = offsetPoint(getViewCenter(projection), upRad, getRadius(upRad) + 12);
     return {
       paths: [{ key: "fieldOutline", pathData, stroke: palette.annotation, strokeWidth: 1.25 }],
-      labels: [createAnnotation("fieldSize", formatField(field), labelPoint)],
+      labels:
+        getRadius(upRad) < MIN_LABELLED_RADIUS ? [] : [createAnnotation("fieldSize", formatField(field), labelPoint)],
     };
   };
 }
@@ -125,6 +128,11 @@ export function createEyepieceLayer(field: OpticalField): SceneLayer {
         createAnnotation("eyepieceNorth", "N", getEdgePoint(northRad, 21)),
         createAnnotation("eyepieceDrift", "drift", getEdgePoint(driftRad, 42)),
       ],
+      coversRect(rect) {
+        const offsetX = rect.left + (rect.width - width) / 2;
+        const offsetY = rect.top + (rect.height - height) / 2;
+        return Math.hypot(offsetX, offsetY) > outline.getRadius(Math.atan2(offsetY, offsetX));
+      },
     };
   };
 }

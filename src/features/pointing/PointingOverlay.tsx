@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { buildGuideArrow } from "@/core/pointing/guideArrow";
 import { getViewOrientation, type PhonePose } from "@/core/pointing/heading";
-import { buildReticleRing, RETICLE_RADIUS } from "@/core/pointing/reticle";
+import { buildReticleRing, getReticleLabelOffset, reserveReticleLabelSpace } from "@/core/pointing/reticle";
 import { sessionRecord } from "@/core/records/session";
 import { useIsScreenActive } from "@/hooks/useIsScreenActive";
 import { useHasPose, usePointingStores } from "@/state/pointing/PointingProvider";
@@ -34,10 +34,11 @@ export function PointingOverlay(): ReactNode {
   // During Align the arrow and the name would lead to where the faulty compass puts the object.
   const isGuiding = hasPose && !isAligning;
   useSkyOverlay(isGuiding ? buildGuideArrow : null);
+  useSkyOverlay(isGuiding ? reserveReticleLabelSpace : null);
 
   return (
     isGuiding && (
-      <View style={[styles.labelRow, hasSelection && styles.aboveArrow]}>
+      <View style={[styles.labelRow, { paddingBottom: getReticleLabelOffset(hasSelection) }]}>
         <ReticleLabel />
       </View>
     )
@@ -52,8 +53,6 @@ const styles = StyleSheet.create({
     right: SPACING.gutter,
     bottom: "50%",
     alignItems: "center",
-    paddingBottom: RETICLE_RADIUS + 12,
     pointerEvents: "box-none",
   },
-  aboveArrow: { paddingBottom: RETICLE_RADIUS + 36 },
 });

@@ -45,7 +45,7 @@ export const SceneDrawing = memo(function SceneDrawing({ scene }: SceneDrawingPr
         <Bodies discs={scene.discs} />
         <Paths paths={scene.foregroundPaths} />
       </Svg>
-      <Labels labels={scene.labels} palette={palette} isBacked={scene.hasBrightPictures} />
+      <Labels labels={scene.labels} palette={palette} isBacked={scene.hasBrightBackground} />
     </Surface>
   );
 });

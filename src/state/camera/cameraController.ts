@@ -7,7 +7,7 @@ import { createStore, type ReadableStore } from "../store";
 import { createTemporaryChanges, type TemporaryChanges } from "../temporaryChanges";
 
 /** How an instrument turns its image. It does not apply while the motion sensors drive the view. */
-export type ImageOrientation = Pick<Camera, "rollDeg" | "isMirrored">;
+type ImageOrientation = Pick<Camera, "rollDeg" | "isMirrored">;
 
 export interface CameraDestination {
   /** Centres the view on this and keeps it centred as time passes. It takes precedence over the angles. */

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { createSky } from "@/core/astro/sky";
 import { loadCatalog } from "@/core/catalog/loadCatalog";
 import { buildScene } from "@/core/scene/buildScene";
 import { describeScene } from "@/core/scene/describeScene";
@@ -7,7 +8,7 @@ import { doRectsOverlap } from "@/core/scene/labels/placeLabels";
 
 import { fileAssetReader } from "../../../scripts/support/fileAssetReader";
 import { cameraArbitrary } from "../../support/arbitraries";
-import { createSceneInput, loadTestScene } from "../../support/scenes";
+import { createSceneInput, loadTestScene, LONDON } from "../../support/scenes";
 
 const CROWDED_OPTIONS = {
   coveredRects: [
@@ -53,6 +54,27 @@ test("labels do not flicker while a hand shakes the view", () => {
     layouts.push(previousLabels.map((label) => `${label.key} ${label.side}`).join());
   }
   expect(new Set(layouts.slice(15)).size).toBe(1);
+});
+
+test("labels stay out of the area that an overlay covers", () => {
+  const overlays = [() => ({ coversRect: (rect) => rect.top < 422 })];
+  expect(Math.min(...buildLabels({}).map((label) => label.top))).toBeLessThan(422);
+  expect(buildLabels({ overlays }).filter((label) => label.top < 422)).toEqual([]);
+});
+
+test("an unresolved pair is never named after its fainter star", async () => {
+  const centerOn = await catalog.loadObject("hip71683");
+  const texts = listTexts(buildLabels({ centerOn, settings: { showGround: false } }), "star");
+  expect(texts).toContain("Rigil Kentaurus");
+  expect(texts).not.toContain("Toliman");
+});
+
+test.each([
+  ["2027-01-15T12:00:00Z", true],
+  ["2027-01-15T21:00:00Z", false],
+])("in London at %s, whether labels need a dark backing is %s", (time, expected) => {
+  const scene = buildScene(createSceneInput(catalog, { sky: createSky(LONDON, Date.parse(time)) }));
+  expect(scene.hasBrightBackground).toBe(expected);
 });
 
 test("with labels off, the compass keeps its letters", () => {

@@ -2,6 +2,7 @@ import { getTargetDirection } from "@/core/astro/observation";
 import type { Sky, Target } from "@/core/astro/types";
 import { interpolateDirection } from "@/core/math/rotation";
 import { getSeparationDeg } from "@/core/math/vector";
+import { isPointInRect } from "@/core/scene/labels/placeLabels";
 import { formatArrow } from "@/core/scene/overlayShapes";
 import { DEFAULT_DISPLAY_SETTINGS, type DisplaySettings } from "@/core/records/displaySettings";
 import type { Viewport } from "@/core/scene/camera";
@@ -84,6 +85,7 @@ export function createHopLayer(route: HopRoute, stepIndex: number, fieldDeg: num
         },
       ],
       labels: labelledIndexes.map((index) => createWaypointLabel(route[index], points, index, context)),
+      coversRect: (rect) => points.some((point) => isPointInRect(point, rect, WAYPOINT_RADIUS)),
     };
   };
 }

@@ -1,7 +1,7 @@
 import type { DisplaySettings } from "@/core/records/displaySettings";
 
 import type { Viewport } from "../camera";
-import type { LabelCandidate } from "../types";
+import type { LabelCandidate, LayerContent } from "../types";
 import type { ScreenPoint } from "../viewProjection";
 import { estimateLabelSize, type LabelKind, type LabelSize } from "./labelStyles";
 
@@ -26,6 +26,7 @@ export interface PlacedLabel extends ScreenRect {
 export interface LabelConstraints {
   viewport: Viewport;
   coveredRects: readonly ScreenRect[];
+  overlays: readonly LayerContent[];
   /** Bright objects that a label must not cover. */
   obstacles: readonly ScreenPoint[];
   previousLabels: readonly PlacedLabel[];
@@ -84,7 +85,7 @@ function getLabelRect({ x, y, clearance }: LabelCandidate, side: LabelSide, widt
 
 /** Places labels in order of rank. A label with no free position is dropped, never overlapped. */
 export function placeLabels(candidates: readonly LabelCandidate[], constraints: LabelConstraints): PlacedLabel[] {
-  const { viewport, coveredRects, obstacles, previousLabels, settings } = constraints;
+  const { viewport, coveredRects, overlays, obstacles, previousLabels, settings } = constraints;
   const bounds = { left: 0, top: 0, width: viewport.width, height: viewport.height };
   const size = settings.labelSize;
   const maxLabelCount = (bounds.width * bounds.height) / AREA_PER_LABEL[settings.labelDensity];
@@ -109,13 +110,15 @@ export function placeLabels(candidates: readonly LabelCandidate[], constraints: 
     for (const side of previous && sides.includes(previous.side) ? [previous.side, ...sides] : sides) {
       const rect = getLabelRect(candidate, side, width, height);
       if (!isRectFree(rect, side === previous?.side ? SHOWN_PADDING : NEW_PADDING)) continue;
+      if (kind !== "annotation" && overlays.some((overlay) => overlay.coversRect?.(rect))) continue;
       placedLabels.push({ key, text, kind, size, side, objectId, left: rect.left, top: rect.top, width, height });
       return;
     }
   }
 
   const queue = candidates.map((candidate) => {
-    const previous = previousByKey.get(candidate.key);
+    const sameKeyLabel = previousByKey.get(candidate.key);
+    const previous = sameKeyLabel?.kind === candidate.kind ? sameKeyLabel : undefined;
     return { candidate, previous, rank: candidate.rank - (previous ? SHOWN_RANK_BONUS : 0) };
   });
   for (const { candidate, previous } of queue.sort((a, b) => a.rank - b.rank)) {

@@ -7,7 +7,7 @@ import { formatCircle, formatCrosshair, formatEllipse, formatPolygon } from "../
 import type { SkyProjection } from "../skyProjection";
 import type { LabelCandidate, LayerContent, PathShape, PickTarget, SceneContext } from "../types";
 import type { ProjectedPoint } from "../viewProjection";
-import { isPhotographShown } from "./photographs";
+import { isShownByPhotograph } from "./photographs";
 
 const MIN_SYMBOL_RADIUS = 4;
 /** A larger symbol is drawn fainter, so that it does not compete with the stars, and gives way to a photograph. */
@@ -92,7 +92,7 @@ export function buildDeepSkySymbols(context: SceneContext): LayerContent {
     if (!projection.isOnScreen(center, radius)) continue;
     const isLarge = radius >= LARGE_SYMBOL_RADIUS;
     const path = (isLarge ? largePaths : smallPaths)[DASHED_KINDS.includes(object.kind) ? "dashed" : "solid"];
-    if (!(isLarge && isPhotographShown(object.id, context)))
+    if (!(isLarge && isShownByPhotograph(object, context)))
       path.pathData += formatSymbol(object, center, radius, projection);
 
     const { x, y } = center;

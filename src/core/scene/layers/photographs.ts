@@ -1,8 +1,9 @@
 import { PHOTOGRAPH_CREDITS } from "@assets/photographs/credits";
 import { PHOTOGRAPH_PATCHES } from "@assets/photographs/patches";
 
-import { getRampFraction } from "@/core/math/scalar";
-import { doConesOverlap } from "@/core/math/vector";
+import type { DeepSkyObject } from "@/core/catalog/types";
+import { getRampFraction, RAD_PER_DEG } from "@/core/math/scalar";
+import { doConesOverlap, getDotProduct } from "@/core/math/vector";
 
 import { createPatchPlane, type PatchPlane } from "../patches/patchPlane";
 import { placePatch } from "../patches/placePatch";
@@ -23,11 +24,21 @@ function getLayerOpacity({ projection, settings, dimming }: SceneContext): numbe
   return dimming.diffuseOpacity * getRampFraction(projection.camera.fovDeg, HIDDEN_FOV_DEG, OPAQUE_FOV_DEG);
 }
 
-/** Whether the object has a photograph, and photographs are at least half opaque in this view. */
-export function isPhotographShown(objectId: string, context: SceneContext): boolean {
-  if (getLayerOpacity(context) < 0.5) return false;
+function getPlanes(): readonly PatchPlane[] {
+  return (planes ??= PHOTOGRAPH_PATCHES.map(createPatchPlane));
+}
+
+export function hasPhotograph(objectId: string): boolean {
   photographedObjectIds ??= new Set(PHOTOGRAPH_CREDITS.flatMap((credit) => credit.objectIds));
   return photographedObjectIds.has(objectId);
+}
+
+/** Whether the object has a photograph, or is a nebula within another's, and photographs are at least half opaque. */
+export function isShownByPhotograph({ id, kind, target }: DeepSkyObject, context: SceneContext): boolean {
+  if (getLayerOpacity(context) < 0.5) return false;
+  const isNearCenter = (plane: PatchPlane): boolean =>
+    getDotProduct(plane.center, target.direction) > Math.cos((plane.radiusDeg / 2) * RAD_PER_DEG);
+  return hasPhotograph(id) || (kind === "nebula" && getPlanes().some(isNearCenter));
 }
 
 export function buildPhotographs(context: SceneContext): { patches: ImagePatch[] } {
@@ -36,8 +47,7 @@ export function buildPhotographs(context: SceneContext): { patches: ImagePatch[]
   const layerOpacity = getLayerOpacity(context);
   if (layerOpacity === 0) return { patches };
 
-  planes ??= PHOTOGRAPH_PATCHES.map(createPatchPlane);
-  for (const plane of planes) {
+  for (const plane of getPlanes()) {
     const radius = plane.radiusDeg * projection.pointsPerDeg;
     // The table is in descending order of size.
     if (radius <= HIDDEN_RADIUS) break;

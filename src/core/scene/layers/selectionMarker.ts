@@ -1,12 +1,24 @@
 import { hasFigure } from "@/core/catalog/hasFigure";
 
 import { formatCircle, formatCrosshair } from "../pathData";
+import { findStarsNearPoint } from "../stars/visibleStars";
 import type { LayerContent, PickTarget, SceneContext } from "../types";
+import { getScreenDistance, type ScreenPoint } from "../viewProjection";
 
 const MIN_MARKER_RADIUS = 15;
 /** A larger object needs no marker to be found, and round the Sun the ring would look like an annular eclipse. */
 const MAX_MARKER_RADIUS = 32;
 const TICK_LENGTH = 5;
+
+/** Double stars separate only in narrower fields. */
+const MAX_DOUBLE_STAR_FOV_DEG = 2;
+
+/** Returns the distance of the farthest star that the smallest marker would enclose or hide, in layout points. */
+function getCompanionDistance(center: ScreenPoint, context: SceneContext): number {
+  if (context.projection.camera.fovDeg > MAX_DOUBLE_STAR_FOV_DEG || !context.projection.isOnScreen(center)) return 0;
+  const stars = findStarsNearPoint(context, center, MIN_MARKER_RADIUS + TICK_LENGTH + 2);
+  return Math.max(0, ...stars.map((star) => getScreenDistance(star, center)));
+}
 
 /** Rings the selected object and names it. `pickTargets` supply its drawn size. */
 export function buildSelectionMarker(context: SceneContext, pickTargets: readonly PickTarget[]): LayerContent {
@@ -14,7 +26,8 @@ export function buildSelectionMarker(context: SceneContext, pickTargets: readonl
   if (!object || hasFigure(object)) return {};
   const center = projection.projectTarget(object.target);
   const drawnTarget = pickTargets.find((target) => target.objectId === object.id);
-  const radius = Math.max(MIN_MARKER_RADIUS, (drawnTarget?.radius ?? 0) + 7);
+  const extent = object.type === "star" ? getCompanionDistance(center, context) : (drawnTarget?.radius ?? 0);
+  const radius = Math.max(MIN_MARKER_RADIUS, extent + 7);
   if (radius > MAX_MARKER_RADIUS || !projection.isOnScreen(center, radius)) return {};
 
   const isBelowLimit = object.type === "star" && (object.magnitude ?? 0) > starScale.limitingMag - 1;

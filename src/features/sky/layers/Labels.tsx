@@ -20,7 +20,7 @@ type LabelTextProps = Pick<PlacedLabel, "text" | "kind" | "size" | "side" | "wid
 /** Extra width beyond the estimate, so that a wider font is not truncated. */
 const OVERFLOW_WIDTH = 40;
 
-const BACKING_OPACITY = 0.55;
+const BACKING_OPACITY = 0.6;
 
 const LabelText = memo(function LabelText({
   text,
