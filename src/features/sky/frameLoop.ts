@@ -15,12 +15,14 @@ interface FrameLoopOptions {
 export interface FrameLoop {
   /** Draws one frame at the next display refresh. Further requests before then add nothing. */
   requestFrame(): void;
+  /** Like `requestFrame`, for a frame that is part of a movement even if it is the first. */
+  requestMovingFrame(): void;
   stopLoop(): void;
 }
 
 const DISPLAY_FRAME_MS = 1000 / 60;
 
-/** Frames closer together than this are in motion. This long after the last of them, full detail is drawn. */
+/** The sky is at rest, and is drawn in full detail, once the loop has been idle for this long. */
 const REST_DELAY_MS = 150;
 
 /** Draws frames only on request, and when the passage of time has visibly moved the sky. */
@@ -30,31 +32,37 @@ export function createFrameLoop(options: FrameLoopOptions): FrameLoop {
   let isFrameNeeded = false;
   let redrawDelayMs = Infinity;
   let redrawTimer: ReturnType<typeof setTimeout> | undefined;
-  let previousStartMs = -Infinity;
-  let wasMoving = false;
+  /** Undefined unless the previous display refresh drew a moving frame. */
+  let previousStartMs: number | undefined;
+  /** Infinity while frames follow each other, however long each takes. */
+  let idleStartMs = -Infinity;
 
   function drawFrame(): void {
     const startMs = performance.now();
-    const intervalMs = startMs - previousStartMs;
-    const isMoving = intervalMs < REST_DELAY_MS;
+    const isMoving = startMs - idleStartMs < REST_DELAY_MS;
     const fullInput = getInput();
     const input = isMoving ? applyMotionDetail(fullInput, motionDetail.getValue()) : fullInput;
     const scene = buildScene(input);
-    const timing = { buildMs: performance.now() - startMs, intervalMs: isMoving && wasMoving ? intervalMs : 0 };
+    const timing = { buildMs: performance.now() - startMs, intervalMs: startMs - (previousStartMs ?? startMs) };
     motionDetail.setValue(adaptMotionDetail(motionDetail.getValue(), fullInput.settings.limitingMag, timing));
-    previousStartMs = startMs;
-    wasMoving = isMoving;
+    previousStartMs = isMoving ? startMs : undefined;
+    idleStartMs = Infinity;
     onScene(scene);
 
-    redrawDelayMs = Math.min(getRedrawDelayMs(scene), input === fullInput ? Infinity : REST_DELAY_MS);
-    if (redrawDelayMs <= DISPLAY_FRAME_MS) requestFrame();
+    // The delay starts at the next display refresh, if that has nothing to draw.
+    redrawDelayMs = Math.min(
+      getRedrawDelayMs(scene) - DISPLAY_FRAME_MS,
+      input === fullInput ? Infinity : REST_DELAY_MS,
+    );
+    if (redrawDelayMs <= 0) requestFrame();
   }
 
   function handleDisplayRefresh(): void {
     frameRequest = null;
     if (!isFrameNeeded) {
-      if (redrawDelayMs < Infinity)
-        redrawTimer = setTimeout(requestFrame, previousStartMs + redrawDelayMs - performance.now());
+      previousStartMs = undefined;
+      idleStartMs = performance.now();
+      if (redrawDelayMs < Infinity) redrawTimer = setTimeout(requestFrame, redrawDelayMs);
       return;
     }
     isFrameNeeded = false;
@@ -76,6 +84,10 @@ export function createFrameLoop(options: FrameLoopOptions): FrameLoop {
 
   return {
     requestFrame,
+    requestMovingFrame() {
+      idleStartMs = Infinity;
+      requestFrame();
+    },
     stopLoop() {
       clearTimeout(redrawTimer);
       if (frameRequest !== null) cancelAnimationFrame(frameRequest);

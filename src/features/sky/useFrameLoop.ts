@@ -43,7 +43,7 @@ export function useFrameLoop(viewport: Viewport, coveredRects: readonly ScreenRe
       const isReusable = drawnSky && isSkyCurrent(drawnSky, site, utcMs, camera.getCamera(drawnSky).fovDeg);
       return isReusable ? drawnSky : createSky(site, utcMs);
     }
-    const { requestFrame, stopLoop } = createFrameLoop({
+    const { requestFrame, requestMovingFrame, stopLoop } = createFrameLoop({
       motionDetail,
       getInput() {
         const sky = getSky();
@@ -69,16 +69,9 @@ export function useFrameLoop(viewport: Viewport, coveredRects: readonly ScreenRe
       catalog.resetFailedReads();
       requestFrame();
     }
-    const sources = [
-      camera,
-      clock,
-      activeLocation,
-      settings,
-      stores.settingsOverride,
-      stores.selectedObject,
-      stores.overlays,
-    ];
+    const sources = [clock, activeLocation, settings, stores.settingsOverride, stores.selectedObject, stores.overlays];
     const unsubscribers = [
+      camera.subscribe(requestMovingFrame),
       ...sources.map((source) => source.subscribe(requestFrame)),
       catalog.subscribe((error) => {
         if (error) showNotice("Some sky data could not be loaded", { label: "Retry", onPress: retryReads });

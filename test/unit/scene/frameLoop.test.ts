@@ -76,10 +76,31 @@ test("frames that are on time keep every star", () => {
   expect(getLastLimit(loop)).toBe(12);
 });
 
+test("frames that are requested only on every third refresh are not late", () => {
+  const loop = startLoop({ settings: { limitingMag: 12 } });
+  dragForFrames(loop, 30, 48);
+  expect(getLastLimit(loop)).toBe(12);
+});
+
 test("late frames shed stars down to the default limit", () => {
   const loop = startLoop({ settings: { limitingMag: 12 }, frameIntervalMs: 50 });
   dragForFrames(loop, 30, 50);
   expect(getLastLimit(loop)).toBe(6.5);
+});
+
+test("frames that each take longer than the rest delay still shed stars", () => {
+  const loop = startLoop({ settings: { limitingMag: 12 }, frameIntervalMs: 400 });
+  dragForFrames(loop, 30, 400);
+  expect(getLastLimit(loop)).toBe(6.5);
+});
+
+test("a second drag starts with the detail that the first one ended with", () => {
+  const loop = startLoop({ settings: { limitingMag: 12 }, frameIntervalMs: 50 });
+  dragForFrames(loop, 30, 50);
+  jest.advanceTimersByTime(5000);
+  loop.requestMovingFrame();
+  jest.advanceTimersByTime(50);
+  expect(getLastLimit(loop)).toBeCloseTo(6.5, 1);
 });
 
 test("the full limit returns once motion ends", () => {
