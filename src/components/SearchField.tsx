@@ -7,6 +7,7 @@ import { TextField } from "./TextField";
 interface SearchFieldProps extends Pick<TextInputProps, "autoFocus" | "maxLength" | "onFocus"> {
   query: string;
   onChange(query: string): void;
+  onSubmitEditing?(): void;
   /** The accessible name. */
   label?: string;
   placeholder?: string;

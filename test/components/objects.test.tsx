@@ -24,6 +24,12 @@ test("a search result leads to the label card and on to Object Detail", async ()
   await waitForObjectPage("Orion Nebula");
 });
 
+test("submitting an exact name shows that object in the sky", async () => {
+  await renderApp({ link: `search?${LONDON_EVENING}&q=m%2042` });
+  fireEvent(await screen.findByLabelText("Search the sky"), "submitEditing");
+  expect(await screen.findByTestId("selection")).toHaveTextContent(/Orion Nebula/);
+});
+
 test("closing the label card clears the selection", async () => {
   await renderApp({ link: `sky?${LONDON_EVENING}&select=Saturn` });
   fireEvent.press(within(await screen.findByTestId("selection")).getByLabelText("Close"));

@@ -11,7 +11,7 @@ export interface MotionDetail {
 
 interface FrameTiming {
   buildMs: number;
-  /** Time since the previous frame. */
+  /** Time since the previous frame, or 0 if a display refresh between them had nothing to draw. */
   intervalMs: number;
 }
 

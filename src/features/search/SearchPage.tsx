@@ -7,6 +7,8 @@ import { PageFrame } from "@/components/page/PageFrame";
 import { PageHeading } from "@/components/page/PageHeading";
 import { usePageContentStyle } from "@/components/page/usePageContentStyle";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { useShowInSky } from "@/navigation/useShowInSky";
+import { useCatalog } from "@/state/catalog";
 import { createStore } from "@/state/store";
 import { SPACING } from "@/theme/metrics";
 
@@ -32,6 +34,14 @@ export function SearchPage({ initialQuery }: SearchPageProps): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isTall = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_HEADING;
   const contentStyle = usePageContentStyle();
+  const catalog = useCatalog();
+  const showInSky = useShowInSky();
+
+  async function showNamedObject(): Promise<void> {
+    // The result list reports a catalogue that cannot be read.
+    const object = await catalog.loadObject(queryStore.getValue()).catch(() => undefined);
+    if (object) showInSky({ object });
+  }
 
   return (
     <PageFrame
@@ -41,7 +51,7 @@ export function SearchPage({ initialQuery }: SearchPageProps): ReactElement {
     >
       <View style={[contentStyle, styles.header]}>
         {isTall && !isKeyboardVisible && <PageHeading kicker="Find anything" title="Search" />}
-        <QueryField queryStore={queryStore} autoFocus={hasFinePointer()} />
+        <QueryField queryStore={queryStore} autoFocus={hasFinePointer()} onSubmit={showNamedObject} />
       </View>
       <SearchResults tab={tab} queryStore={queryStore} onTabChange={setTab} />
     </PageFrame>
