@@ -11,7 +11,6 @@ import { countItems } from "@/core/backup/backupContents";
 import { encodeBackup } from "@/core/backup/backupFile";
 import { ItemCountGroup } from "@/features/backup/ItemCountGroup";
 import { RestoreButton } from "@/features/backup/RestoreButton";
-import { runInTimeSlices } from "@/hooks/runInTimeSlices";
 import { useAsyncValue } from "@/hooks/useAsyncValue";
 import { useLatestLoadedValue } from "@/hooks/useLatestLoadedValue";
 import { DEVICE_UNREADABLE_MESSAGE, loadDeviceData } from "@/state/backup/backupOperations";
@@ -30,7 +29,7 @@ export function BackupScreen(): ReactElement {
   useFocusEffect(reloadCounts);
 
   function saveBackup(): void {
-    void exportFile(async () => runInTimeSlices(encodeBackup(await loadDeviceData(stores), Date.now())));
+    void exportFile(async () => encodeBackup(await loadDeviceData(stores), Date.now()));
   }
 
   return (

@@ -27,16 +27,6 @@ export const BACKUP_FILE_ERRORS = {
   newerVersion: "This backup was made by a newer version of Alidade. Update the app, then try again.",
 };
 
-const jsonSchema = v.pipe(v.string(), v.parseJson());
-
-const entryLineSchema = v.pipe(
-  v.string(),
-  // Removes the comma and any carriage return.
-  v.transform((line) => line.slice(0, line.lastIndexOf("}") + 1)),
-  v.parseJson(),
-  logEntrySchema,
-);
-
 const headerSchema = v.object({ format: v.literal(FORMAT_NAME), schemaVersion: v.number() });
 
 const backupSchema = v.object({
@@ -48,21 +38,15 @@ const backupSchema = v.object({
   log: v.array(v.unknown()),
 });
 
-/** Writes JSON with each log entry on its own line, so that `parseBackup` can read a long log in slices. */
-export function* encodeBackup({ records, logPages }: DeviceData, utcMs: number): Generator<void, string, void> {
+export function encodeBackup({ records, logPages }: DeviceData, utcMs: number): string {
   const createdAt = new Date(utcMs).toISOString();
-  const headText = JSON.stringify({ format: FORMAT_NAME, schemaVersion: SCHEMA_VERSION, createdAt, records });
-  const entryLines: string[] = [];
-  for (const page of logPages) {
-    entryLines.push(...page.map((entry) => JSON.stringify(entry)));
-    yield;
-  }
-  return `${headText.slice(0, -1)},"log":[\n${entryLines.join(",\n")}\n]}`;
-}
-
-/** Whether `line` is a log entry as `encodeBackup` writes it. */
-function isEntryLine(line: string): boolean {
-  return line.startsWith('{"id":') && line.includes('"objectId":');
+  return JSON.stringify({
+    format: FORMAT_NAME,
+    schemaVersion: SCHEMA_VERSION,
+    createdAt,
+    records,
+    log: logPages.flat(),
+  });
 }
 
 /** Whether the start of `text` names the format, or is cut off before it could. */
@@ -81,30 +65,27 @@ function describeDamage(pathKeys: readonly unknown[]): string {
   return `This backup is damaged: ${subject} cannot be read.`;
 }
 
-/** Accepts only a wholly valid backup. Yields between steps, and before each log entry. */
+/** Accepts only a wholly valid backup. Yields after parsing, and before each log entry. */
 export function* parseBackup(fileText: string): Generator<void, InputResult<Backup>, void> {
   // Trimming also removes a byte order mark.
   const text = fileText.trim();
   if (text === "") return rejectInput(BACKUP_FILE_ERRORS.empty);
 
-  const lines = text.split("\n");
+  const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
   yield;
-  const entryLines = lines.filter(isEntryLine);
-  yield;
-  const json = v.safeParse(jsonSchema, lines.filter((line) => !isEntryLine(line)).join("\n"));
-  yield;
+  if (!json.success) return rejectInput(BACKUP_FILE_ERRORS[resemblesBackup(text) ? "truncated" : "wrongFormat"]);
+
   const header = v.safeParse(headerSchema, json.output);
-  if (!header.success) return rejectInput(BACKUP_FILE_ERRORS[resemblesBackup(text) ? "truncated" : "wrongFormat"]);
+  if (!header.success) return rejectInput(BACKUP_FILE_ERRORS.wrongFormat);
   if (header.output.schemaVersion > SCHEMA_VERSION) return rejectInput(BACKUP_FILE_ERRORS.newerVersion);
 
   const backup = v.safeParse(backupSchema, json.output, { abortEarly: true });
   if (!backup.success) return rejectInput(describeDamage(backup.issues[0].path?.map(({ key }) => key) ?? []));
 
   const log: LogEntry[] = [];
-  // In a file with any other layout, the entries were parsed with the rest.
-  for (const [index, value] of [...backup.output.log, ...entryLines].entries()) {
+  for (const [index, value] of backup.output.log.entries()) {
     yield;
-    const entry = v.safeParse(index < backup.output.log.length ? logEntrySchema : entryLineSchema, value);
+    const entry = v.safeParse(logEntrySchema, value);
     if (!entry.success) return rejectInput(describeDamage(["log", index]));
     log.push(entry.output);
   }
