@@ -1,4 +1,4 @@
-export interface SpeechListeners {
+interface SpeechListeners {
   onDone(): void;
   onError(): void;
 }

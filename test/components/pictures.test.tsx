@@ -1,8 +1,10 @@
 import { render, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
+import Svg from "react-native-svg";
 
 import { Backdrop } from "@/features/sky/layers/Backdrop";
+import { Glows } from "@/features/sky/layers/Glows";
 import { Patch } from "@/features/sky/layers/Patch";
 
 const PATCH = {
@@ -38,4 +40,12 @@ test("tintColor reaches an image that is already shown", () => {
   render(<Backdrop gradients={[]} patches={[PATCH]} />);
   screen.rerender(<Backdrop gradients={[]} patches={[PATCH]} tintColor="red" />);
   expect(screen.UNSAFE_getByType(Image).props.tintColor).toBe("red");
+});
+
+test("moving and resizing a glow does not render its gradient again", () => {
+  const glow = { key: "sirius", x: 100, y: 200, radius: 12, color: "#E4EDFF" };
+  render(<Glows glows={[glow]} coreColor="#FFFFFF" />);
+  const { props } = screen.UNSAFE_getByType(Svg);
+  screen.rerender(<Glows glows={[{ ...glow, x: 150, radius: 20 }]} coreColor="#FFFFFF" />);
+  expect(screen.UNSAFE_getByType(Svg).props).toBe(props);
 });

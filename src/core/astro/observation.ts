@@ -44,12 +44,7 @@ export function observeTarget(target: Target, sky: Sky): Observation {
   return observeDirection(getTargetDirection(target, sky), sky);
 }
 
-/** Applies aberration and refraction to an astrometric unit vector. */
-export function convertJ2000ToApparent(direction: Vector<"j2000">, sky: Sky): Vector<"horizon"> {
-  return observeDirection(direction, sky).direction;
-}
-
-/** The inverse of `convertJ2000ToApparent`, to 0.01″. */
+/** Removes refraction and aberration. It inverts `observeTarget` for a fixed target, to 0.01″. */
 export function convertApparentToJ2000(direction: Vector<"horizon">, sky: Sky): Vector<"j2000"> {
   const { azDeg, altDeg } = getHorizontalAngles(direction);
   const geometricDirection = createHorizonDirection(azDeg, getGeometricAltDeg(altDeg));

@@ -37,8 +37,9 @@ export function CameraProvider({ children }: { children: ReactNode }): ReactElem
     let timer: ReturnType<typeof setTimeout> | undefined;
     function saveIfUnchanged(previousState?: CameraState): void {
       const state = controller.getValue();
-      timer = state === previousState ? undefined : setTimeout(() => saveIfUnchanged(state), SAVE_DELAY_MS);
+      timer = undefined;
       if (state === previousState) saveView();
+      else timer = setTimeout(() => saveIfUnchanged(state), SAVE_DELAY_MS);
     }
     // Polling, because restarting a timer on every frame of a drag costs two native calls.
     const unsubscribe = controller.subscribe(() => timer === undefined && saveIfUnchanged());

@@ -3,7 +3,6 @@ import fc from "fast-check";
 import { findConstellationAbbreviation } from "@/core/astro/constellationLookup";
 import {
   convertApparentToJ2000,
-  convertJ2000ToApparent,
   convertJ2000ToGeometric,
   getTargetDirection,
   observeTarget,
@@ -56,7 +55,8 @@ test("an apparent direction survives a round trip through J2000, also at the zen
   fc.assert(
     fc.property(siteArbitrary, utcMsArbitrary, directionArbitrary, (site, utcMs, direction) => {
       const sky = createSky(site, utcMs);
-      const result = convertJ2000ToApparent(convertApparentToJ2000(direction, sky), sky);
+      const target = { kind: "fixed", direction: convertApparentToJ2000(direction, sky) };
+      const result = observeTarget(target, sky).direction;
       expect(getSeparationArcsec(result, direction)).toBeLessThan(0.01);
     }),
     { examples: [1, -1].map((z) => [SITES.london, 0, [0, 0, z]]) },

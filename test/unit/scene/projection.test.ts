@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { convertApparentToJ2000, convertJ2000ToApparent } from "@/core/astro/observation";
+import { convertApparentToJ2000, observeTarget } from "@/core/astro/observation";
 import { createSky } from "@/core/astro/sky";
 import { createHorizonDirection, getSeparationDeg, scaleVector } from "@/core/math/vector";
 import { getCameraOrientation, getHorizonToView } from "@/core/scene/camera";
@@ -70,7 +70,7 @@ describe("a catalogue direction above the horizon", () => {
       const projection = createSkyProjection(sky, camera, PHONE_VIEWPORT);
       return { sky, projection, point, direction: convertApparentToJ2000(projection.unprojectPoint(point), sky) };
     })
-    .filter(({ sky, direction }) => convertJ2000ToApparent(direction, sky)[2] > 0);
+    .filter(({ sky, direction }) => observeTarget({ kind: "fixed", direction }, sky).altDeg > 0);
 
   test("is drawn within half a point of its exactly refracted position", () => {
     fc.assert(

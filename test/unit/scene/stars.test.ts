@@ -1,5 +1,6 @@
 import { createSky } from "@/core/astro/sky";
 import { loadCatalog } from "@/core/catalog/loadCatalog";
+import { PATH_UNITS_PER_POINT } from "@/core/scene/pathData";
 import { createStarScale } from "@/core/scene/stars/starScale";
 import { NORMAL_SCENE_PALETTE } from "@/theme/scenePalettes";
 import { findStarsNearPoint } from "@/core/scene/stars/visibleStars";
@@ -108,4 +109,12 @@ test("the realistic sky of a city has under a fifth of the stars of a dark site"
   const city = await loadTestScene(catalog, { ...options, lightPollution: "city" });
   const darkSite = await loadTestScene(catalog, { ...options, lightPollution: "darkSite" });
   expect(city.starCount).toBeLessThan(darkSite.starCount / 5);
+});
+
+test("the selection ring of Polaris encloses its companion, 18″ away, at the narrowest field", async () => {
+  const polaris = await catalog.loadObject("Polaris");
+  const scene = await loadTestScene(catalog, { centerOn: polaris, selectedObject: polaris, camera: { fovDeg: 0.24 } });
+  const { pathData } = scene.foregroundPaths.find((path) => path.key === "selectionMarker");
+  const radius = Number(pathData.match(/A(\d+)/)[1]) / PATH_UNITS_PER_POINT;
+  expect((3600 * radius) / scene.context.projection.pointsPerDeg).toBeGreaterThan(21);
 });

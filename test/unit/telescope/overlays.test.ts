@@ -8,7 +8,7 @@ import { getEyepieceFovDeg, IMAGE_ORIENTATIONS } from "@/core/telescope/fieldVie
 import { createMeasureLayer } from "@/core/telescope/measureLayer";
 
 import { fileAssetReader } from "../../../scripts/support/fileAssetReader";
-import { createSceneInput, LONDON, PHONE_VIEWPORT, VIEWPORT_CENTER } from "../../support/scenes";
+import { createSceneInput, loadTestScene, LONDON, PHONE_VIEWPORT, VIEWPORT_CENTER } from "../../support/scenes";
 import { createSetup, DOBSONIAN, EYEPIECE_25 } from "./telescopeTestSupport";
 
 const { field } = createSetup([DOBSONIAN, EYEPIECE_25]);
@@ -68,4 +68,15 @@ test.each([120, 0.24])("a measurement across the sky is a few segments at a fiel
   const ends = await Promise.all(["Sirius", "Vega"].map(catalog.loadObject));
   const { paths } = createMeasureLayer(ends)(createContext({ centerOn: ends[0], camera: { fovDeg } }));
   expect(paths[0].pathData.match(/L/g).length).toBeLessThan(40);
+});
+
+test("the eyepiece view names the stars inside its field and not those outside it", async () => {
+  const centerOn = await catalog.loadObject("Alnilam");
+  const scene = await loadTestScene(catalog, {
+    centerOn,
+    camera: { fovDeg: 10 },
+    overlays: [createEyepieceLayer(field)],
+  });
+  const beltNames = ["Alnitak", "Alnilam", "Mintaka"];
+  expect(scene.labels.map((label) => label.text).filter((text) => beltNames.includes(text))).toEqual(["Alnilam"]);
 });

@@ -13,7 +13,7 @@ import type { StarNames } from "../stars/starNames";
  * - "designation", such as "α CMa", is matched word by word.
  * - "key", such as "NGC 7331" or "V1016 Ori", is matched only from its start.
  */
-export type NameRole = "name" | "alias" | "designation" | "key";
+type NameRole = "name" | "alias" | "designation" | "key";
 
 export interface SearchEntry {
   objectId: string;
