@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from "react";
+import { memo, useId, type ReactElement } from "react";
 import { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 
 import { DISC_RADIUS_UNITS, type RadialShape } from "@/core/scene/bodies/discShapes";
@@ -7,7 +7,14 @@ interface RadialFillProps {
   shape: RadialShape;
 }
 
-export function RadialFill({ shape: { center, extent, stops } }: RadialFillProps): ReactElement {
+function arePropsEqual(previous: RadialFillProps, next: RadialFillProps): boolean {
+  return JSON.stringify(previous.shape) === JSON.stringify(next.shape);
+}
+
+/** Memoised by value: each frame builds the shape anew, but a drag changes only the transform of its disc. */
+export const RadialFill = memo(function RadialFill({
+  shape: { center, extent, stops },
+}: RadialFillProps): ReactElement {
   const gradientId = useId();
   const outerRadius = stops[stops.length - 1].radius;
   return (
@@ -28,4 +35,4 @@ export function RadialFill({ shape: { center, extent, stops } }: RadialFillProps
       <Circle r={extent * DISC_RADIUS_UNITS} fill={`url(#${gradientId})`} />
     </>
   );
-}
+}, arePropsEqual);
