@@ -118,10 +118,9 @@ export function buildScene(input: SceneInput): Scene {
   const patches = skyLayers.flatMap((layer) => layer.patches ?? []);
   const glows = skyLayers.flatMap((layer) => layer.glows ?? []);
   const pickTargets = skyLayers.flatMap((layer) => layer.pickTargets ?? []);
-  const overlayLayers = overlays.map((buildLayer) => buildLayer(context));
   const foregroundLayers = [
     buildGround(context, atmosphere.colors),
-    ...overlayLayers,
+    ...overlays.map((buildLayer) => buildLayer(context)),
     buildSelectionMarker(context, pickTargets),
   ];
 
@@ -151,7 +150,7 @@ export function buildScene(input: SceneInput): Scene {
     labels: placeLabels(uniqueCandidates, {
       viewport,
       coveredRects,
-      overlays: overlayLayers,
+      overlays: foregroundLayers.filter((layer) => layer.coversRect),
       obstacles: [...glows, ...bodies.pickTargets],
       previousLabels,
       settings,

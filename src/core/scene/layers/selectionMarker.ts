@@ -1,5 +1,6 @@
 import { hasFigure } from "@/core/catalog/hasFigure";
 
+import { isPointInRect } from "../labels/placeLabels";
 import { formatCircle, formatCrosshair } from "../pathData";
 import { findStarsNearPoint } from "../stars/visibleStars";
 import type { LayerContent, PickTarget, SceneContext } from "../types";
@@ -49,5 +50,6 @@ export function buildSelectionMarker(context: SceneContext, pickTargets: readonl
         rank: -60,
       },
     ],
+    coversRect: (rect) => isPointInRect(center, rect, radius),
   };
 }
