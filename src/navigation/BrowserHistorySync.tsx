@@ -10,6 +10,8 @@ interface BrowserHistorySyncProps {
   children: ReactNode;
 }
 
+const FORWARD_TIMEOUT_MS = 300;
+
 /** Pages of different objects share one route key. */
 function getPageId({ key, params = {} }: TabState["history"][number]): string {
   return "name" in params ? `${key}/${params.name}` : key;
@@ -58,11 +60,19 @@ export function BrowserHistorySync({ state, children }: BrowserHistorySyncProps)
       timer = setTimeout(syncOneEntry);
     }
 
-    const isPop = getPageIndex(state) === getPageIndex(previousState) && entryCount < countSheetEntries(previousState);
-    const closeTopmostSheet = isPop && closeHandlersStore.getValue().slice(entryCount).at(-1);
-    // The sheet either closes or opens a dialog, and either change schedules the next synchronisation.
-    if (closeTopmostSheet) closeTopmostSheet();
-    else scheduleSync();
+    const isSamePage = getPageIndex(state) === getPageIndex(previousState);
+    const entryCountChange = isSamePage ? entryCount - countSheetEntries(previousState) : 0;
+    const closeHandlers = closeHandlersStore.getValue();
+    if (entryCountChange < 0 && closeHandlers.length > entryCount) {
+      // The sheet either closes or opens a dialog, and either change schedules the next synchronisation.
+      closeHandlers.at(-1)?.();
+    } else if (entryCountChange > 0 && closeHandlers.length < entryCount) {
+      // Forward has reached the entry of a closed sheet. It is skipped or, if no page follows it, left again.
+      window.history.forward();
+      timer = setTimeout(syncOneEntry, FORWARD_TIMEOUT_MS);
+    } else {
+      scheduleSync();
+    }
 
     const unsubscribe = closeHandlersStore.subscribe(scheduleSync);
     return () => {

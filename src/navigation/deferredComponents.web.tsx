@@ -1,6 +1,7 @@
 import { createElement, useEffect, type ComponentType, type ReactNode } from "react";
 
 import { FailureView } from "@/components/FailureView";
+import { Spinner } from "@/components/Spinner";
 import { useNotices } from "@/state/NoticeProvider";
 import { createStore, useStoreValue } from "@/state/store";
 
@@ -41,9 +42,9 @@ function deferComponent<Props extends object>(
     }, [bundle, showNotice]);
 
     if (typeof bundle === "object") return createElement(selectComponent(bundle), props);
-    return bundle === "failed" && kind === "screen" ? (
-      <FailureView title={FAILURE_MESSAGE} onRetry={loadBundle} />
-    ) : null;
+    if (kind === "skyPart") return null;
+    if (bundle === "failed") return <FailureView title={FAILURE_MESSAGE} onRetry={loadBundle} />;
+    return <Spinner label="Loading" style={{ flex: 1, justifyContent: "center" }} />;
   };
 }
 

@@ -10,12 +10,13 @@ import { useScrollProps } from "@/components/useScrollProps";
 import { ObjectPage } from "@/features/objectDetail/ObjectPage";
 import { useAsyncValue } from "@/hooks/useAsyncValue";
 import type { ScreenProps } from "@/navigation/routes";
+import { useLatestParams } from "@/navigation/useLatestParams";
 import { useCatalog } from "@/state/catalog";
 import { useSkyViewStores } from "@/state/SkyViewProvider";
 import { useStoreSelector } from "@/state/store";
 
 export function ObjectDetailScreen({ route, navigation }: ScreenProps<"ObjectDetail">): ReactElement {
-  const { name } = route.params;
+  const { name } = useLatestParams(route);
   const catalog = useCatalog();
   const scrollProps = useScrollProps();
   const contentStyle = usePageContentStyle();

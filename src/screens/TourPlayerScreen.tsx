@@ -5,13 +5,15 @@ import { Page } from "@/components/page/Page";
 import { Spinner } from "@/components/Spinner";
 import { TourPlayer } from "@/features/tours/TourPlayer";
 import type { ScreenProps } from "@/navigation/routes";
+import { useLatestParams } from "@/navigation/useLatestParams";
 import { useTourLibrary } from "@/state/tours/ToursProvider";
 import { useTours } from "@/state/tours/useTours";
 
 export function TourPlayerScreen({ route, navigation }: ScreenProps<"TourPlayer">): ReactElement {
+  const { tourId } = useLatestParams(route);
   const { tours, status } = useTours();
   const { refreshManifest } = useTourLibrary();
-  const tour = tours.find(({ id }) => id === route.params.tourId);
+  const tour = tours.find(({ id }) => id === tourId);
   if (tour) return <TourPlayer key={tour.id} tour={tour} />;
 
   return (

@@ -79,3 +79,28 @@ test("the browser asks before it closes a tab with typed text", async ({ page })
   expect(dialog.type()).toBe("beforeunload");
   await dialog.dismiss();
 });
+
+test("Forward returns to a page that was opened from a sheet", async ({ page }) => {
+  await openApp(page, `/sky?${LONDON_EVENING}`);
+  await getButton(page, "Telescope tools").click();
+  await waitForHistoryIndex(page, 1);
+  await getButton(page, /Equipment/).click();
+  await goBackFrom(page, 2);
+  await waitForHistoryIndex(page, 0);
+
+  await page.goForward();
+  await expect(getHeading(page, "Equipment")).toBeVisible();
+});
+
+test("Object Detail opens again after a jump back past its first visit", async ({ page }) => {
+  await openApp(page, `/sky?${LONDON_EVENING}&select=Jupiter`);
+  await getButton(page, "Search").click();
+  await getButton(page, /^Details of/)
+    .first()
+    .click();
+  await waitForHistoryIndex(page, 2);
+  await page.evaluate(() => history.go(-2));
+
+  await page.getByTestId("selection").getByText("Jupiter").click();
+  await expect(page.getByTestId("object-name")).toHaveText("Jupiter");
+});

@@ -64,7 +64,11 @@ export async function createActions(page) {
       for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) await page.touchscreen.tap(point.x, point.y);
     },
 
-    moveFingers: ({ paths, isFling }) => moveFingers(page, paths, { isFling }),
+    async moveFingers({ paths, isFling }) {
+      await moveFingers(page, paths, { isFling });
+      // A sideways swipe on a page is Chromium's Back gesture, which can load the previous document.
+      await waitForLaunch(page);
+    },
 
     pressKey: ({ key }) => page.keyboard.press(key),
 
