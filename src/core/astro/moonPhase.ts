@@ -22,14 +22,21 @@ export function getMoonPhaseDeg(utcMs: number): number {
   return getLongitudeFromSunDeg(createBodyTarget("moon"), utcMs);
 }
 
-/** Returns the phase at `utcMs`. It has the name of a principal phase that falls within 12 hours of then. */
-export function getMoonPhase(site: Site, utcMs: number): NamedMoonPhase {
+/** A principal phase gives its name to the 12 hours on each side of it, and to a Moon that rounds to 0% or 100% lit. */
+function getPhaseName(utcMs: number, illuminatedFraction: number): string {
+  const [newName, , fullName] = PRINCIPAL_PHASE_NAMES;
+  if (illuminatedFraction < 0.005) return newName;
+  if (illuminatedFraction >= 0.995) return fullName;
   const startQuadrant = Math.floor(getMoonPhaseDeg(utcMs - MS_PER_DAY / 2) / 90);
   const endQuadrant = Math.floor(getMoonPhaseDeg(utcMs + MS_PER_DAY / 2) / 90);
-  const names = startQuadrant === endQuadrant ? INTERMEDIATE_PHASE_NAMES : PRINCIPAL_PHASE_NAMES;
+  return (startQuadrant === endQuadrant ? INTERMEDIATE_PHASE_NAMES : PRINCIPAL_PHASE_NAMES)[endQuadrant];
+}
+
+export function getMoonPhase(site: Site, utcMs: number): NamedMoonPhase {
+  const { illuminatedFraction } = createSky(site, utcMs).getBody("moon");
   return {
-    name: `${names[endQuadrant]} Moon`,
-    illuminatedFraction: createSky(site, utcMs).getBody("moon").illuminatedFraction,
+    name: `${getPhaseName(utcMs, illuminatedFraction)} Moon`,
+    illuminatedFraction,
     isWaxing: getMoonPhaseDeg(utcMs) < 180,
   };
 }

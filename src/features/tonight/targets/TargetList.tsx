@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { ErrorState } from "@/components/ErrorState";
+import { Spinner } from "@/components/Spinner";
 import { RADII } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 
@@ -12,6 +13,8 @@ interface TargetListProps {
   onRetry(): void;
   children: ReactNode;
 }
+
+const PROGRESS_LABEL = "Working out the night";
 
 export function TargetList({ progress, hasFailed, onRetry, children }: TargetListProps): ReactElement {
   const styles = useStyles();
@@ -24,10 +27,13 @@ export function TargetList({ progress, hasFailed, onRetry, children }: TargetLis
       />
     );
   }
+  if (progress !== null && Children.toArray(children).length === 0) {
+    return <Spinner label={PROGRESS_LABEL} style={styles.cards} />;
+  }
   return (
     <View>
       {progress !== null && (
-        <View accessible role="progressbar" aria-label="Working out the night" style={styles.track}>
+        <View accessible role="progressbar" aria-label={PROGRESS_LABEL} style={styles.track}>
           <View style={[styles.progress, { width: `${100 * progress}%` }]} />
         </View>
       )}
