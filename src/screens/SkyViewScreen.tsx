@@ -61,9 +61,9 @@ export function SkyViewScreen({ route }: ScreenProps<"Sky">): ReactElement {
             {isBrowsing && <HereAndNowHint />}
           </>
         }
+        tools={isBrowsing && <SkyTools isPointing={isPointing} />}
         bottomContent={
           <>
-            {isBrowsing && <SkyTools isPointing={isPointing} />}
             {isBrowsing && <FirstRunHint />}
             {isPointing && <PointingHints />}
             {isBrowsing && selectedObject && <SelectionCard object={selectedObject} />}

@@ -2,7 +2,7 @@ import { convertApparentToJ2000 } from "@/core/astro/observation";
 import type { Constellation } from "@/core/catalog/types";
 import { findConstellationAt } from "@/core/facts/objectSummary";
 import { clampNumber } from "@/core/math/scalar";
-import { doRectsOverlap } from "@/core/scene/labels/placeLabels";
+import { doRectsOverlap, isPointInRect } from "@/core/scene/labels/placeLabels";
 import { getViewCenter } from "@/core/scene/overlayShapes";
 import type { Scene } from "@/core/scene/buildScene";
 import { formatCircle, formatCrosshair } from "@/core/scene/pathData";
@@ -57,7 +57,10 @@ export function buildReticleRing({ projection, palette }: SceneContext): LayerCo
   const center = getViewCenter(projection);
   const pathData =
     formatCircle(center, RETICLE_RADIUS) + formatCrosshair(center, RETICLE_RADIUS - TICK_LENGTH, RETICLE_RADIUS);
-  return { paths: [{ key: RING_PATH_KEY, pathData, stroke: palette.annotation, strokeWidth: 1.5 }] };
+  return {
+    paths: [{ key: RING_PATH_KEY, pathData, stroke: palette.annotation, strokeWidth: 1.5 }],
+    coversRect: (rect) => isPointInRect(center, rect, RETICLE_RADIUS),
+  };
 }
 
 /** Returns how far above the centre the reticle's label ends. With a selection it also clears the guide arrow. */

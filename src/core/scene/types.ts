@@ -111,7 +111,7 @@ export interface LayerContent {
   glows?: Glow[];
   labels?: LabelCandidate[];
   pickTargets?: PickTarget[];
-  /** Whether an overlay hides or crosses `rect`. Only annotations are placed there. */
+  /** Whether an overlay hides or crosses `rect`. No label is placed there. */
   coversRect?(rect: ScreenRect): boolean;
 }
 

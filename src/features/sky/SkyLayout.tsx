@@ -15,18 +15,23 @@ interface SkyLayoutProps {
   /** `coveredRects` are the parts of the sky behind bars and panels. */
   renderSky(coveredRects: readonly ScreenRect[]): ReactNode;
   topContent: ReactNode;
+  /** Stands at the right, above `bottomContent`. */
+  tools: ReactNode;
   bottomContent: ReactNode;
   /** The height of the non-modal sheet that rests on the action bar, or 0. */
   sheetHeight: number;
 }
 
+const COLUMN_PADDING = 10;
+
 /** Keeps the centre of the sky in view: panels stand beside it in a wide window, and it moves above them in a low one. */
-export function SkyLayout({ renderSky, topContent, bottomContent, sheetHeight }: SkyLayoutProps): ReactElement {
+export function SkyLayout({ renderSky, topContent, tools, bottomContent, sheetHeight }: SkyLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width: windowWidth, height } = useWindowDimensions();
   const { isAtSide, width } = usePanelLayout();
   const [topHeight, setTopHeight] = useState(0);
   const [panelsHeight, setPanelsHeight] = useState(0);
+  const [toolsSize, setToolsSize] = useState({ width: 0, height: 0 });
 
   const barHeight = insets.bottom + ACTION_BAR_HEIGHT;
   const opaqueHeight = barHeight + sheetHeight;
@@ -39,17 +44,15 @@ export function SkyLayout({ renderSky, topContent, bottomContent, sheetHeight }:
   const coveredRects = useMemo(() => {
     const centeredLeft = (windowWidth - width) / 2;
     const bottom = height + skyOffset;
+    const stackLeft = isAtSide ? windowWidth - width - insets.right : centeredLeft;
+    const cardsHeight = stackHeight - toolsSize.height;
     return [
       { left: isAtSide ? insets.left : centeredLeft, top: 0, width, height: topHeight + skyOffset },
-      {
-        left: isAtSide ? windowWidth - width - insets.right : centeredLeft,
-        top: bottom - stackHeight,
-        width,
-        height: stackHeight,
-      },
+      { ...toolsSize, left: stackLeft + width - COLUMN_PADDING - toolsSize.width, top: bottom - stackHeight },
+      { left: stackLeft, top: bottom - cardsHeight, width, height: cardsHeight },
       { left: 0, top: bottom - barHeight, width: windowWidth, height: barHeight },
     ];
-  }, [windowWidth, height, width, isAtSide, insets, topHeight, stackHeight, barHeight, skyOffset]);
+  }, [windowWidth, height, width, isAtSide, insets, topHeight, stackHeight, toolsSize, barHeight, skyOffset]);
 
   useFocusEffect(
     useCallback(() => {
@@ -81,6 +84,9 @@ export function SkyLayout({ renderSky, topContent, bottomContent, sheetHeight }:
           ]}
           onLayout={(event) => setPanelsHeight(event.nativeEvent.layout.height)}
         >
+          <View style={styles.tools} onLayout={(event) => setToolsSize(event.nativeEvent.layout)}>
+            {tools}
+          </View>
           {bottomContent}
         </View>
       </View>
@@ -91,5 +97,6 @@ export function SkyLayout({ renderSky, topContent, bottomContent, sheetHeight }:
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: "center", overflow: "hidden" },
   hidden: { display: "none" },
-  column: { position: "absolute", gap: 6, paddingHorizontal: 10, pointerEvents: "box-none" },
+  column: { position: "absolute", gap: 6, paddingHorizontal: COLUMN_PADDING, pointerEvents: "box-none" },
+  tools: { alignSelf: "flex-end", pointerEvents: "box-none" },
 });

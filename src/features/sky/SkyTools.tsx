@@ -46,5 +46,5 @@ export function SkyTools({ isPointing }: SkyToolsProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", justifyContent: "flex-end", gap: SPACING.sm, pointerEvents: "box-none" },
+  row: { flexDirection: "row", gap: SPACING.sm, pointerEvents: "box-none" },
 });

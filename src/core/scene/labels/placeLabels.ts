@@ -99,7 +99,7 @@ export function placeLabels(candidates: readonly LabelCandidate[], constraints: 
       if (doRectsOverlap(rect, placedLabels[index], padding)) return false;
     for (let index = 0; index < obstacles.length; index++)
       if (isPointInRect(obstacles[index], rect, padding)) return false;
-    return true;
+    return !overlays.some((overlay) => overlay.coversRect?.(rect));
   }
 
   function placeLabel(candidate: LabelCandidate, previous: PlacedLabel | undefined): void {
@@ -110,7 +110,6 @@ export function placeLabels(candidates: readonly LabelCandidate[], constraints: 
     for (const side of previous && sides.includes(previous.side) ? [previous.side, ...sides] : sides) {
       const rect = getLabelRect(candidate, side, width, height);
       if (!isRectFree(rect, side === previous?.side ? SHOWN_PADDING : NEW_PADDING)) continue;
-      if (kind !== "annotation" && overlays.some((overlay) => overlay.coversRect?.(rect))) continue;
       placedLabels.push({ key, text, kind, size, side, objectId, left: rect.left, top: rect.top, width, height });
       return;
     }

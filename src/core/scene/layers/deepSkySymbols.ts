@@ -12,6 +12,8 @@ import { isShownByPhotograph } from "./photographs";
 const MIN_SYMBOL_RADIUS = 4;
 /** A larger symbol is drawn fainter, so that it does not compete with the stars, and gives way to a photograph. */
 const LARGE_SYMBOL_RADIUS = 11;
+/** The corner of a larger square reads as a stray line, and overstates the nebula. */
+const MAX_SQUARE_RADIUS = 40;
 const DASHED_KINDS: readonly DeepSkyKind[] = ["openCluster", "starGroup", "galaxyGroup", "darkNebula"];
 const ASSUMED_MAGNITUDE = 11;
 
@@ -49,6 +51,7 @@ function formatSymbol(
     case "nebula":
     case "darkNebula":
     case "supernovaRemnant":
+      if (radius > MAX_SQUARE_RADIUS) return formatOutline(object, center, radius, projection);
       return formatPolygon([
         { x: center.x - radius, y: center.y - radius },
         { x: center.x + radius, y: center.y - radius },
