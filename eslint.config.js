@@ -33,6 +33,11 @@ const colorLiteralRestriction = {
   message: "Colour literals belong in src/theme.",
 };
 
+const straySpaceRestriction = {
+  selector: ":matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$/])) > JSXText[value=/^ +$/]",
+  message: "A space between elements is a text node, which a phone renders only inside a Text.",
+};
+
 module.exports = defineConfig([
   expoConfig,
   { ignores: ["dist/**", "build/**", "assets/**", "**/.expo/**", "test-results/**"] },
@@ -64,7 +69,7 @@ module.exports = defineConfig([
     rules: {
       "no-restricted-imports": ["error", { paths: [systemSurfaceImports], patterns: [developmentImports] }],
       "no-restricted-globals": ["error", "Intl", "Temporal", "WebAssembly"],
-      "no-restricted-syntax": ["error", ...hermesRestrictions, colorLiteralRestriction],
+      "no-restricted-syntax": ["error", ...hermesRestrictions, colorLiteralRestriction, straySpaceRestriction],
     },
   },
   {

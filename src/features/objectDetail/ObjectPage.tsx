@@ -93,7 +93,8 @@ export const ObjectPage = memo(function ObjectPage({ object }: ObjectPageProps):
       {/* On a phone these start below the first screen, which does not wait for them. */}
       <AfterFirstPaint>
         <AboutSection object={object} constellation={constellation} />
-        <AltitudeSection track={track} /> <FactGroups object={object} />
+        <AltitudeSection track={track} />
+        <FactGroups object={object} />
         <RelatedObjects object={object} constellation={constellation} />
       </AfterFirstPaint>
     </Page>

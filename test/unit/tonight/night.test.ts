@@ -98,7 +98,7 @@ test("January 2027 is laid out from a Friday over five weeks", () => {
   expect(weeks[4][6]).toBe(parseEpochDay("2027-01-31"));
 });
 
-test("one night of a month is named the new Moon", () => {
+test("in April 2024 only the night of the solar eclipse is named the new Moon", () => {
   const nights = runToCompletion(computeMonthNights(LONDON.site, LONDON.timeZone, parseEpochDay("2024-04-01")));
   const newMoonNights = nights.filter(({ moonPhase }) => moonPhase.name === "New Moon");
   expect(newMoonNights.map(({ epochDay }) => epochDay)).toEqual([parseEpochDay("2024-04-08")]);
