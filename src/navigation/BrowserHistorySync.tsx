@@ -10,26 +10,30 @@ interface BrowserHistorySyncProps {
   children: ReactNode;
 }
 
-const FORWARD_TIMEOUT_MS = 300;
+const FORWARD_TIMEOUT_MS = 1000;
 
 /** Pages of different objects share one route key. */
 function getPageId({ key, params = {} }: TabState["history"][number]): string {
   return "name" in params ? `${key}/${params.name}` : key;
 }
 
-/** Returns the index of the focused page's own entry. Each later entry repeats it, and stands for a sheet or panel. */
+/** Returns the index of the focused page's own entry. A later entry repeats it, and stands for its open sheets. */
 function getPageIndex({ history }: TabState): number {
   const pageIds = history.map(getPageId);
   return pageIds.findLastIndex((pageId) => pageId !== pageIds.at(-1)) + 1;
 }
 
-function countSheetEntries(state: TabState): number {
-  return state.history.length - 1 - getPageIndex(state);
+function hasSheetEntry(state: TabState): boolean {
+  return getPageIndex(state) < state.history.length - 1;
+}
+
+function isAnySheetOpen(): boolean {
+  return closeHandlersStore.getValue().length > 0;
 }
 
 /**
- * Keeps one entry in the navigator's history for each open sheet or panel, as React Navigation does for an open drawer.
- * The library mirrors that history in the browser's, so Back removes the topmost entry, and this closes its sheet.
+ * Keeps an entry in the navigator's history while any sheet or panel is open, as React Navigation does for a drawer.
+ * The library mirrors that history in the browser's, so Back removes the entry, and this closes the topmost sheet.
  */
 export function BrowserHistorySync({ state, children }: BrowserHistorySyncProps): ReactNode {
   const navigation = useNavigation();
@@ -39,14 +43,15 @@ export function BrowserHistorySync({ state, children }: BrowserHistorySyncProps)
     const previousState = previousStateRef.current;
     previousStateRef.current = state;
     const { history } = state;
-    const entryCount = countSheetEntries(state);
+    const hasEntry = hasSheetEntry(state);
+    const hasEntryChanged =
+      getPageIndex(state) === getPageIndex(previousState) && hasEntry !== hasSheetEntry(previousState);
+    const isChangedByUser = hasEntryChanged && hasEntry !== isAnySheetOpen();
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    // One entry at a time, because the library moves the browser's history by one step for each state change.
-    function syncOneEntry(): void {
-      const openCount = closeHandlersStore.getValue().length;
-      if (openCount === entryCount) return;
-      const nextHistory = openCount > entryCount ? [...history, ...history.slice(-1)] : history.slice(0, -1);
+    function addOrRemoveEntry(): void {
+      if (hasEntry === isAnySheetOpen()) return;
+      const nextHistory = hasEntry ? history.slice(0, -1) : [...history, ...history.slice(-1)];
       // A navigation that has not rendered yet must not be undone.
       navigation.dispatch((currentState) =>
         CommonActions.reset(
@@ -55,24 +60,27 @@ export function BrowserHistorySync({ state, children }: BrowserHistorySyncProps)
       );
     }
 
-    function scheduleSync(): void {
-      clearTimeout(timer);
-      timer = setTimeout(syncOneEntry);
+    // After Back, going forward restores the entry for the sheets that remain. Chromium would skip or drop one that was
+    // added without a tap. After Forward, it passes over the entry of a closed sheet, if a page follows it.
+    let shouldGoForward = isChangedByUser;
+    function syncEntry(): void {
+      if (shouldGoForward && hasEntry !== isAnySheetOpen()) {
+        window.history.forward();
+        timer = setTimeout(addOrRemoveEntry, FORWARD_TIMEOUT_MS);
+      } else {
+        addOrRemoveEntry();
+      }
+      shouldGoForward = false;
     }
 
-    const isSamePage = getPageIndex(state) === getPageIndex(previousState);
-    const entryCountChange = isSamePage ? entryCount - countSheetEntries(previousState) : 0;
-    const closeHandlers = closeHandlersStore.getValue();
-    if (entryCountChange < 0 && closeHandlers.length > entryCount) {
-      // The sheet either closes or opens a dialog, and either change schedules the next synchronisation.
-      closeHandlers.at(-1)?.();
-    } else if (entryCountChange > 0 && closeHandlers.length < entryCount) {
-      // Forward has reached the entry of a closed sheet. It is skipped or, if no page follows it, left again.
-      window.history.forward();
-      timer = setTimeout(syncOneEntry, FORWARD_TIMEOUT_MS);
-    } else {
-      scheduleSync();
+    function scheduleSync(): void {
+      clearTimeout(timer);
+      timer = setTimeout(syncEntry);
     }
+
+    // The sheet either closes or opens a dialog, and either change schedules the next synchronisation.
+    if (isChangedByUser && !hasEntry) closeHandlersStore.getValue().at(-1)?.();
+    else scheduleSync();
 
     const unsubscribe = closeHandlersStore.subscribe(scheduleSync);
     return () => {

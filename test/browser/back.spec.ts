@@ -1,5 +1,7 @@
 import { expect, getButton, LONDON_EVENING, openApp, test } from "../support/browser/fixtures";
 
+const MAX_HISTORY_LENGTH = 50;
+
 const getDialog = (page, name) => page.getByRole("dialog", { name });
 const getHeading = (page, name) => page.getByRole("heading", { level: 1, name });
 const getNameField = (page) => page.getByRole("textbox", { name: "Name", exact: true });
@@ -26,7 +28,7 @@ test("Back closes stacked sheets one at a time", async ({ page }) => {
   await getButton(page, "Time").click();
   await getButton(page, /^Set date and time/).click();
 
-  await goBackFrom(page, 2);
+  await goBackFrom(page, 1);
   await expect(getDialog(page, "Date and time")).toBeHidden();
   await expect(getDialog(page, "Time Control")).toBeVisible();
 
@@ -40,8 +42,21 @@ test("Back asks before it discards typed text", async ({ page }) => {
   await goBackFrom(page, 2);
   await expect(getDialog(page, "Discard your changes?")).toBeVisible();
 
-  await goBackFrom(page, 3);
+  await goBackFrom(page, 2);
   await expect(getNameField(page)).toHaveValue("Half typed");
+});
+
+test("discarding after Back stays on the page when the browser's history is full", async ({ page }) => {
+  for (let index = 0; index < MAX_HISTORY_LENGTH; index++) await openApp(page, `/metadata.json?${index}`);
+  await openApp(page, `/locations?${LONDON_EVENING}`);
+  await getButton(page, "Add place").click();
+  await getNameField(page).fill("Half typed");
+  await page.goBack();
+  await waitForHistoryIndex(page, MAX_HISTORY_LENGTH - 1);
+
+  await getButton(page, "Discard").click();
+  await waitForHistoryIndex(page, MAX_HISTORY_LENGTH - 2);
+  await expect(getHeading(page, "Locations")).toBeVisible();
 });
 
 test("sheets closed by their own buttons leave no history entry", async ({ page }) => {
