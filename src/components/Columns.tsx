@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import { MAX_PAGE_WIDTH, SPACING } from "@/theme/metrics";
+
+import { SplitLayout } from "./SplitLayout";
 
 interface ColumnsProps {
   first: ReactNode;
@@ -15,17 +17,5 @@ const MIN_TWO_COLUMN_WINDOW_WIDTH = 640;
 export function Columns({ first, second }: ColumnsProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isWide = Math.min(width, MAX_PAGE_WIDTH) / fontScale >= MIN_TWO_COLUMN_WINDOW_WIDTH;
-  const columnStyle = [styles.stack, isWide && styles.column];
-  return (
-    <View style={[styles.stack, isWide && styles.row]}>
-      <View style={columnStyle}>{first}</View>
-      <View style={columnStyle}>{second}</View>
-    </View>
-  );
+  return <SplitLayout first={first} second={second} isSideBySide={isWide} columnGap={SPACING.gutter} />;
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: SPACING.betweenCards },
-  row: { flexDirection: "row", gap: SPACING.gutter },
-  column: { flex: 1 },
-});

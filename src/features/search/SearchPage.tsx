@@ -10,7 +10,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { useShowInSky } from "@/navigation/useShowInSky";
 import { useCatalog } from "@/state/catalog";
 import { createStore } from "@/state/store";
-import { SPACING } from "@/theme/metrics";
+import { LOW_WINDOW_HEIGHT, SPACING } from "@/theme/metrics";
 
 import { QueryField } from "./QueryField";
 import { SearchResults } from "./SearchResults";
@@ -25,14 +25,12 @@ const TABS = [
   { value: "favourites", label: "Favourites" },
 ] as const;
 
-const MIN_WINDOW_HEIGHT_FOR_HEADING = 600;
-
 /** The field stays in place while the results scroll, and the heading gives its room to the keyboard. */
 export function SearchPage({ initialQuery }: SearchPageProps): ReactElement {
   const [tab, setTab] = useState<SearchTab>("all");
   const [queryStore] = useState(() => createStore(initialQuery));
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isTall = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_HEADING;
+  const isTall = useWindowDimensions().height >= LOW_WINDOW_HEIGHT;
   const contentStyle = usePageContentStyle();
   const catalog = useCatalog();
   const showInSky = useShowInSky();

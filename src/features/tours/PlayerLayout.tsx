@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
-import { SPACING } from "@/theme/metrics";
+import { SplitLayout } from "@/components/SplitLayout";
 
 interface PlayerLayoutProps {
   video: ReactNode;
@@ -15,17 +15,5 @@ const MIN_STACKED_WINDOW_HEIGHT = 520;
 export function PlayerLayout({ video, controls }: PlayerLayoutProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const isSideBySide = width > height && height < MIN_STACKED_WINDOW_HEIGHT;
-  const columnStyle = [styles.stack, isSideBySide && styles.column];
-  return (
-    <View style={[styles.stack, isSideBySide && styles.row]}>
-      <View style={columnStyle}>{video}</View>
-      {controls && <View style={columnStyle}>{controls}</View>}
-    </View>
-  );
+  return <SplitLayout first={video} second={controls} isSideBySide={isSideBySide} />;
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: SPACING.betweenCards },
-  row: { flexDirection: "row" },
-  column: { flex: 1 },
-});
